@@ -1,0 +1,3 @@
+export interface ChatServerEvents {
+  'conversation:update': { id: string };
+}

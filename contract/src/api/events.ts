@@ -1,0 +1,5 @@
+export type EventStatus = 'scheduled' | 'cancelled' | 'finished';
+
+export interface EventServerEvents {
+  'event:cancelled': { eventId: string; title: string };
+}

@@ -1,0 +1,1 @@
+export const LISTING_CATEGORIES = ['cue', 'case', 'table', 'accessory', 'other'] as const;

@@ -1,0 +1,2 @@
+export type TeamRole = 'captain' | 'member';
+export type TeamMemberStatus = 'requested' | 'invited' | 'active' | 'removed';

@@ -1,0 +1,44 @@
+/** Counts code points, as PostgreSQL does, so the app, the server and the database agree on a length. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+const UNSTORABLE = /[^\P{Cc}\t\n]|\p{Cs}/gu;
+
+/** Drops control characters and stray spaces. A single line also loses its line breaks. */
+export function tidyText(text: string, multiline = false): string {
+  const storable = text.replace(/\r\n?/g, '\n').replace(UNSTORABLE, '').normalize('NFC');
+  const tidy = (multiline ? storable : storable.replace(/\s+/g, ' ')).trim();
+  return /^[\s\p{Cf}]*$/u.test(tidy) ? '' : tidy;
+}
+
+/** Letters that Unicode does not split into a base and an accent, and the quotes that phones type. */
+const PLAIN_FORMS: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  þ: 'th',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
+const NOT_PLAIN = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
+
+/** The form in which names are compared and searched: no case, accents or extra spaces. */
+export function foldText(text: string): string {
+  return tidyText(
+    text
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/[\u0300-\u036f]|\p{Cf}/gu, '')
+      .replace(NOT_PLAIN, (letter) => PLAIN_FORMS[letter] ?? letter),
+  );
+}
