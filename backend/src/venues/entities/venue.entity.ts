@@ -1,0 +1,22 @@
+import type { GameType, VenueType } from '@cuetown/contract';
+import { Column, Entity, Index } from 'typeorm';
+import { Created, Reference, SpotColumn } from '../../common/columns.js';
+import { User } from '../../users/entities/user.entity.js';
+
+@Entity('venues')
+@Index(['lat', 'lon'])
+export class VenueEntity extends Created {
+  @Column('text') name!: string;
+  /** The name as `foldText` gives it, for search and the duplicate check. */
+  @Column('text') nameKey!: string;
+  @Column('text') type!: VenueType;
+  @Column('float8') lat!: number;
+  @Column('float8') lon!: number;
+  @Index({ spatial: true }) @SpotColumn() spot!: number[];
+  @Column('text') timeZone!: string;
+  @Column('text', { default: '' }) address!: string;
+  @Column('int', { nullable: true }) tablesCount!: number | null;
+  @Column('text', { array: true, default: '{}' }) gameTypes!: GameType[];
+  @Index() @Column('text', { nullable: true }) sourceOsmId!: string | null;
+  @Index() @Reference(() => User, { nullable: true }) createdBy!: string | null;
+}
