@@ -1,0 +1,46 @@
+import { colors } from '@cuetown/contract';
+import type { ExpoConfig } from 'expo/config';
+
+const identifier = process.env.APP_IDENTIFIER ?? 'app.cuetown';
+
+const config: ExpoConfig = {
+  name: 'Cuetown',
+  slug: 'cuetown',
+  scheme: 'cuetown',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: colors.background,
+  platforms: ['ios', 'android'],
+  ios: { bundleIdentifier: identifier, config: { usesNonExemptEncryption: false } },
+  android: { package: identifier, allowBackup: false },
+  plugins: [
+    'expo-font',
+    'expo-video',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { backgroundColor: colors.background }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_KEY }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Cuetown uses your position to find players, tables and events near you. Others never see it.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission:
+          'Cuetown uses the photos and videos that you choose for your profile, posts, listings and chats.',
+        cameraPermission:
+          'Cuetown uses the camera when you take a photo for your profile, a post, a listing or a chat.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-calendar', { calendarPermission: 'Cuetown adds the events that you choose to your calendar.' }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,3 @@
+import { phoneServices } from '../src/platform/native';
+
+export const services = phoneServices;

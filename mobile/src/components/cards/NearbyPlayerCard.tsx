@@ -1,0 +1,55 @@
+import type { PlayerCard } from '@cuetown/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { dotted, formatKm } from '../../utils/format';
+import { describeLevel, describeOffer } from '../../utils/playerText';
+import { Avatar, CardButton, GameTags, Icon, Inline, Stack, Text } from '../ui';
+
+export function NearbyPlayerCard({ player }: { player: PlayerCard }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, displayName, distanceKm, gameTypes, upForGame } = player;
+  const distance = distanceKm !== null && formatKm(distanceKm);
+  const level = describeLevel(player);
+  const offer = upForGame && dotted(describeOffer(upForGame), upForGame.note);
+  return (
+    <CardButton
+      label={dotted(
+        displayName,
+        distance,
+        level,
+        ...gameTypes.map((game) => t(`common.games.${game}`)),
+        offer,
+      )}
+      onPress={() => navigation.navigate('PlayerProfile', { id })}
+    >
+      <Inline gap={12} align="flex-start">
+        <Avatar name={displayName} url={player.thumbnailUrl} size={48} ringed={!!offer} />
+        <Stack grow>
+          <Stack gap={0}>
+            <Inline justify="space-between" align="flex-start">
+              <Text variant="strong" numberOfLines={2}>
+                {displayName}
+              </Text>
+              <Text variant="smallStrong" tone="accent" style={styles.distance}>
+                {distance}
+              </Text>
+            </Inline>
+            <Text variant="small" tone="muted">
+              {level}
+            </Text>
+          </Stack>
+          <GameTags games={gameTypes} />
+          {!!offer && (
+            <Text variant="small" tone="accent">
+              <Icon name="flash" size={13} tone="accent" /> {offer}
+            </Text>
+          )}
+        </Stack>
+      </Inline>
+    </CardButton>
+  );
+}
+
+const styles = StyleSheet.create({ distance: { flexShrink: 0 } });

@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { useDialogStore, type MenuItem } from '../../store/dialogStore';
+import { colors, glass, radius, spacing } from '../../theme';
+import type { ToastAction } from '../../utils/toast';
+import { Button, FAB_CLEARANCE, Icon, Inline, Row, Sheet, Stack, Text } from '../ui';
+
+const TAB_BAR_HEIGHT = 60;
+
+function renderToast({
+  type,
+  text1,
+  props: { action },
+  isVisible,
+  hide,
+}: ToastConfigParams<{ action?: ToastAction }>) {
+  if (!isVisible) return null;
+  const act = () => {
+    hide();
+    action?.onPress();
+  };
+  return (
+    <Inline role="status" style={styles.toast}>
+      <Icon
+        name={type === 'error' ? 'alert-circle' : 'checkmark-circle'}
+        tone={type === 'error' ? 'danger' : 'accent'}
+      />
+      <Text variant="smallStrong" style={styles.toastText}>
+        {text1}
+      </Text>
+      {action && <Button small variant="ghost" label={action.label} onPress={act} />}
+    </Inline>
+  );
+}
+
+/** Draws what `confirm`, `showMenu` and `toast` ask for. */
+export function Overlays() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const { question, menu } = useDialogStore();
+  const closeMenu = (chosen?: MenuItem) => {
+    useDialogStore.setState({ menu: undefined });
+    chosen?.onPress();
+  };
+  return (
+    <>
+      {menu && (
+        <Sheet title={menu.title} onClose={() => closeMenu()}>
+          {menu.items.map((item) => (
+            <Row
+              key={item.label}
+              label={item.label}
+              icon={item.icon}
+              writes={item.writes}
+              tone={item.destructive ? 'danger' : 'accent'}
+              onPress={() => closeMenu(item)}
+              style={styles.menuItem}
+            />
+          ))}
+        </Sheet>
+      )}
+      {question && (
+        <Sheet title={question.title} onClose={() => question.answer(false)}>
+          <Stack>
+            <Text tone="muted" style={styles.message}>
+              {question.message}
+            </Text>
+            <Button
+              variant={question.destructive ? 'danger' : 'gradient'}
+              label={question.confirmLabel}
+              onPress={() => question.answer(true)}
+            />
+            <Button
+              variant="glass"
+              label={question.cancelLabel ?? t('common.cancel')}
+              onPress={() => question.answer(false)}
+            />
+          </Stack>
+        </Sheet>
+      )}
+      <Toast
+        config={{ success: renderToast, error: renderToast }}
+        position="bottom"
+        bottomOffset={bottom + TAB_BAR_HEIGHT + FAB_CLEARANCE}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  menuItem: { paddingHorizontal: 0 },
+  message: { marginBottom: spacing.sm },
+  toast: {
+    ...glass,
+    width: '92%',
+    minHeight: 52,
+    paddingHorizontal: 14,
+    borderRadius: radius.md,
+    backgroundColor: colors.header,
+    boxShadow: `0 8px 24px ${colors.scrim}`,
+  },
+  toastText: { flexGrow: 1, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,139 @@
+import type { RadiusKm } from '@cuetown/contract';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import type { List } from '../../hooks/useList';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useIsOnline } from '../../hooks/useSession';
+import { colors, spacing } from '../../theme';
+import { messageOf } from '../../utils/failure';
+import {
+  Button,
+  EmptyState,
+  FAB_CLEARANCE,
+  Note,
+  SectionLabel,
+  Skeleton,
+  Stack,
+  type EmptyStateProps,
+} from '../ui';
+import { NotLoaded } from './Loaded';
+
+const HALF_GAP = 5;
+
+interface Props<Item> {
+  list: List<Item>;
+  /** Rows are recycled, so they must not keep state of their own. */
+  renderItem: (item: Item) => ReactNode;
+  empty: EmptyStateProps;
+  /** Scrolls with the rows, and shows in every state. */
+  header?: ReactNode;
+  /** Puts a label above each run of rows that share one. */
+  sectionOf?: (item: Item) => string;
+  columns?: number;
+  /** Lets an empty search by distance offer the next radius that has results. */
+  onWiden?: (radiusKm: RadiusKm) => void;
+}
+
+/** Every list, in its five states: skeleton, content, empty, error, and offline with what was cached. */
+export function PagedList<Item extends { id: string }>({
+  list,
+  renderItem,
+  empty,
+  header,
+  sectionOf,
+  columns,
+  onWiden,
+}: Props<Item>) {
+  const { t } = useTranslation();
+  const { items, query, widerRadiusKm: km } = list;
+  const isOnline = useIsOnline();
+  const [isReloading, setIsReloading] = useState(false);
+  useRefetchOnFocus(query);
+
+  const reload = () => {
+    setIsReloading(true);
+    void list.reload().finally(() => setIsReloading(false));
+  };
+  const loadMore = () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage());
+  const widen = km && onWiden && { label: t('common.widen', { km: String(km) }), onPress: () => onWiden(km) };
+  const failure = (retry: () => void) =>
+    isOnline && (
+      <Note tone="danger" text={messageOf(query.error)}>
+        <Button small variant="glass" label={t('common.retry')} onPress={retry} />
+      </Note>
+    );
+
+  function renderRow({ item, index }: { item: Item; index: number }) {
+    const section = sectionOf?.(item);
+    const previous = items[index - 1];
+    const startsSection = !!section && (!previous || sectionOf?.(previous) !== section);
+    return (
+      <View style={[styles.cell, startsSection && !!previous && styles.sectionStart]}>
+        {startsSection && <SectionLabel>{section}</SectionLabel>}
+        {renderItem(item)}
+      </View>
+    );
+  }
+
+  function renderEnd() {
+    if (query.isFetchNextPageError) return failure(loadMore);
+    if (query.hasNextPage) return <Skeleton rows={1} label={t('common.loadingMore')} />;
+    // Pulling down is not open to everyone: a mouse or a screen reader needs a button.
+    return (
+      <Button
+        small
+        variant="ghost"
+        icon="refresh"
+        label={t('common.refresh')}
+        busy={isReloading}
+        onPress={reload}
+        style={styles.refresh}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={renderRow}
+      numColumns={columns}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      refreshControl={
+        <RefreshControl refreshing={isReloading && isOnline} onRefresh={reload} tintColor={colors.accent} />
+      }
+      ListHeaderComponent={
+        header || query.isRefetchError ? (
+          <Stack gap="md" style={styles.header}>
+            {header}
+            {query.isRefetchError && !!query.data && failure(reload)}
+          </Stack>
+        ) : null
+      }
+      ListEmptyComponent={
+        <View style={styles.cell}>
+          {query.data ? (
+            <EmptyState {...empty} actions={[widen, ...(empty.actions ?? [])]} />
+          ) : (
+            <NotLoaded query={query} />
+          )}
+        </View>
+      }
+      ListFooterComponent={query.data && isOnline ? <View style={styles.cell}>{renderEnd()}</View> : null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.md - HALF_GAP, paddingBottom: FAB_CLEARANCE },
+  header: { padding: HALF_GAP },
+  cell: { flexGrow: 1, gap: spacing.sm, padding: HALF_GAP },
+  sectionStart: { paddingTop: spacing.md },
+  refresh: { alignSelf: 'center' },
+});

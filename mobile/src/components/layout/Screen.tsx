@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, TOUCH_TARGET } from '../../theme';
+import { IconButton, Inline, Stack, Text } from '../ui';
+import { Backdrop } from './Backdrop';
+import { StatusBanner } from './StatusBanner';
+
+export interface ScreenFrameProps {
+  title: string;
+  /** An `IconButton` at the header's right. */
+  action?: ReactNode;
+  /** Pinned under the content, and above the keyboard. */
+  footer?: ReactNode;
+  onBack?: () => void;
+  /** A `Scroll`, a `PagedList`, or anything else that fills the room. */
+  children: ReactNode;
+}
+
+/** A screen that was opened from another. */
+export function Screen({ title, action, footer, onBack, children }: ScreenFrameProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Backdrop>
+      <Inline style={styles.header}>
+        <IconButton
+          icon="arrow-back"
+          label={t('common.back')}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+        <Text role="heading" variant="subheading" centred numberOfLines={1} style={styles.fill}>
+          {title}
+        </Text>
+        <Inline style={styles.action}>{action}</Inline>
+      </Inline>
+      <StatusBanner />
+      <View style={[styles.fill, { marginBottom: bottom }]}>
+        <View style={styles.fill}>{children}</View>
+        {!!footer && <Stack style={styles.footer}>{footer}</Stack>}
+      </View>
+    </Backdrop>
+  );
+}
+
+/** A screen's padded, scrolling content. */
+export function Scroll({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Segments, chips or a search box, which stay in place above a list. */
+export function Toolbar({ children }: { children: ReactNode }) {
+  return (
+    <Stack gap="xs" style={styles.toolbar}>
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { paddingHorizontal: spacing.md, paddingVertical: 12 },
+  action: { minWidth: TOUCH_TARGET },
+  footer: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: 12 },
+  scroll: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+  toolbar: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,62 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { avatarGradients, colors, radius } from '../../theme';
+import { Text } from './Text';
+
+interface Props {
+  name: string;
+  url?: string | null;
+  size?: number;
+  ringed?: boolean;
+}
+
+const initialsOf = (name: string) =>
+  name
+    .trim()
+    .split(/\s+/, 2)
+    .map((word) => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+
+function gradientOf(name: string) {
+  const sum = Array.from(name).reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  return avatarGradients[sum % avatarGradients.length] ?? avatarGradients[0];
+}
+
+export function Avatar({ name, url, size = 44, ringed }: Props) {
+  return (
+    <View aria-hidden>
+      {ringed && <View style={styles.ring} />}
+      <LinearGradient colors={gradientOf(name)} style={[styles.disc, { width: size, height: size }]}>
+        <Text
+          variant="strong"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+        >
+          {initialsOf(name)}
+        </Text>
+        {!!url && (
+          <Image
+            source={url}
+            recyclingKey={url}
+            alt=""
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </LinearGradient>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill, overflow: 'hidden' },
+  ring: {
+    position: 'absolute',
+    inset: -4,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    borderRadius: radius.pill,
+  },
+});

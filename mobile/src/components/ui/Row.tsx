@@ -1,0 +1,133 @@
+import { Children, Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, spacing, tint, type Tone } from '../../theme';
+import { Card } from './Card';
+import { Icon, IconTile, type IconName } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable, type ActionProps } from './Touchable';
+
+interface RowLook {
+  label: string;
+  icon: IconName;
+  tone?: Tone;
+  /** A second line. */
+  note?: string;
+}
+
+export function SectionLabel({ children }: { children: string }) {
+  return (
+    <Text role="heading" variant="label" tone="muted">
+      {children}
+    </Text>
+  );
+}
+
+/** Rows in one card, under a small label. */
+export function RowGroup({ title, children }: { title?: string; children: ReactNode }) {
+  return (
+    <Stack>
+      {!!title && <SectionLabel>{title}</SectionLabel>}
+      <Card style={styles.group}>
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+    </Stack>
+  );
+}
+
+export function Divider() {
+  return <View style={styles.divider} />;
+}
+
+function RowContent({ label, icon, tone, note }: RowLook) {
+  return (
+    <>
+      <IconTile name={icon} tone={tone} />
+      <Stack gap={0} style={styles.words}>
+        <Text variant="strong" tone={tone === 'danger' ? tone : 'text'}>
+          {label}
+        </Text>
+        {!!note && (
+          <Text variant="small" tone="muted">
+            {note}
+          </Text>
+        )}
+      </Stack>
+    </>
+  );
+}
+
+export function Row({
+  label,
+  icon,
+  tone,
+  note,
+  value,
+  style,
+  ...action
+}: RowLook & ActionProps & { value?: string }) {
+  return (
+    <Touchable
+      {...action}
+      label={[label, value, note].filter(Boolean).join(', ')}
+      style={[styles.row, style]}
+    >
+      <RowContent label={label} icon={icon} tone={tone} note={note} />
+      {!!value && (
+        <Text variant="small" tone="muted" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      <Icon name="chevron-forward" size={16} tone="muted" />
+    </Touchable>
+  );
+}
+
+export interface SwitchRowProps extends RowLook, Pick<ActionProps, 'writes' | 'disabled'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The whole row is the switch, so it is easy to hit and is spoken once. */
+export function SwitchRow({ value, onChange, writes, disabled, ...look }: SwitchRowProps) {
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      label={look.label}
+      accessibilityHint={look.note}
+      writes={writes}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <RowContent {...look} />
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={styles.thumb} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 0, padding: 0 },
+  divider: { height: 1, marginHorizontal: 14, backgroundColor: colors.glass },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  words: { flexGrow: 1, flexShrink: 1 },
+  value: { maxWidth: '40%', textAlign: 'right', marginRight: -spacing.xs },
+  track: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: tint(colors.muted, 0.5) },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.accentDeep },
+  thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.text },
+});

@@ -1,0 +1,58 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, spacing } from '../../theme';
+import { IconButton } from './IconButton';
+import { Inline } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A panel over the bottom of the screen, shown for as long as it is rendered. */
+export function Sheet({ title, onClose, children }: Props) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={styles.frame}
+        contentContainerStyle={styles.panel}
+      >
+        <View
+          role="dialog"
+          aria-label={title}
+          style={[styles.content, { paddingBottom: bottom + spacing.md }]}
+        >
+          <Inline justify="space-between">
+            <Text role="heading" variant="subheading" numberOfLines={3}>
+              {title}
+            </Text>
+            <IconButton plain icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
+          </Inline>
+          <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'flex-end', marginBottom: 0 },
+  panel: {
+    maxHeight: '88%',
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  content: { flexShrink: 1, gap: spacing.xs, padding: spacing.md },
+});

@@ -1,0 +1,105 @@
+import { checkInput } from '@cuetown/contract';
+import { useRef, useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { messageOf, replyOf } from '../utils/failure';
+
+type Faults = Record<string, string | false | undefined>;
+
+interface FormPlan<Values, Dto, Result> {
+  /** The contract's class, whose rules the server applies too. */
+  dto: new () => Dto;
+  defaults: Values;
+  /** Makes the request from what the fields hold, where the two differ. Numbers may stay as typed. */
+  toInput?: (values: Values) => { [Name in keyof Dto]?: unknown };
+  /** Faults that show only before `toInput`, by the form's own field names. */
+  check?: (values: Values) => Faults;
+  /** The field under which a request field's fault appears, where their names differ. */
+  shownAt?: { [Name in keyof Dto]?: keyof Values & string };
+  submit: (dto: Dto, values: Values) => Promise<Result>;
+  onSaved?: (result: Result, dto: Dto) => unknown;
+}
+
+export interface DtoForm<Values extends FieldValues> extends UseFormReturn<Values> {
+  /** Checks and sends, once however often it is called. */
+  save: () => void;
+  isSaving: boolean;
+  hasChanges: boolean;
+  /** What the last try threw. */
+  failure: unknown;
+  /** A fault that belongs to no field. */
+  generalFault?: string;
+  wasSaved: () => boolean;
+}
+
+const GENERAL = 'root';
+
+export function useDtoForm<Values extends FieldValues, Dto extends object, Result>(
+  plan: FormPlan<Values, Dto, Result>,
+): DtoForm<Values> {
+  const stage = useRef<'editing' | 'saving' | 'saved'>('editing');
+  const [last, setLast] = useState<{ failure?: unknown; generalFault?: string }>({});
+
+  const parse = (values: Values) => checkInput(plan.dto, plan.toInput?.(values) ?? values);
+  const placeFaults = (faults: Faults) =>
+    Object.entries(faults).flatMap(([name, message]) => {
+      const field = plan.shownAt?.[name as keyof Dto] ?? name;
+      return message ? [[field in plan.defaults ? field : GENERAL, { type: 'rule', message }] as const] : [];
+    });
+  const faultsOf = (values: Values) => [
+    ...placeFaults(parse(values).faults),
+    ...placeFaults(plan.check?.(values) ?? {}),
+  ];
+
+  const form = useForm<Values>({
+    defaultValues: plan.defaults as DefaultValues<Values>,
+    resolver(values) {
+      const faults = faultsOf(values).filter(([field]) => field !== GENERAL);
+      return faults.length > 0
+        ? { values: {}, errors: Object.fromEntries(faults) as FieldErrors<Values> }
+        : { values, errors: {} };
+    },
+  });
+
+  async function send(values: Values) {
+    const generalFault = faultsOf(values)[0]?.[1].message;
+    setLast({ generalFault });
+    if (generalFault) return;
+    try {
+      const { dto } = parse(values);
+      const result = await plan.submit(dto, values);
+      stage.current = 'saved';
+      await plan.onSaved?.(result, dto);
+    } catch (failure) {
+      const faults = placeFaults(replyOf(failure)?.fields ?? { [GENERAL]: messageOf(failure) });
+      for (const [field, fault] of faults)
+        if (field !== GENERAL) form.setError(field as Path<Values>, fault, { shouldFocus: true });
+      setLast({ failure, generalFault: faults.find(([field]) => field === GENERAL)?.[1].message });
+    }
+  }
+
+  function save() {
+    if (stage.current === 'saving') return;
+    stage.current = 'saving';
+    void form
+      .handleSubmit(send)()
+      .finally(() => stage.current === 'saving' && (stage.current = 'editing'));
+  }
+
+  const { isSubmitting, isDirty } = form.formState;
+  return {
+    ...form,
+    failure: undefined,
+    ...last,
+    save,
+    isSaving: isSubmitting,
+    hasChanges: isDirty,
+    wasSaved: () => stage.current === 'saved',
+  };
+}

@@ -1,0 +1,37 @@
+import type { GeoPoint } from '@cuetown/contract';
+import { useTranslation } from 'react-i18next';
+import { positionService } from '../services/position.service';
+import { usePlaceStore, usePositionStore } from '../store/placeStore';
+import { useMe } from './useProfile';
+
+export interface Origin {
+  /** For query keys. It names the origin and holds no coordinates, so a cached list outlives GPS drift. */
+  key: string;
+  /** The point to send, or nothing, with which the server measures from the home area. */
+  resolve: () => Promise<GeoPoint | undefined>;
+}
+
+export function useOrigin(): Origin {
+  const place = usePlaceStore((state) => state.place);
+  return {
+    key: place.kind === 'city' ? `city:${place.city.id}` : place.kind,
+    async resolve() {
+      if (place.kind === 'position') return (await positionService.current()) ?? undefined;
+      return place.kind === 'city' ? place.city.point : undefined;
+    },
+  };
+}
+
+/** The place being browsed, as far as it is known now: its name for a header, and its point for a map. */
+export function useBrowsedPlace(): { label: string; point?: GeoPoint } {
+  const { t } = useTranslation();
+  const place = usePlaceStore((state) => state.place);
+  const position = usePositionStore((state) => state.position);
+  const { data: me } = useMe();
+  if (place.kind === 'city') return { label: place.city.name, point: place.city.point };
+  if (place.kind === 'home') return { label: me?.homeLabel || t('location.home'), point: me?.homePoint };
+  return {
+    label: t(position === null ? 'location.noPosition' : 'location.position'),
+    point: position ?? me?.homePoint,
+  };
+}

@@ -1,0 +1,25 @@
+import type { MyProfile } from '@cuetown/contract';
+import { useQuery } from '@tanstack/react-query';
+import { queryClient } from '../services/queryCache';
+import { sessionService } from '../services/session.service';
+import { usersService } from '../services/users.service';
+import { currentSession } from '../store/sessionStore';
+import { useWrite } from './useWrite';
+
+export const useMe = () =>
+  useQuery({ queryKey: ['me'], queryFn: usersService.me, meta: { stored: 'always' } });
+
+async function remember(profile: MyProfile): Promise<void> {
+  if (profile.id !== currentSession()?.userId) return;
+  queryClient.setQueryData(['me'], profile);
+  await sessionService.update({ hasProfile: true });
+}
+
+/** A name, a photo or a home area shows in every kind of list. */
+const useProfileWrite = <Input = void>(send: (input: Input) => Promise<MyProfile>) =>
+  useWrite({ send, refreshes: 'all', onSuccess: remember });
+
+export const useSetUpProfile = () => useProfileWrite(usersService.setUp);
+export const useEditProfile = () => useProfileWrite(usersService.edit);
+export const useOfferGame = () => useProfileWrite(usersService.offerGame);
+export const useWithdrawGame = () => useProfileWrite(usersService.withdrawGame);

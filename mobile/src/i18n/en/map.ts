@@ -1,0 +1,1 @@
+export const map = { panes: { places: 'Places', players: 'Players', teams: 'Teams' } } as const;

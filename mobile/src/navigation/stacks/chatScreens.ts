@@ -1,0 +1,11 @@
+import type { Screens } from '../../utils/routes';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Conversation: { id: string };
+    }
+  }
+}
+
+export const chatScreens: Screens = {};

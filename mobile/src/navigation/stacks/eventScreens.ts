@@ -1,0 +1,13 @@
+import type { BusinessSummary, VenueSummary } from '@cuetown/contract';
+import type { Screens } from '../../utils/routes';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      EventDetail: { id: string };
+      EventForm: { id?: string; venue?: VenueSummary; business?: BusinessSummary } | undefined;
+    }
+  }
+}
+
+export const eventScreens: Screens = {};

@@ -1,0 +1,42 @@
+import type { LegalDocumentName } from '@cuetown/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Inline, Text, Touchable } from '../../components/ui';
+import { TOUCH_TARGET } from '../../theme';
+
+export function Consent() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const linkTo = (name: LegalDocumentName) => (
+    <Touchable
+      role="link"
+      label={t(`auth.legal.${name}`)}
+      onPress={() => navigation.navigate('Legal', { name })}
+      style={styles.link}
+    >
+      <Text variant="captionStrong" tone="accent" centred>
+        {t(`auth.legal.${name}`)}
+      </Text>
+    </Touchable>
+  );
+  return (
+    <View>
+      <Text variant="caption" tone="muted" centred>
+        {t('auth.consent')}
+      </Text>
+      <Inline justify="center" gap="xs" style={styles.links}>
+        {linkTo('terms')}
+        <Text variant="caption" tone="muted">
+          {t('auth.and')}
+        </Text>
+        {linkTo('privacy')}
+      </Inline>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { marginVertical: -12 },
+  link: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+});

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { StatusBanner } from '../../components/layout';
+import { Ball, Button, Card, IconTile, Inline, Stack, Text } from '../../components/ui';
+import { colors, spacing } from '../../theme';
+import type { ScreenProps } from '../../utils/routes';
+import { Consent } from './Consent';
+
+const PROMISES = ['people', 'map', 'trophy'] as const;
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const { t } = useTranslation();
+  return (
+    <SafeAreaView style={styles.ground}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+          <Defs>
+            <RadialGradient id="lamp" cx={50} cy={20} r={48} gradientUnits="userSpaceOnUse">
+              <Stop offset={0} stopColor={colors.accentDeep} stopOpacity={0.45} />
+              <Stop offset={1} stopColor={colors.accentDeep} stopOpacity={0} />
+            </RadialGradient>
+          </Defs>
+          <Rect width={100} height={100} fill="url(#lamp)" />
+        </Svg>
+      </View>
+      <StatusBanner />
+      <ScrollView contentContainerStyle={styles.content}>
+        <Stack gap="lg" justify="center" style={styles.pitch}>
+          <Stack gap="md">
+            <Inline gap="xs" justify="center" align="flex-end">
+              <Ball game="snooker" size={64} />
+              <Ball game="eightBall" size={108} />
+              <Ball game="nineBall" size={64} />
+            </Inline>
+            <Text variant="heading" centred>
+              {t('common.appName')}
+            </Text>
+          </Stack>
+          <Text role="heading" variant="title" centred>
+            {t('auth.headline')}
+            {'\n'}
+            <Text variant="title" tone="accent">
+              {t('auth.headlineEnd')}
+            </Text>
+          </Text>
+          <Card style={styles.promises}>
+            {PROMISES.map((icon) => (
+              <Inline key={icon} gap={12}>
+                <IconTile name={icon} />
+                <Text>{t(`auth.promises.${icon}`)}</Text>
+              </Inline>
+            ))}
+          </Card>
+        </Stack>
+        <Stack gap={14}>
+          <Button
+            label={t('auth.signUp')}
+            onPress={() => navigation.navigate('Password', { mode: 'signUp' })}
+          />
+          <Button
+            variant="outline"
+            label={t('auth.signIn')}
+            onPress={() => navigation.navigate('Password', { mode: 'signIn' })}
+          />
+          <Consent />
+        </Stack>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+  pitch: { flexGrow: 1 },
+  promises: { gap: 14 },
+});

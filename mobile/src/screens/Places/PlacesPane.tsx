@@ -1,0 +1,3 @@
+export function PlacesPane() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TeamsPane() {
+  return null;
+}

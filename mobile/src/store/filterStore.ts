@@ -1,0 +1,18 @@
+import { useShallow } from 'zustand/react/shallow';
+import { createAccountStore } from './accountStore';
+
+const useFilterStore = createAccountStore<Record<string, object>>('filters', {});
+
+/** A list's remembered filters. Other screens can `set` them before opening the list. */
+export function rememberedFilters<Filters extends object>(list: string, defaults: Filters) {
+  return {
+    defaults,
+    useValues: (): Filters => useFilterStore(useShallow((all) => ({ ...defaults, ...all[list] }))),
+    set: (change: Partial<Filters>) =>
+      void useFilterStore.setState((all) => ({ [list]: { ...all[list], ...change } })),
+  };
+}
+
+export const MAP_PANES = ['places', 'players', 'teams'] as const;
+
+export const mapTab = rememberedFilters<{ pane: (typeof MAP_PANES)[number] }>('mapTab', { pane: 'places' });

@@ -1,0 +1,18 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { messageOf } from './failure';
+
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+function show(type: 'success' | 'error', text: string, seconds: number, action?: ToastAction): void {
+  Toast.show({ type, text1: text, visibilityTime: seconds * 1000, props: { action } });
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+export const toast = {
+  done: (text: string, action?: ToastAction) => show('success', text, action ? 12 : 3, action),
+  failed: (error: unknown, action?: ToastAction) => show('error', messageOf(error), action ? 12 : 6, action),
+};
