@@ -1,0 +1,23 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { resolve } from 'node:path';
+import express from 'express';
+import { EXPO_ENV } from '../../dev/expo.js';
+
+const WEB_BUILD = resolve('mobile/dev/dist');
+
+export default function buildForBrowser() {
+  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
+    cwd: 'mobile/dev',
+    env: { ...process.env, ...EXPO_ENV },
+  });
+}
+
+export async function serveWebBuild() {
+  const site = express()
+    .use(express.static(WEB_BUILD, { dotfiles: 'allow' }))
+    .use((_, response) => response.sendFile('index.html', { root: WEB_BUILD }))
+    .listen(0, '127.0.0.1');
+  await once(site, 'listening');
+  return { url: `http://127.0.0.1:${site.address().port}`, close: () => site.close() };
+}

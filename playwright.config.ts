@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './dev/chromium.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/web-build.ts',
+  build: { external: ['**/dist/**'] },
+  reporter: 'list',
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: !!process.env.CI,
+  use: { launchOptions: chromiumOptions(), actionTimeout: 20_000 },
+});
