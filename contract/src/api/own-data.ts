@@ -1,3 +1,5 @@
+import { Email, Flag, idRule, Instant, ListOf } from '../rules/fields.js';
+
 /** The kinds that My content lists. */
 export const CONTENT_KINDS = [
   'post',
@@ -12,3 +14,70 @@ export const CONTENT_KINDS = [
   'practice',
 ] as const;
 export type ContentKind = (typeof CONTENT_KINDS)[number];
+
+/** The kinds whose deletion can be undone, for `UNDO_SECONDS`. */
+export const UNDOABLE_KINDS: readonly ContentKind[] = ['post', 'comment', 'listing'];
+
+/** How many items can be named in one request, and so how large a deletion can be undone. */
+export const CHOSEN_ITEMS = { min: 1, max: 2000 } as const;
+
+export const offersUndo = (kind: ContentKind, count: number): boolean =>
+  UNDOABLE_KINDS.includes(kind) && count <= CHOSEN_ITEMS.max;
+
+export type ContentCounts = Record<ContentKind, number>;
+
+export interface OwnItem {
+  id: string;
+  createdAt: string;
+  /** The user's own words, or ''. */
+  text: string;
+  thumbnailUrl: string | null;
+  /** The post, conversation or other thing that a tap opens. */
+  opensId: string | null;
+}
+
+export class OlderThanQuery {
+  @Instant({ optional: true }) before?: string;
+}
+
+export interface CountedContent {
+  count: number;
+  /** Deleting with this takes the items counted, and none made since. */
+  before: string;
+}
+
+/** Either the chosen `ids`, or everything made `before` a moment. */
+export class DeleteContentDto extends OlderThanQuery {
+  @ListOf(idRule, CHOSEN_ITEMS, {
+    optional: true,
+    also: (_, dto) => dto.before !== undefined && 'Send ids or before, not both',
+  })
+  ids?: string[];
+}
+
+export interface DeletedContent {
+  count: number;
+  /** What to restore for Undo. Empty where there is no Undo. */
+  undoIds: string[];
+}
+
+export class RestoreContentDto {
+  @ListOf(idRule, CHOSEN_ITEMS) ids!: string[];
+}
+
+export class DeleteAccountDto {
+  /** "Also erase my messages". Otherwise the other person keeps their text, under "Deleted user". */
+  @Flag({ optional: true }) eraseMessages?: boolean;
+}
+
+export class DeletionLinkDto {
+  @Email() email!: string;
+}
+
+export interface AccountDeletionReply {
+  purgeAt: string;
+  /** Whether signing in until then offers "Keep my account". */
+  canBeKept: boolean;
+}
+
+export const archiveName = (date: string): string => `cuetown-data-${date}.zip`;

@@ -1,0 +1,35 @@
+import { AUTH_LIMITS, type AccountDeletionReply } from '@cuetown/contract';
+import { DateTime } from 'luxon';
+
+export function deletionLetter({ purgeAt, canBeKept }: AccountDeletionReply) {
+  const moment = DateTime.fromISO(purgeAt, { zone: 'utc', locale: 'en' }).toFormat(
+    "d MMMM yyyy 'at' HH:mm 'UTC'",
+  );
+  const closed = `Your profile and content are hidden, and every device is signed out. The account will be erased for good on ${moment}.`;
+  return {
+    subject: canBeKept ? 'Your Cuetown account is being deleted' : 'A moderator deleted your Cuetown account',
+    paragraphs: [
+      closed,
+      canBeKept
+        ? 'If you change your mind before then, or this was not you, sign in to the app and choose "Keep my account". Event seats, team captaincy and cancelled events do not come back.'
+        : 'Signing in does not bring it back. If you think that this decision was wrong, write to us.',
+    ],
+  };
+}
+
+export const deletionLinkLetter = (url: string) => ({
+  subject: 'Confirm deleting your Cuetown account',
+  paragraphs: [
+    'Open the link to see what deleting your account will do, and to confirm it.',
+    `It works for ${AUTH_LIMITS.codeMinutes} minutes. If you did not ask for it, ignore this e-mail and your account stays as it is.`,
+  ],
+  action: { label: 'Review and confirm', url },
+});
+
+export const noAccountLetter = {
+  subject: 'No Cuetown account has this address',
+  paragraphs: [
+    'Someone asked to delete the Cuetown account of this address, but there is none, so there is nothing to delete.',
+    'If that was you, you may have signed up with another address.',
+  ],
+};
