@@ -1,5 +1,7 @@
 import type { MyProfile } from '@cuetown/contract';
 import { useQuery } from '@tanstack/react-query';
+import type { LocalMedia } from '../platform/files';
+import { mediaService } from '../services/media.service';
 import { queryClient } from '../services/queryCache';
 import { sessionService } from '../services/session.service';
 import { usersService } from '../services/users.service';
@@ -23,3 +25,10 @@ export const useSetUpProfile = () => useProfileWrite(usersService.setUp);
 export const useEditProfile = () => useProfileWrite(usersService.edit);
 export const useOfferGame = () => useProfileWrite(usersService.offerGame);
 export const useWithdrawGame = () => useProfileWrite(usersService.withdrawGame);
+
+/** A photo just picked, the URL of the saved one, or none. */
+export type ProfilePhoto = LocalMedia | string | null;
+
+export async function photoUrlFor(photo: ProfilePhoto): Promise<string | null> {
+  return photo === null || typeof photo === 'string' ? photo : (await mediaService.upload(photo)).url;
+}

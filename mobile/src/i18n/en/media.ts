@@ -1,5 +1,7 @@
 export const media = {
   addPhoto: 'Add a photo',
+  changePhoto: 'Change photo',
+  removePhoto: 'Remove photo',
   takePhoto: 'Take a photo',
   choosePhoto: 'Choose from library',
   cameraDenied: "Cuetown may not use the camera. Allow it in your phone's settings, or choose a photo.",

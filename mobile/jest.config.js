@@ -1,0 +1,21 @@
+const SHIPPED_AS_SOURCE = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'color',
+  'standard-navigation',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native-modules.ts'],
+    transformIgnorePatterns: [`node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`],
+  })),
+};
