@@ -1,0 +1,151 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { addressOf, type FormMedia } from '../../hooks/useUploads';
+import type { LocalMedia } from '../../platform/files';
+import { showMenu } from '../../store/dialogStore';
+import { colors, glass, radius, spacing, TOUCH_TARGET } from '../../theme';
+import { messageOf } from '../../utils/failure';
+import { pickPhotos } from '../../utils/photos';
+import { formatLength, pickVideo } from '../../utils/videos';
+import { Icon, Inline, ProgressBar, Text, Touchable } from '../ui';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+interface Props<Values extends FieldValues> extends FieldProps<Values> {
+  /** The most photos that it takes. */
+  limit: number;
+  /** Offers one video in place of the photos. */
+  allowVideo?: boolean;
+  /** From `useUploads`. */
+  progress?: number;
+  /** Says when picked files are being prepared. A form sent meanwhile would go without them. */
+  onPreparing?: (isPreparing: boolean) => void;
+}
+
+/** Holds a `FormMedia[]`, which `useUploads` sends. */
+export function MediaField<Values extends FieldValues>({
+  control,
+  name,
+  limit,
+  allowVideo,
+  progress,
+  onPreparing,
+  ...frame
+}: Props<Values>) {
+  const { t } = useTranslation();
+  const { field, fieldState, formState } = useController({ control, name });
+  const [picking, setPicking] = useState<{ isBusy?: boolean; fault?: string }>({});
+  const items: FormMedia[] = field.value;
+  const room = items.some(({ kind }) => kind === 'video') ? 0 : limit - items.length;
+  const offersVideo = allowVideo && items.length === 0;
+  const addLabel = t(offersVideo ? 'posts.media.addEither' : 'media.addPhoto');
+  const isLocked = formState.isSubmitting || picking.isBusy;
+
+  const adding = (pick: () => Promise<LocalMedia[]>) => async () => {
+    setPicking({ isBusy: true });
+    onPreparing?.(true);
+    try {
+      field.onChange([...items, ...(await pick())]);
+      setPicking({});
+    } catch (error) {
+      setPicking({ fault: messageOf(error) });
+    }
+    onPreparing?.(false);
+  };
+  const offerSources = () =>
+    showMenu(addLabel, [
+      { label: t('media.takePhoto'), icon: 'camera', onPress: adding(() => pickPhotos('camera')) },
+      { label: t('media.choosePhoto'), icon: 'images', onPress: adding(() => pickPhotos('library', room)) },
+      offersVideo && { label: t('posts.media.chooseVideo'), icon: 'videocam', onPress: adding(pickVideo) },
+    ]);
+
+  return (
+    <FieldFrame {...frame} fault={picking.fault ?? fieldState.error?.message}>
+      <Inline wrap>
+        {items.map((item, index) => (
+          <View key={addressOf(item)} style={styles.tile}>
+            <Preview
+              item={item}
+              label={t('media.photoOf', { number: String(index + 1), total: String(items.length) })}
+            />
+            <Touchable
+              label={t(`posts.media.remove.${item.kind}`, { number: String(index + 1) })}
+              disabled={isLocked}
+              onPress={() => field.onChange(items.filter((other) => other !== item))}
+              style={styles.remove}
+            >
+              <View style={styles.cross}>
+                <Icon name="close" size={16} />
+              </View>
+            </Touchable>
+          </View>
+        ))}
+        {room > 0 && (
+          <Touchable
+            label={addLabel}
+            disabled={isLocked}
+            onPress={offerSources}
+            style={[styles.tile, styles.add]}
+          >
+            {picking.isBusy ? (
+              <ActivityIndicator aria-hidden color={colors.accent} />
+            ) : (
+              <Icon name="add" size={28} tone="accent" />
+            )}
+          </Touchable>
+        )}
+      </Inline>
+      {progress !== undefined && (
+        <>
+          <ProgressBar fraction={progress} label={t('posts.media.uploading')} />
+          <Text variant="captionStrong" tone="accent">
+            {t('posts.media.uploaded', { percent: String(Math.round(progress * 100)) })}
+          </Text>
+        </>
+      )}
+    </FieldFrame>
+  );
+}
+
+function Preview({ item, label }: { item: FormMedia; label: string }) {
+  const { t } = useTranslation();
+  if (item.kind === 'photo') {
+    const source = 'url' in item ? item.thumbnailUrl : item.uri;
+    return <Image source={source} accessibilityLabel={label} style={StyleSheet.absoluteFill} />;
+  }
+  return (
+    <>
+      <Icon name="videocam" size={24} tone="accent" />
+      <Text variant="captionStrong">
+        {item.durationSec ? formatLength(item.durationSec) : t('posts.media.video')}
+      </Text>
+    </>
+  );
+}
+
+const TILE = 83;
+
+const styles = StyleSheet.create({
+  tile: {
+    ...glass,
+    width: TILE,
+    height: TILE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.button,
+    overflow: 'hidden',
+  },
+  add: { borderStyle: 'dashed', borderColor: colors.accent },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'flex-end',
+    padding: spacing.xs,
+  },
+  cross: { padding: spacing.xs, borderRadius: radius.pill, backgroundColor: colors.scrim },
+});
