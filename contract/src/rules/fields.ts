@@ -45,7 +45,7 @@ export const idRule: FieldRule = {
 
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
-const numberRule = ({ min = 0, max }: Range, whole: boolean): FieldRule => ({
+export const numberRule = ({ min = 0, max }: Range, whole: boolean): FieldRule => ({
   schema: { type: whole ? 'integer' : 'number', minimum: min, maximum: max },
   tidy: ifText((typed) => {
     const text = typed.normalize('NFKC').trim();

@@ -1,10 +1,11 @@
-import type { GameType, VenueType } from '@cuetown/contract';
+import type { GameType, TableCounts, VenueType, WeeklyHours } from '@cuetown/contract';
 import { Column, Entity, Index } from 'typeorm';
-import { Created, Reference, SpotColumn } from '../../common/columns.js';
+import { Created, InstantColumn, Reference, SpotColumn } from '../../common/columns.js';
 import { User } from '../../users/entities/user.entity.js';
 
 @Entity('venues')
 @Index(['lat', 'lon'])
+@Index(['nameKey', 'lat'])
 export class VenueEntity extends Created {
   @Column('text') name!: string;
   /** The name as `foldText` gives it, for search and the duplicate check. */
@@ -17,6 +18,12 @@ export class VenueEntity extends Created {
   @Column('text', { default: '' }) address!: string;
   @Column('int', { nullable: true }) tablesCount!: number | null;
   @Column('text', { array: true, default: '{}' }) gameTypes!: GameType[];
+  @Column('jsonb', { default: {} }) tables!: TableCounts;
+  @Column('text', { default: '' }) rateNote!: string;
+  @Column('jsonb', { default: {} }) hours!: WeeklyHours;
+  /** The hours as `openSpans` gives them, for "Open now". */
+  @Column('int4multirange', { default: '{}' }) openMinutes!: string;
+  @InstantColumn({ nullable: true }) confirmedAt!: Date | null;
   @Index() @Column('text', { nullable: true }) sourceOsmId!: string | null;
   @Index() @Reference(() => User, { nullable: true }) createdBy!: string | null;
 }
