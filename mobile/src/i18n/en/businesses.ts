@@ -1,1 +1,53 @@
-export const businesses = {} as const;
+export const businesses = {
+  mine: 'My business',
+  create: 'Create a business',
+  edit: 'Edit business',
+  options: 'Business options',
+  categories: {
+    hall: 'Pool hall',
+    club: 'Club',
+    bar: 'Bar',
+    instructor: 'Instructor',
+    organizer: 'Event organiser',
+    shop: 'Shop',
+    other: 'Other',
+  },
+  empty: {
+    title: 'No business yet',
+    text: 'Run a hall, teach, sell or organise? A business profile takes your updates and events to local players.',
+  },
+  form: {
+    title: 'New business',
+    submit: 'Create business',
+    name: 'Business name',
+    category: 'Category',
+    description: 'Description',
+    venue: 'Linked venue',
+    venueHint: 'Its card will link to your business. This does not let you edit the venue.',
+    contactNote: 'Contact note',
+    contactHint: 'How players reach you. Everyone can read it.',
+  },
+  owner: 'Owner',
+  contact: 'Contact',
+  updates: {
+    tab: 'Updates',
+    create: 'Post an update',
+    emptyTitle: 'No updates yet',
+    emptyText: 'News from this business will show here.',
+    emptyOwnText: "Post the first one. It reaches local players' feeds under your badge.",
+  },
+  events: {
+    tab: 'Events',
+    create: 'Create event',
+    emptyTitle: 'No upcoming events',
+    emptyText: 'Events that this business runs will show here.',
+    emptyOwnText: 'Create the first one. It is listed for local players under your badge.',
+  },
+  delete: {
+    action: 'Delete business',
+    title: 'Delete {{name}}?',
+    message:
+      'Its profile and its updates go for good. Its upcoming events are cancelled, and everyone who joined them is told.',
+    done: 'Business deleted',
+  },
+} as const;

@@ -1,0 +1,42 @@
+import type { Business, BusinessSummary, CreateBusinessDto } from '@cuetown/contract';
+import { useQuery } from '@tanstack/react-query';
+import { i18n } from '../i18n';
+import { businessesService } from '../services/businesses.service';
+import { forgetUnshown, patchCached } from './cache';
+import { deleteContent } from './deleteContent';
+import { useClientId } from './useClientId';
+import { useList } from './useList';
+import { useWrite } from './useWrite';
+
+/** Posts and events carry a business's badge. */
+const SHOWN_IN = ['businesses', 'posts', 'events'] as const;
+
+export const useMyBusinesses = () => useList(['businesses', 'mine'], businessesService.list);
+
+export const useBusinessesAt = (venueId: string) =>
+  useList(['businesses', 'at', venueId], (page) => businessesService.list(page, venueId));
+
+export const useBusiness = (id: string) =>
+  useQuery({ queryKey: ['businesses', id], queryFn: () => businessesService.read(id) });
+
+/** Edits the business with this id, or creates one. */
+export function useSaveBusiness(id?: string) {
+  const clientId = useClientId();
+  return useWrite({
+    send: (dto: CreateBusinessDto) =>
+      id ? businessesService.edit(id, dto) : businessesService.create({ ...dto, clientId }),
+    refreshes: SHOWN_IN,
+    onSuccess: (saved) => patchCached<Business>('businesses', saved.id, () => saved),
+  });
+}
+
+export const deleteBusiness = ({ id, name }: BusinessSummary, onConfirmed: () => void) =>
+  deleteContent({
+    title: i18n.t('businesses.delete.title', { name }),
+    message: i18n.t('businesses.delete.message'),
+    ids: [id],
+    from: [...SHOWN_IN, 'tonight'],
+    send: () => businessesService.delete(id).then(() => forgetUnshown(SHOWN_IN)),
+    doneText: i18n.t('businesses.delete.done'),
+    onConfirmed,
+  });

@@ -1,0 +1,46 @@
+import type { LogPracticeDto, PracticeSession, PracticeWeek } from '@cuetown/contract';
+import { i18n } from '../i18n';
+import { practiceService } from '../services/practice.service';
+import { monday, today } from '../utils/weeks';
+import { patchCached } from './cache';
+import { deleteContent } from './deleteContent';
+import { useClientId } from './useClientId';
+import { useList } from './useList';
+import { useWrite } from './useWrite';
+
+export const usePracticeSessions = () => useList(['practice', 'sessions'], practiceService.list);
+
+export const usePracticeWeeks = () =>
+  useList(['practice', 'weeks'], (page) => practiceService.weeks(page, today()));
+
+/** Undefined until it is known. A total that was cached last week is never taken for this week's. */
+export function useThisWeek(): PracticeWeek | undefined {
+  const { items, query } = usePracticeWeeks();
+  const id = monday();
+  return query.data
+    ? (items.find((week) => week.id === id) ?? { id, minutes: 0, sessionCount: 0 })
+    : undefined;
+}
+
+export const useThisWeekMinutes = (): number | undefined => useThisWeek()?.minutes;
+
+/** Edits the session with this id, or logs one. */
+export function useSavePractice(id?: string) {
+  const clientId = useClientId();
+  return useWrite({
+    send: (dto: LogPracticeDto) =>
+      id ? practiceService.edit(id, dto) : practiceService.log({ ...dto, clientId }),
+    refreshes: ['practice'],
+    onSuccess: (saved) => patchCached<PracticeSession>('practice', saved.id, () => saved),
+  });
+}
+
+export const deletePractice = ({ id, minutes }: PracticeSession) =>
+  deleteContent({
+    title: i18n.t('practice.delete.title'),
+    message: i18n.t('practice.delete.message', { count: minutes }),
+    ids: [id],
+    from: ['practice'],
+    send: () => practiceService.delete(id),
+    doneText: i18n.t('practice.delete.done'),
+  });
