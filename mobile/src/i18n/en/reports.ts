@@ -1,1 +1,33 @@
-export const reports = {} as const;
+export const reports = {
+  titles: {
+    user: 'Report player',
+    post: 'Report post',
+    comment: 'Report comment',
+    listing: 'Report listing',
+    event: 'Report event',
+    message: 'Report message',
+    venue: 'Report venue',
+    team: 'Report team',
+    business: 'Report business',
+  },
+  reason: 'What is wrong?',
+  reasons: {
+    wrongDetails: { label: 'Wrong details', note: 'The name, pin, tables or hours' },
+    closedDown: { label: 'Closed down', note: 'Shut for good, or has no tables' },
+    spam: { label: 'Spam', note: 'Adverts or repeated content' },
+    abuse: { label: 'Abuse', note: 'Harassment, hate or sexual content' },
+    scam: { label: 'Scam', note: 'Fraud, or posing as someone else' },
+    other: { label: 'Something else', note: 'Tell us in the note' },
+  },
+  note: 'Note (optional)',
+  noteHint: 'Only moderators read this.',
+  messageContext: 'Moderators will see this message and the few before it.',
+  send: 'Send report',
+  sent: {
+    title: 'Report sent',
+    text: 'A moderator will look at it, and can remove it or suspend the account. The person you reported is not told who did.',
+    venueText:
+      'A moderator will look at it, and can correct or remove the venue. Thank you for keeping the map right.',
+    danger: 'If anyone is in danger, call your local emergency number.',
+  },
+} as const;

@@ -1,4 +1,5 @@
 import type { ReportTargetKind } from '@cuetown/contract';
+import { ReportScreen } from '../../screens/Report/ReportScreen';
 import type { Screens } from '../../utils/routes';
 
 declare global {
@@ -9,4 +10,4 @@ declare global {
   }
 }
 
-export const reportScreens: Screens = {};
+export const reportScreens: Screens = { Report: ReportScreen };
