@@ -1,0 +1,102 @@
+import { METRES_PER_DEGREE, metresBetween, type GeoPoint } from '@cuetown/contract';
+import { placeKey } from './placeKey';
+
+export interface City {
+  id: string;
+  name: string;
+  /** Its region and country. */
+  area: string;
+  point: GeoPoint;
+}
+
+interface Entry {
+  city: City;
+  thousands: number;
+  /** Every name that finds the city, its own first: `|munich|munchen|`. */
+  keys: string;
+  /** The words of its region and country, each after a space. */
+  areaWords: string;
+}
+
+/** As `scripts/geodata/cities.ts` writes it. `keys` is left out when it is the name in lower case. */
+interface CityFile {
+  areas: [name: string, words: string][];
+  cities: [
+    id: number,
+    name: string,
+    area: number,
+    lat: number,
+    lon: number,
+    thousands: number,
+    keys?: string,
+  ][];
+}
+
+const MOST_RESULTS = 20;
+const NEAR_METRES = 100_000;
+
+let loaded: Entry[] | undefined;
+
+function load(): Entry[] {
+  // An import would build the list at start-up.
+  const { areas, cities } = require('../data/cities.json') as CityFile;
+  return cities.map(([id, name, areaIndex, lat, lon, thousands, keys = name.toLowerCase()]) => {
+    const [area = '', words = ''] = areas[areaIndex] ?? [];
+    const city = { id: String(id), name, area, point: { lat, lon } };
+    return { city, thousands, keys: `|${keys}|`, areaWords: ` ${words}` };
+  });
+}
+
+const entries = () => (loaded ??= load());
+
+/** Largest first. */
+export const allCities = (): City[] => entries().map(({ city }) => city);
+
+/** How well a name fits, as a factor on the city's size: "york" gives York, then New York. */
+function nameWeight(keys: string, name: string): number {
+  if (keys.startsWith(`|${name}|`)) return 30;
+  if (keys.includes(`|${name}|`)) return 1.5;
+  if (keys.startsWith(`|${name}`)) return 1;
+  if (keys.slice(0, keys.indexOf('|', 1)).includes(` ${name}`)) return 0.3;
+  return keys.includes(`|${name}`) ? 0.02 : 0;
+}
+
+/** Best first. The text is the start of a city's name, with or without its region or country after it. */
+export function searchCities(text: string): City[] {
+  const words = placeKey(text).split(' ');
+  const [firstWord] = words;
+  if (!firstWord) return [];
+  const readings = words.map((_, last) => ({
+    name: words.slice(0, last + 1).join(' '),
+    area: words.slice(last + 1),
+  }));
+  const weightOf = ({ keys, areaWords }: Entry) =>
+    Math.max(
+      ...readings.map(({ name, area }) => {
+        const isWhole = !area.length || keys.includes(`|${name}|`) || keys.startsWith(`|${name} `);
+        return isWhole && area.every((word) => areaWords.includes(` ${word}`)) ? nameWeight(keys, name) : 0;
+      }),
+    );
+  return entries()
+    .filter(({ keys }) => keys.includes(firstWord))
+    .map((entry) => ({ city: entry.city, score: weightOf(entry) * entry.thousands }))
+    .filter(({ score }) => score > 0)
+    .sort((a, b) => b.score - a.score)
+    .slice(0, MOST_RESULTS)
+    .map(({ city }) => city);
+}
+
+export const findCity = (name: string): City | undefined => searchCities(name)[0];
+
+/** The city that a point belongs to, if one is within 100 km. A large city reaches further than its suburbs do. */
+export function nearestCity(point: GeoPoint): City | undefined {
+  return entries()
+    .filter(({ city }) => Math.abs(city.point.lat - point.lat) * METRES_PER_DEGREE <= NEAR_METRES)
+    .map(({ city, thousands }) => ({
+      city,
+      metres: metresBetween(city.point, point),
+      reach: Math.cbrt(thousands),
+    }))
+    .filter(({ metres }) => metres <= NEAR_METRES)
+    .sort((a, b) => a.metres / a.reach - b.metres / b.reach)[0]?.city;
+}
