@@ -6,23 +6,29 @@ import { User } from '../../users/entities/user.entity.js';
 import { VenueEntity } from '../../venues/entities/venue.entity.js';
 
 @Entity('events')
-@Index(['venueId', 'startsAt'])
+@Index(['venueId', 'endsAt'])
+@Index(['organizerUserId', 'endsAt'])
+@Index(['businessId', 'endsAt'])
+@Index('events_nearby', { synchronize: false })
 @Check('ends_at > starts_at')
 @Check('participant_count BETWEEN 0 AND coalesce(capacity, participant_count)')
 export class EventEntity extends Created {
-  @Index() @Reference(() => User, { nullable: true }) organizerUserId!: string | null;
-  @Index() @Reference(() => BusinessEntity, { nullable: true }) businessId!: string | null;
+  @Reference(() => User, { nullable: true }) organizerUserId!: string | null;
+  @Reference(() => BusinessEntity, { nullable: true }) businessId!: string | null;
   @Column('text') title!: string;
   @Column('text') gameType!: GameType;
   @InstantColumn() startsAt!: Date;
-  @InstantColumn() endsAt!: Date;
+  @Index({ where: `status = 'scheduled'` }) @InstantColumn() endsAt!: Date;
   @Reference(() => VenueEntity) venueId!: string;
-  /** The venue's point, copied here for the index. */
+  /** The venue's point and the event's days there, which `placed` works out for the index. */
   @SpotColumn() spot!: number[];
+  @Column('date') firstDay!: string;
+  @Column('date') lastDay!: string;
   @Column('int', { nullable: true }) capacity!: number | null;
   @Column('text', { default: '' }) entryNote!: string;
   @Column('text', { default: '' }) description!: string;
   @Column('text', { default: 'scheduled' }) status!: EventStatus;
   @Column('int', { default: 0 }) participantCount!: number;
-  @InstantColumn({ nullable: true }) deletedAt!: Date | null;
+  @Index({ where: 'series_id IS NOT NULL' }) @Column('uuid', { nullable: true }) seriesId!: string | null;
+  @Index({ where: 'deleted_at IS NOT NULL' }) @InstantColumn({ nullable: true }) deletedAt!: Date | null;
 }
