@@ -30,6 +30,10 @@ export class Phone {
     for (const name of names) await this.control(name).click();
   }
 
+  /** Answers the open question, whose button may be named like the control that asked it. */
+  confirm = (name: string) =>
+    this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+
   async fill(fields: Record<string, string>) {
     for (const [label, value] of Object.entries(fields)) await this.field(label).fill(value);
   }

@@ -1,7 +1,7 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { AUTH_LIMITS } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Account } from '../accounts/entities/account.entity.js';
 import { Sweep } from '../common/contributions/sweep.js';
 import { Db } from '../common/db.service.js';
@@ -37,13 +37,15 @@ export class EmailCodes extends Sweep {
   }
 
   /** Returns the address that the link was sent to. Wrong codes never close a link, which cannot be guessed. */
-  async spendToken(purpose: CodePurpose, token: string): Promise<string> {
-    const spent = await this.db.row<{ email: string }>(sql`
-      DELETE FROM email_codes WHERE purpose = ${purpose} AND token_hash = ${this.hash(token)} AND expires_at > now()
-      RETURNING email`);
-    if (!spent)
-      throw new Refusal(400, 'link_expired', 'This link has expired or was already used. Ask for a new one.');
-    return spent.email;
+  spendToken(purpose: CodePurpose, token: string): Promise<string> {
+    return this.addressFrom(
+      sql`DELETE FROM email_codes WHERE ${this.openLink(purpose, token)} RETURNING email`,
+    );
+  }
+
+  /** The address that an open link was sent to. It spends nothing. */
+  addressOf(purpose: CodePurpose, token: string): Promise<string> {
+    return this.addressFrom(sql`SELECT email FROM email_codes WHERE ${this.openLink(purpose, token)}`);
   }
 
   /** Call it outside a transaction: a wrong try must count although the request is refused. */
@@ -88,6 +90,17 @@ export class EmailCodes extends Sweep {
       sql`UPDATE email_codes SET wrong_tries = 0, last_wrong_at = NULL WHERE last_wrong_at < now() - interval '1 day'`,
     );
     await this.db.rows(sql`DELETE FROM email_codes WHERE expires_at < now() AND wrong_tries = 0`);
+  }
+
+  private openLink(purpose: CodePurpose, token: string): Sql {
+    return sql`purpose = ${purpose} AND token_hash = ${this.hash(token)} AND expires_at > now()`;
+  }
+
+  private async addressFrom(query: Sql): Promise<string> {
+    const link = await this.db.row<{ email: string }>(query);
+    if (!link)
+      throw new Refusal(400, 'link_expired', 'This link has expired or was already used. Ask for a new one.');
+    return link.email;
   }
 
   private hash(secret: string): string {

@@ -6,6 +6,7 @@ import { sessionService } from '../services/session.service';
 import { confirm } from '../store/dialogStore';
 import { refusalWith } from '../utils/failure';
 import { formatDate } from '../utils/format';
+import { deleteContent } from './deleteContent';
 import { useList } from './useList';
 import { useWrite } from './useWrite';
 
@@ -38,7 +39,6 @@ export const useRequestEmailChange = () => useWrite({ send: authService.requestE
 export const useConfirmEmailChange = () =>
   useWrite({ send: authService.confirmEmailChange, refreshes: ['me'] });
 export const useDevices = () => useList(['devices'], authService.devices);
-export const useSignOutDevice = () => useWrite({ send: authService.signOutDevice, refreshes: ['devices'] });
 export const useLegalDocument = (name: LegalDocumentName) =>
   useQuery({ queryKey: ['legal', name], queryFn: () => authService.legal(name) });
 
@@ -49,3 +49,14 @@ export async function signOut(): Promise<void> {
   await authService.signOut().catch(() => undefined);
   await sessionService.forget();
 }
+
+export const signOutDevice = (id: string, name: string) =>
+  deleteContent({
+    title: `${i18n.t('account.devices.end', { name })}?`,
+    message: i18n.t('account.devices.endMessage'),
+    confirmLabel: i18n.t('auth.signOut.action'),
+    doneText: i18n.t('account.devices.ended'),
+    ids: [id],
+    from: ['devices'],
+    send: () => authService.signOutDevice(id),
+  });

@@ -1,12 +1,14 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
 import { create } from 'zustand';
+import { i18n } from '../i18n';
 
 export interface Question {
   title: string;
   /** What will go, and who will be told. */
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** `null` leaves the second button out. */
+  cancelLabel?: string | null;
   destructive?: boolean;
 }
 
@@ -33,6 +35,9 @@ export function confirm(question: Question): Promise<boolean> {
     useDialogStore.setState({ question: { ...question, answer } });
   });
 }
+
+export const inform = (news: Pick<Question, 'title' | 'message'>): Promise<unknown> =>
+  confirm({ ...news, confirmLabel: i18n.t('common.done'), cancelLabel: null });
 
 export function showMenu(title: string, items: (MenuItem | false | null | undefined)[]): void {
   useDialogStore.setState({ menu: { title, items: items.filter((item) => !!item) } });

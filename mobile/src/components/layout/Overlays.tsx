@@ -72,11 +72,13 @@ export function Overlays() {
               label={question.confirmLabel}
               onPress={() => question.answer(true)}
             />
-            <Button
-              variant="glass"
-              label={question.cancelLabel ?? t('common.cancel')}
-              onPress={() => question.answer(false)}
-            />
+            {question.cancelLabel !== null && (
+              <Button
+                variant="glass"
+                label={question.cancelLabel ?? t('common.cancel')}
+                onPress={() => question.answer(false)}
+              />
+            )}
           </Stack>
         </Sheet>
       )}

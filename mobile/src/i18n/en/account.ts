@@ -1,1 +1,45 @@
-export const account = {} as const;
+export const account = {
+  settings: 'Settings',
+  groups: { account: 'Account', privacy: 'Privacy', notifications: 'Notifications', about: 'About' },
+  notifications: {
+    messages: 'Messages',
+    connections: 'Connection requests',
+    comments: 'Comments on my posts',
+    events: 'Changes to my events',
+    teams: 'Team requests and invitations',
+  },
+  requestDeletion: 'Request account deletion',
+  proof: {
+    current: 'Current password',
+    useCode: 'E-mail me a code instead',
+    sendCode: 'E-mail me a code',
+    codeHint: 'To confirm that it is you, we send a code to {{email}}.',
+    sent: 'A code is on its way',
+  },
+  password: {
+    change: 'Change password',
+    set: 'Set a password',
+    lead: 'Your other devices will be signed out.',
+    done: 'Password saved',
+  },
+  email: {
+    change: 'Change e-mail address',
+    lead: 'Your address is {{email}}. It changes once you type the code that we send to the new one.',
+    label: 'New e-mail address',
+    send: 'Send code to new address',
+    confirmLead: 'Type the code that we sent to {{email}}.',
+    done: 'Your address is now {{email}}',
+  },
+  devices: {
+    title: 'Signed-in devices',
+    unnamed: 'Unnamed device',
+    thisOne: 'This device',
+    since: 'Signed in {{date}}',
+    seen: 'Last active: {{ago}}',
+    end: 'Sign out {{name}}',
+    endMessage: 'It loses access at once, and clears what it has saved when it is next online.',
+    ended: 'Device signed out',
+    emptyTitle: 'No devices',
+    emptyText: 'Each phone that you sign in on is listed here.',
+  },
+} as const;

@@ -1,1 +1,20 @@
-export const notices = { title: 'Notices' } as const;
+export const notices = {
+  title: 'Notices',
+  unread: 'New',
+  someone: 'Someone',
+  emptyTitle: 'Nothing new',
+  emptyText: 'Requests, invitations, comments and changes to your events will show here.',
+  kinds: {
+    connectionRequested: '{{name}} asked to connect',
+    connectionAccepted: '{{name}} accepted your request',
+    postCommented: '{{name}} commented on your post',
+    eventChanged: '{{title}} has a new time or place',
+    eventCancelled: '{{title}} was cancelled',
+    eventSeatGiven: 'A seat came free: you are going to {{title}}',
+    eventSeatRemoved: 'The organiser took you off {{title}}',
+    teamRequested: '{{name}} asked to join {{title}}',
+    teamInvited: '{{name}} invited you to {{title}}',
+    teamApproved: 'You are now in {{title}}',
+    teamCaptaincy: 'You are now the captain of {{title}}',
+  },
+} as const;

@@ -47,6 +47,7 @@ export const players = {
     decline: 'Decline',
     withdraw: 'Withdraw request',
     connected: 'Connected',
+    remove: 'Disconnect',
     asks: '{{name}} asked to connect with you.',
     removeTitle: 'Remove {{name}} from your connections?',
     removeMessage:

@@ -1,0 +1,65 @@
+import type { PlayerProfile } from '@cuetown/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Inline, Note, Stack } from '../../components/ui';
+import { useBlock } from '../../hooks/usePlayers';
+import { dotted, formatKm } from '../../utils/format';
+import { describeLevel, describeOffer } from '../../utils/playerText';
+import { ProfileHeader } from '../Profile/ProfileHeader';
+import { ConnectionButtons } from './ConnectionButtons';
+
+/** What stands above a player's posts. */
+export function PlayerIntro({ player, isMe }: { player: PlayerProfile; isMe: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const block = useBlock();
+  const { displayName, distanceKm, upForGame, connection } = player;
+  const away = distanceKm !== null && t('players.away', { distance: formatKm(distanceKm) });
+  const steps = <ConnectionButtons player={player} state={connection} />;
+  return (
+    <>
+      {isMe && <Note icon="eye" text={t(away ? 'players.asOthers.note' : 'players.asOthers.hiddenNote')} />}
+      <ProfileHeader
+        player={player}
+        summary={dotted(
+          describeLevel(player),
+          away,
+          connection === 'connected' && t('players.connection.connected'),
+        )}
+      />
+      {upForGame && (
+        <Note tone="accent" icon="flash" text={dotted(describeOffer(upForGame), upForGame.note)} />
+      )}
+      {connection === 'received' && (
+        <Note icon="person-add" text={t('players.connection.asks', { name: displayName })}>
+          <Inline>{steps}</Inline>
+        </Note>
+      )}
+      {!isMe && (
+        <Stack>
+          <Inline align="stretch">{connection !== 'received' && steps}</Inline>
+          <Inline align="stretch">
+            <Button
+              small
+              grow
+              writes
+              variant="glass"
+              icon="ban"
+              label={t('players.block.action')}
+              onPress={() => block(player, () => navigation.goBack())}
+            />
+            <Button
+              small
+              grow
+              writes
+              variant="glass"
+              icon="flag-outline"
+              label={t('common.report')}
+              onPress={() => navigation.navigate('Report', { targetKind: 'user', targetId: player.id })}
+            />
+          </Inline>
+        </Stack>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { Loaded, Screen, Scroll } from '../../components/layout';
+import { IconButton } from '../../components/ui';
+import { shareLink } from '../../hooks/shareLink';
+import { usePlayer } from '../../hooks/usePlayers';
+import { useMyId } from '../../hooks/useSession';
+import type { ScreenProps } from '../../utils/routes';
+import { PlayerIntro } from './PlayerIntro';
+
+export function PlayerProfileScreen({ route }: ScreenProps<'PlayerProfile'>) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const isMe = id === useMyId();
+  const query = usePlayer(id);
+  const name = query.data?.displayName;
+  return (
+    <Screen
+      title={t(isMe ? 'players.asOthers.title' : 'players.title')}
+      action={
+        !!name && (
+          <IconButton
+            icon="share-outline"
+            label={t('common.share')}
+            onPress={() => shareLink('player', id, name)}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {(player) => (
+          <Scroll>
+            <PlayerIntro player={player} isMe={isMe} />
+          </Scroll>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

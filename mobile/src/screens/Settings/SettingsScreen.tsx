@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { ContactRow } from '../../components/cards/ContactRow';
+import { Screen, Scroll } from '../../components/layout';
+import { Row, RowGroup } from '../../components/ui';
+import { signOut, useLegalDocument } from '../../hooks/useAuth';
+import { useMe } from '../../hooks/useProfile';
+import type { ScreenProps } from '../../utils/routes';
+import { DiscoverableRow } from '../Profile/DiscoverableRow';
+import { HomeAreaRow } from '../Profile/HomeAreaRow';
+import { NotificationToggles } from './NotificationToggles';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { t } = useTranslation();
+  const { data: me } = useMe();
+  const { data: terms } = useLegalDocument('terms');
+  return (
+    <Screen title={t('account.settings')}>
+      <Scroll>
+        {me && (
+          <>
+            <RowGroup title={t('account.groups.account')}>
+              <Row
+                writes
+                icon="mail"
+                label={t('account.email.change')}
+                note={me.email}
+                onPress={() => navigation.navigate('ChangeEmail', { me })}
+              />
+              <Row
+                writes
+                icon="key"
+                label={t(me.hasPassword ? 'account.password.change' : 'account.password.set')}
+                onPress={() => navigation.navigate('ChangePassword', { me })}
+              />
+              <Row
+                icon="phone-portrait"
+                label={t('account.devices.title')}
+                onPress={() => navigation.navigate('Devices')}
+              />
+            </RowGroup>
+            <RowGroup title={t('account.groups.privacy')}>
+              <DiscoverableRow me={me} />
+              <HomeAreaRow me={me} />
+              <Row
+                icon="ban"
+                tone="info"
+                label={t('players.blocked.title')}
+                onPress={() => navigation.navigate('BlockedUsers')}
+              />
+            </RowGroup>
+            <NotificationToggles me={me} />
+          </>
+        )}
+        <RowGroup title={t('account.groups.about')}>
+          <Row
+            icon="document-text"
+            tone="info"
+            label={t('auth.legal.terms')}
+            onPress={() => navigation.navigate('Legal', { name: 'terms' })}
+          />
+          <Row
+            icon="shield-checkmark"
+            tone="info"
+            label={t('auth.legal.privacy')}
+            onPress={() => navigation.navigate('Legal', { name: 'privacy' })}
+          />
+          {terms && <ContactRow address={terms.contactEmail} />}
+        </RowGroup>
+        <RowGroup>
+          <Row icon="log-out" tone="warning" label={t('auth.signOut.action')} onPress={signOut} />
+          <Row
+            icon="trash"
+            tone="danger"
+            label={t('account.requestDeletion')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </RowGroup>
+      </Scroll>
+    </Screen>
+  );
+}
