@@ -27,7 +27,9 @@ async function importPlaces(): Promise<string> {
   await mkdir(dirname(out), { recursive: true });
   await writeFile(draft, `[\n${places.map((place) => JSON.stringify(place)).join(',\n')}\n]\n`);
   await rename(draft, out);
-  const rest = leftOut ? ` Left out ${leftOut} that repeat, or lack a name, a position or billiards.` : '';
+  const rest = leftOut
+    ? ` Left out ${leftOut} that repeat, or lack an id, a name, a position or billiards.`
+    : '';
   return `Wrote ${places.length} places to ${out}.${rest} Restart the server to use them.`;
 }
 

@@ -11,6 +11,7 @@ interface OsmElement extends Partial<GeoPoint> {
 
 const CUE_SPORTS = ['billiards', 'billard', 'snooker', 'carom'];
 const TABLE_TAGS = ['billiards', 'billiards:pool', 'billiards:snooker', 'billiards:carom'];
+const OSM_ID = /^(node|way|relation)\/\d+$/;
 const TIMEOUT_SECONDS = 900;
 
 const QUERY = `[out:json][timeout:${TIMEOUT_SECONDS}];
@@ -64,12 +65,13 @@ export function placesIn(text: string): { places: OsmPlace[]; leftOut: number } 
 
   const places = new Map<string, OsmPlace>();
   for (const element of elements as (OsmElement | null)[]) {
-    if (!element?.type || !element.id || !element.tags || !hasTables(element.tags)) continue;
+    const osmId = `${element?.type}/${element?.id}`;
+    if (!OSM_ID.test(osmId) || !element?.tags || !hasTables(element.tags)) continue;
     const { lat, lon } = element.center ?? element;
     const name = Array.from(`${element.tags.name ?? ''}`)
       .slice(0, VENUE_LIMITS.name.max)
       .join('');
-    const { dto, faults } = checkInput(OsmPlace, { osmId: `${element.type}/${element.id}`, name, lat, lon });
+    const { dto, faults } = checkInput(OsmPlace, { osmId, name, lat, lon });
     if (Object.keys(faults).length === 0) places.set(dto.osmId, dto);
   }
   if (places.size === 0) throw new Error('The reply holds no billiards place with a name and a position');
