@@ -6,12 +6,13 @@ import {
   type EventDetail,
 } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
-import { BusinessEntity } from '../businesses/entities/business.entity.js';
+import { BusinessesService } from '../businesses/businesses.service.js';
 import { Db } from '../common/db.service.js';
 import { notFound, refuseField } from '../common/refusal.js';
 import { Secrets } from '../common/secrets.service.js';
 import { Visibility } from '../users/visibility.service.js';
 import { VenueEntity } from '../venues/entities/venue.entity.js';
+import { holdLinkedVenue } from '../venues/linked-venue.js';
 import { EventEntity } from './entities/event.entity.js';
 import { EventNews } from './event-news.service.js';
 import { assertScheduled, EventsService } from './events.service.js';
@@ -39,6 +40,7 @@ export class EventPlanning {
     private readonly db: Db,
     private readonly secrets: Secrets,
     private readonly visibility: Visibility,
+    private readonly businesses: BusinessesService,
     private readonly events: EventsService,
     private readonly seats: SeatsService,
     private readonly news: EventNews,
@@ -54,11 +56,7 @@ export class EventPlanning {
     return this.db.transaction(async () => {
       if (!(await this.visibility.hold(organizerUserId))) throw notFound('player');
       const venue = await this.holdVenue(details.venueId);
-      if (
-        details.businessId &&
-        !(await this.db.orm.existsBy(BusinessEntity, { id: details.businessId, ownerId: organizerUserId }))
-      )
-        throw notFound('business');
+      if (details.businessId) await this.businesses.holdOwn(organizerUserId, details.businessId);
       const inWeek = (week: number) => ({
         ...details,
         ...placed(weeksLater(times, venue.timeZone, week), venue),
@@ -97,8 +95,7 @@ export class EventPlanning {
 
   /** Its move or removal waits for the transaction, and so finds the event. */
   private async holdVenue(id: string): Promise<VenueEntity> {
-    const venue = await this.db.orm.findOne(VenueEntity, { where: { id }, lock: { mode: 'for_key_share' } });
-    if (!venue) throw refuseField(404, 'not_found', 'venueId', 'This venue is not available');
-    return venue;
+    await holdLinkedVenue(this.db, 'venueId', id);
+    return this.db.orm.findOneByOrFail(VenueEntity, { id });
   }
 }

@@ -1,6 +1,114 @@
-import { refresh } from './cache';
+import {
+  DEFAULT_RADIUS_KM,
+  type CancelScope,
+  type EditEventDto,
+  type EventDay,
+  type EventDetail,
+  type EventSummary,
+  type GameType,
+  type RadiusKm,
+} from '@cuetown/contract';
+import { useQuery } from '@tanstack/react-query';
+import { i18n } from '../i18n';
+import { eventsService, type SeatAction } from '../services/events.service';
+import { rememberedFilters } from '../store/filterStore';
+import { statusOf } from '../utils/eventText';
+import { patchCached, refresh } from './cache';
+import { deleteContent } from './deleteContent';
+import { useList } from './useList';
+import { useOrigin } from './useOrigin';
 import { useSocketEvent } from './useSocketEvent';
+import { useWrite } from './useWrite';
+
+export const EVENT_LISTS = ['nearby', 'going', 'hosting'] as const;
+
+export interface EventFilters {
+  list: (typeof EVENT_LISTS)[number];
+  radiusKm: RadiusKm;
+  gameType?: GameType;
+  /** At most one of `day` and `date` is set. */
+  day?: EventDay;
+  date?: string;
+}
+
+export const eventFilters = rememberedFilters<EventFilters>('events', {
+  list: 'nearby',
+  radiusKm: DEFAULT_RADIUS_KM,
+  gameType: undefined,
+  day: undefined,
+  date: undefined,
+});
+
+/** Whatever lists or counts events. */
+const SHOWN_IN = ['events', 'tonight', 'teams'] as const;
+
+export function useNearbyEvents({ radiusKm, gameType, day, date }: Omit<EventFilters, 'list'>) {
+  const origin = useOrigin();
+  const query = { radiusKm, gameType, day, date };
+  return useList(['events', 'nearby', origin.key, query], async (page) =>
+    eventsService.nearby(page, { ...query, ...(await origin.resolve()) }),
+  );
+}
+
+export const useMyEvents = (which: 'going' | 'hosting') =>
+  useList(['events', which], (page) => eventsService.mine(page, which));
+
+export const useEventsOf = (of: { venueId: string } | { businessId: string }) =>
+  useList(['events', 'of', of], (page) =>
+    'venueId' in of ? eventsService.ofVenue(page, of.venueId) : eventsService.ofBusiness(page, of.businessId),
+  );
+
+export const useEvent = (id: string) =>
+  useQuery({ queryKey: ['events', id], queryFn: () => eventsService.event(id) });
+
+export const useRoster = (id: string) =>
+  useList(['events', id, 'roster'], (page) => eventsService.roster(page, id));
+
+const useEventWrite = <Input>(send: (input: Input) => Promise<EventDetail>) =>
+  useWrite({
+    send,
+    refreshes: SHOWN_IN,
+    // Each list keeps its own day for the event, and so its order, until it reloads.
+    onSuccess: (event) =>
+      patchCached<EventSummary>('events', event.id, (old) => ({ ...old, ...event, day: old.day })),
+  });
+
+export const useCreateEvent = () => useEventWrite(eventsService.create);
+
+export const useEditEvent = (id: string) => useEventWrite((dto: EditEventDto) => eventsService.edit(id, dto));
+
+export const useCancelEvent = (id: string) =>
+  useEventWrite((scope: CancelScope) => eventsService.cancel(id, scope));
+
+export const useSeat = (id: string) => useEventWrite((action: SeatAction) => eventsService.seat(id, action));
+
+export const useRemovePlayer = (id: string) =>
+  useEventWrite((userId: string) => eventsService.removePlayer(id, userId));
+
+/** Who hears of it if the organiser cancels, as a sentence. */
+export function describeWhoIsTold(event: EventDetail): string {
+  const count = event.participantCount + event.waitingCount - (event.attendance ? 1 : 0);
+  return count > 0 && statusOf(event) === 'scheduled'
+    ? i18n.t('events.told', { count })
+    : i18n.t('events.nobodyTold');
+}
+
+export const deleteEvent = (event: EventDetail, onConfirmed: () => void) =>
+  deleteContent({
+    title: i18n.t(event.seriesId ? 'events.delete.dateTitle' : 'events.delete.title'),
+    message: i18n.t('events.delete.message', { told: describeWhoIsTold(event) }),
+    ids: [event.id],
+    from: SHOWN_IN,
+    send: () => eventsService.delete(event.id),
+    doneText: i18n.t('events.delete.done'),
+    onConfirmed,
+  });
 
 export function useEventUpdates(): void {
-  useSocketEvent('event:cancelled', () => refresh(['events']));
+  useSocketEvent('event:cancelled', ({ eventId }) => {
+    patchCached<EventSummary>('events', eventId, (event) => ({ ...event, status: 'cancelled' }));
+    return refresh(SHOWN_IN);
+  });
+  // A seat or a cancellation may have come while the socket was down.
+  useSocketEvent('connect', () => refresh(['events']));
 }

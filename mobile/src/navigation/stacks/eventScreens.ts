@@ -1,4 +1,5 @@
 import type { BusinessSummary, VenueSummary } from '@cuetown/contract';
+import { EventDetailScreen } from '../../screens/Events/EventDetailScreen';
 import type { Screens } from '../../utils/routes';
 
 declare global {
@@ -10,4 +11,4 @@ declare global {
   }
 }
 
-export const eventScreens: Screens = {};
+export const eventScreens: Screens = { EventDetail: EventDetailScreen };

@@ -1,0 +1,96 @@
+import type { EventSummary } from '@cuetown/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, spacing, tint } from '../../theme';
+import {
+  describeListDay,
+  describeSeats,
+  describeZone,
+  isFull,
+  statusOf,
+  timesOf,
+} from '../../utils/eventText';
+import { dotted, formatDay, formatMetres, formatTime } from '../../utils/format';
+import { CardButton, Icon, Inline, Stack, Text } from '../ui';
+import { EventTags, marksOf, SeatsBar } from './EventTags';
+
+interface Props {
+  event: EventSummary;
+  /** The list has a heading for each day, which the card need not repeat. */
+  grouped?: boolean;
+}
+
+export function EventCard({ event, grouped }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, title, business, venue, distanceMetres } = event;
+  const { start } = timesOf(event);
+  const [day, time] = [formatDay(start), formatTime(start)];
+  const isOn = statusOf(event) === 'scheduled';
+  const tone = isOn ? 'accent' : 'muted';
+  const seats = isOn && (isFull(event) ? t('events.seats.full') : describeSeats(event));
+  const details = dotted(
+    grouped ? day !== describeListDay(event) && t('events.from', { day }) : day,
+    venue.name,
+    distanceMetres !== undefined && formatMetres(distanceMetres),
+    event.seriesId && t('events.weekly'),
+    describeZone(start),
+  );
+  const marks = marksOf(event).map((mark) => t(`events.marks.${mark}`));
+  return (
+    <CardButton
+      label={dotted(
+        title,
+        time,
+        details,
+        business && t('events.hostedBy', { name: business.name }),
+        t(`common.games.${event.gameType}`),
+        ...marks,
+        seats,
+      )}
+      onPress={() => navigation.navigate('EventDetail', { id })}
+    >
+      <Inline gap={12} align="flex-start">
+        <View style={[styles.time, { backgroundColor: tint(colors[tone], 0.12) }]}>
+          {time.split(/\s+/).map((part) => (
+            <Text key={part} variant={/\d/.test(part) ? 'strong' : 'caption'} tone={tone}>
+              {part}
+            </Text>
+          ))}
+        </View>
+        <Stack grow>
+          <Stack gap={0}>
+            <Inline gap={6}>
+              <Text variant="strong" numberOfLines={2}>
+                {title}
+              </Text>
+              {business && <Icon name="storefront" size={15} tone="business" />}
+            </Inline>
+            <Text variant="small" tone="muted">
+              {details}
+            </Text>
+          </Stack>
+          <Inline>
+            <EventTags grow event={event} />
+            <Text variant="small" tone="muted">
+              {seats}
+            </Text>
+          </Inline>
+          <SeatsBar event={event} />
+        </Stack>
+      </Inline>
+    </CardButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: {
+    minWidth: 56,
+    minHeight: 56,
+    padding: spacing.xs,
+    borderRadius: radius.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
