@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import type { FindOptionsWhere } from 'typeorm';
 import { Db } from '../common/db.service.js';
 import { notFound, refuseField } from '../common/refusal.js';
+import { fileNames } from '../media/media-files.service.js';
 import { ReportEntity, type ContentCopy } from './entities/report.entity.js';
 import { ReportFiles } from './report-files.service.js';
 import { ReportTargets } from './report-targets.service.js';
@@ -46,6 +47,13 @@ export class ReportsService {
       status: 'open',
       createdAt: saved.createdAt.toISOString(),
     };
+  }
+
+  /** The path of a file that an open report keeps. */
+  async pathOfKept(id: string, name: string): Promise<string> {
+    const report = await this.db.orm.findOneBy(ReportEntity, { id });
+    if (!report?.copy?.media.flatMap(fileNames).includes(name)) throw notFound('file');
+    return this.files.pathOf(id, name);
   }
 
   /** Closing drops a report's copy. Its files cannot be opened from then on, and the next sweep erases them. */

@@ -57,3 +57,8 @@ export type ReportDecision = (typeof REPORT_DECISIONS)[number];
 export class ReportDecisionDto {
   @OneOf(REPORT_DECISIONS) decision!: ReportDecision;
 }
+
+export class VenueCorrectionQuery {
+  /** The report that a moderator's correction answers. */
+  @Id({ optional: true }) reportId?: string;
+}

@@ -6,7 +6,7 @@ import { User } from '../users/entities/user.entity.js';
 import { ProfileService } from '../users/profile.service.js';
 
 @Injectable()
-export class ReportablePlayer extends Reportable {
+export class UsersReportable extends Reportable {
   readonly kind = 'user';
 
   constructor(
