@@ -1,4 +1,5 @@
 import type { GeoPoint } from '@cuetown/contract';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { positionService } from '../services/position.service';
 import { usePlaceStore, usePositionStore } from '../store/placeStore';
@@ -28,10 +29,28 @@ export function useBrowsedPlace(): { label: string; point?: GeoPoint } {
   const place = usePlaceStore((state) => state.place);
   const position = usePositionStore((state) => state.position);
   const { data: me } = useMe();
+  useEffect(() => {
+    if (place.kind === 'position') void positionService.current();
+  }, [place.kind]);
   if (place.kind === 'city') return { label: place.city.name, point: place.city.point };
   if (place.kind === 'home') return { label: me?.homeLabel || t('location.home'), point: me?.homePoint };
   return {
     label: t(position === null ? 'location.noPosition' : 'location.position'),
     point: position ?? me?.homePoint,
   };
+}
+
+/** For a control that asks for the position. `problem` says why the last try gave none. */
+export function useLocate() {
+  const { t } = useTranslation();
+  const [state, setState] = useState<'locating' | 'denied' | 'noFix'>();
+  async function locate(): Promise<GeoPoint | null> {
+    setState('locating');
+    const position = await positionService.request();
+    if (position) setState(undefined);
+    else setState((await positionService.isAllowed()) ? 'noFix' : 'denied');
+    return position;
+  }
+  const isLocating = state === 'locating';
+  return { locate, isLocating, problem: state && !isLocating ? t(`location.${state}`) : undefined };
 }

@@ -88,15 +88,19 @@ export function searchCities(text: string): City[] {
 
 export const findCity = (name: string): City | undefined => searchCities(name)[0];
 
+function around(point: GeoPoint, radiusM: number) {
+  return entries()
+    .filter(({ city }) => Math.abs(city.point.lat - point.lat) * METRES_PER_DEGREE <= radiusM)
+    .map(({ city, thousands }) => ({ city, thousands, metres: metresBetween(city.point, point) }))
+    .filter(({ metres }) => metres <= radiusM);
+}
+
+export const largestCityWithin = (point: GeoPoint, radiusM: number): City | undefined =>
+  around(point, radiusM)[0]?.city;
+
 /** The city that a point belongs to, if one is within 100 km. A large city reaches further than its suburbs do. */
 export function nearestCity(point: GeoPoint): City | undefined {
-  return entries()
-    .filter(({ city }) => Math.abs(city.point.lat - point.lat) * METRES_PER_DEGREE <= NEAR_METRES)
-    .map(({ city, thousands }) => ({
-      city,
-      metres: metresBetween(city.point, point),
-      reach: Math.cbrt(thousands),
-    }))
-    .filter(({ metres }) => metres <= NEAR_METRES)
-    .sort((a, b) => a.metres / a.reach - b.metres / b.reach)[0]?.city;
+  return around(point, NEAR_METRES)
+    .map(({ city, thousands, metres }) => ({ city, remoteness: metres / Math.cbrt(thousands) }))
+    .sort((a, b) => a.remoteness - b.remoteness)[0]?.city;
 }

@@ -1,3 +1,5 @@
+import { ChoosePlaceScreen } from '../../screens/Location/ChoosePlaceScreen';
+import { HomeAreaScreen } from '../../screens/Location/HomeAreaScreen';
 import type { Screens } from '../../utils/routes';
 
 declare global {
@@ -9,4 +11,4 @@ declare global {
   }
 }
 
-export const locationScreens: Screens = {};
+export const locationScreens: Screens = { ChoosePlace: ChoosePlaceScreen, HomeArea: HomeAreaScreen };

@@ -1,0 +1,95 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLocate } from '../../hooks/useOrigin';
+import { glass, radius, spacing } from '../../theme';
+import { guessWhereabouts, homeAt, homeIn, homeTapped, type HomeArea } from '../../utils/homeArea';
+import type { FieldProps } from '../form/FieldFrame';
+import { PinPicker } from '../map/PinPicker';
+import { Button, Inline, SearchBox, Stack, Text } from '../ui';
+import { CityResults } from './CityResults';
+
+interface Props<Values extends FieldValues> extends Pick<FieldProps<Values>, 'control' | 'name'> {
+  /** Asks for the position as soon as it is shown empty. */
+  asksAtOnce?: boolean;
+}
+
+const CITY_SPAN_KM = 30;
+const COUNTRY_SPAN_KM = 900;
+
+/** Holds a `HomeArea`, set by the current position, a city or a pin. Its map takes the room that is left. */
+export function HomeAreaField<Values extends FieldValues>({ control, name, asksAtOnce }: Props<Values>) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const home = field.value as HomeArea | null;
+  const { locate, isLocating, problem } = useLocate();
+  const [start] = useState(() => home?.homePoint ?? guessWhereabouts());
+  const [search, setSearch] = useState('');
+  const [searchesDone, setSearchesDone] = useState(0);
+  const shownSpanKm = useRef(home ? CITY_SPAN_KM : COUNTRY_SPAN_KM);
+  const wantsPosition = useRef(false);
+
+  const choose = (chosen: HomeArea) => {
+    wantsPosition.current = false;
+    field.onChange(chosen);
+    setSearch('');
+    setSearchesDone((count) => count + 1);
+  };
+  const takePosition = async () => {
+    wantsPosition.current = true;
+    const position = await locate();
+    // A slow fix must not undo a choice that was made while it was awaited.
+    if (position && wantsPosition.current) choose(homeAt(position));
+  };
+  const onShown = useEffectEvent(() => asksAtOnce && !home && takePosition());
+  useEffect(() => void onShown(), []);
+
+  return (
+    <Stack gap={12} style={styles.field}>
+      <SearchBox key={searchesDone} label={t('location.cities.search')} onSearch={setSearch} />
+      {search ? (
+        <CityResults search={search} onChoose={(city) => choose(homeIn(city))} />
+      ) : (
+        <>
+          {!!(fieldState.error ?? problem) && (
+            <Text role="alert" variant="small" tone={fieldState.error ? 'danger' : 'muted'}>
+              {fieldState.error?.message ?? problem}
+            </Text>
+          )}
+          <View style={styles.card}>
+            <PinPicker
+              label={t('location.homeArea.map')}
+              start={start}
+              value={home?.homePoint}
+              spanKm={home ? CITY_SPAN_KM : COUNTRY_SPAN_KM}
+              onViewChange={({ spanKm }) => (shownSpanKm.current = spanKm)}
+              onChange={(point) => choose(homeTapped(point, shownSpanKm.current))}
+            />
+            <Inline justify="space-between" style={styles.caption}>
+              <Text aria-live="polite" variant="strong" tone={home ? 'text' : 'muted'}>
+                {home ? home.homeLabel || t('location.homeArea.unnamed') : t('location.homeArea.unset')}
+              </Text>
+              <Button
+                small
+                variant="ghost"
+                icon="locate"
+                label={t('location.position')}
+                busy={isLocating}
+                onPress={takePosition}
+                style={styles.locate}
+              />
+            </Inline>
+          </View>
+        </>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1 },
+  card: { ...glass, flexGrow: 1, minHeight: 250, overflow: 'hidden', borderRadius: radius.md },
+  caption: { padding: spacing.xs, paddingLeft: 14 },
+  locate: { maxWidth: '55%' },
+});
