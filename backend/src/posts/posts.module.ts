@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { BusinessesModule } from '../businesses/businesses.module.js';
 import { MediaModule } from '../media/media.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
 import { UsersModule } from '../users/users.module.js';
@@ -16,7 +17,7 @@ import { ReportedComments, ReportedPosts } from './posts.reportable.js';
 import { PostsService } from './posts.service.js';
 
 @Module({
-  imports: [MediaModule, NotificationsModule, UsersModule],
+  imports: [BusinessesModule, MediaModule, NotificationsModule, UsersModule],
   controllers: [PostsController, CommentsController],
   providers: [
     Bin,

@@ -2,7 +2,7 @@ import { POST_MEDIA_RULE, type CreatePostDto, type GeoPoint, type Post } from '@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import type { Viewer } from '../accounts/caller.js';
-import type { BusinessEntity } from '../businesses/entities/business.entity.js';
+import { BusinessesService } from '../businesses/businesses.service.js';
 import { Db } from '../common/db.service.js';
 import { notFound, refuseField } from '../common/refusal.js';
 import { Secrets } from '../common/secrets.service.js';
@@ -21,6 +21,7 @@ export class PostsService {
     private readonly secrets: Secrets,
     private readonly visibility: Visibility,
     private readonly profiles: ProfileService,
+    private readonly businesses: BusinessesService,
     private readonly attachments: Attachments,
     private readonly feed: FeedService,
   ) {}
@@ -65,12 +66,9 @@ export class PostsService {
   }
 
   private async holdVenueOf(ownerId: string, businessId: string) {
-    const business = await this.db.row<Pick<BusinessEntity, 'venueId'>>(
-      sql`SELECT venue_id AS "venueId" FROM businesses WHERE id = ${businessId} AND owner_id = ${ownerId} FOR SHARE`,
-    );
-    if (!business) throw notFound('business');
+    const { venueId } = await this.businesses.holdOwn(ownerId, businessId);
     return this.db.row<GeoPoint & { id: string }>(
-      sql`SELECT id, lat, lon FROM venues WHERE id = ${business.venueId} FOR SHARE`,
+      sql`SELECT id, lat, lon FROM venues WHERE id = ${venueId} FOR SHARE`,
     );
   }
 
