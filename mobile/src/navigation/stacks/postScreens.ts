@@ -1,4 +1,7 @@
 import type { BusinessSummary } from '@cuetown/contract';
+import { ComposerScreen } from '../../screens/Feed/ComposerScreen';
+import { PostDetailScreen } from '../../screens/Feed/PostDetailScreen';
+import { VideoPlayerScreen } from '../../screens/Feed/VideoPlayerScreen';
 import type { Screens } from '../../utils/routes';
 
 declare global {
@@ -6,8 +9,13 @@ declare global {
     interface RootParamList {
       PostDetail: { id: string };
       Composer: { business?: BusinessSummary } | undefined;
+      VideoPlayer: { url: string };
     }
   }
 }
 
-export const postScreens: Screens = {};
+export const postScreens: Screens = {
+  PostDetail: PostDetailScreen,
+  Composer: ComposerScreen,
+  VideoPlayer: VideoPlayerScreen,
+};

@@ -1,0 +1,46 @@
+import { CreateCommentDto, type PostComment } from '@cuetown/contract';
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+import { i18n } from '../i18n';
+import { commentsService } from '../services/posts.service';
+import { deleteContent } from './deleteContent';
+import { useDtoForm } from './useDtoForm';
+import { FLEETING, useList } from './useList';
+import { useWrite } from './useWrite';
+
+/** Comments are never stored, so one that is deleted is left on no reader's phone. */
+export const useComments = (postId: string) =>
+  useList(['comments', postId], (page) => commentsService.list(page, postId), FLEETING);
+
+export function useCommentForm(postId: string) {
+  const unconfirmed = useRef<CreateCommentDto>(undefined);
+  const create = useWrite({
+    send: (comment: CreateCommentDto) => commentsService.create(postId, comment),
+    refreshes: ['comments', 'posts'],
+  });
+  const form = useDtoForm({
+    dto: CreateCommentDto,
+    defaults: { text: '' },
+    async submit({ text }, typed): Promise<void> {
+      if (unconfirmed.current?.text !== text) unconfirmed.current = { text, clientId: randomUUID() };
+      await create.submit(unconfirmed.current);
+      unconfirmed.current = undefined;
+      // Whatever was typed while it was on its way stays.
+      form.reset({ text: form.getValues('text').replace(typed.text, '') }, { keepDefaultValues: true });
+    },
+  });
+  return form;
+}
+
+/** Its author deletes a comment, and can undo that. The post's author removes it, for good. */
+export const deleteComment = ({ id, author }: PostComment, how: 'delete' | 'remove') =>
+  deleteContent({
+    title: i18n.t(`posts.comments.${how}.title`),
+    message: i18n.t(`posts.comments.${how}.message`, { name: author.displayName }),
+    confirmLabel: i18n.t(`common.${how}`),
+    doneText: i18n.t(`posts.comments.${how}.done`),
+    ids: [id],
+    from: ['comments', 'posts', 'notices'],
+    send: () => commentsService.delete(id),
+    undo: how === 'delete' ? () => commentsService.restore(id) : undefined,
+  });
