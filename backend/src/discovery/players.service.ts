@@ -1,4 +1,5 @@
 import {
+  DEFAULT_RADIUS_KM,
   foldText,
   metresBetween,
   type GeoPoint,
@@ -6,6 +7,7 @@ import {
   type NearbyPlayersQuery,
   type PlayerCard,
   type PlayerProfile,
+  type RadiusQuery,
 } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
@@ -13,6 +15,7 @@ import { originOf, type Viewer } from '../accounts/caller.js';
 import { Db } from '../common/db.service.js';
 import { Nearest } from '../common/nearest.service.js';
 import { notFound } from '../common/refusal.js';
+import { spotWithin } from '../common/spots.js';
 import { allOf, contains } from '../common/sql.js';
 import { connectionState } from '../connections/connections.sql.js';
 import { CELL_SLACK_M, toDistanceKm } from '../users/home-area.js';
@@ -20,6 +23,16 @@ import { PLAYER_CARD_COLUMNS, PlayerMapper, type PlayerCardRow } from '../users/
 import { findableBy, visibleTo } from '../users/visibility.js';
 
 type ProfileRow = PlayerCardRow & Pick<PlayerProfile, 'bio' | 'connection'> & { discoverable: boolean };
+
+const matching = (viewerId: string, { gameType, skill, upForGame, q }: NearbyPlayersQuery) =>
+  allOf(
+    sql`u.id <> ${viewerId}`,
+    findableBy(viewerId, 'u'),
+    gameType && sql`${gameType} = ANY(u.game_types)`,
+    skill && sql`u.skill = ${skill}`,
+    upForGame && sql`u.up_until > now()`,
+    q && contains(sql`u.name_key`, foldText(q)),
+  );
 
 @Injectable()
 export class PlayersService {
@@ -30,21 +43,25 @@ export class PlayersService {
   ) {}
 
   nearby(viewer: Viewer, query: NearbyPlayersQuery): Promise<NearbyPage<PlayerCard>> {
-    const { gameType, skill, upForGame, q } = query;
-    const wanted = allOf(
-      gameType && sql`${gameType} = ANY(u.game_types)`,
-      skill && sql`u.skill = ${skill}`,
-      upForGame && sql`u.up_until > now()`,
-      q && contains(sql`u.name_key`, foldText(q)),
-    );
     return this.nearest.page<PlayerCardRow, PlayerCard>({
       list: 'nearby-players',
       query,
       origin: originOf(viewer, query),
       slackMetres: CELL_SLACK_M,
-      rows: sql`SELECT ${PLAYER_CARD_COLUMNS}, u.spot FROM users u WHERE u.id <> ${viewer.id} AND ${findableBy(viewer.id, 'u')} AND ${wanted}`,
+      rows: sql`SELECT ${PLAYER_CARD_COLUMNS}, u.spot FROM users u WHERE ${matching(viewer.id, query)}`,
       toItem: (row) => ({ ...this.players.toCard(row), distanceKm: toDistanceKm(row.metres) }),
     });
+  }
+
+  countUpForGame(viewer: Viewer, query: RadiusQuery, atMost: number): Promise<number> {
+    const inReach = spotWithin(
+      'u.spot',
+      originOf(viewer, query),
+      (query.radiusKm ?? DEFAULT_RADIUS_KM) * 1000 + CELL_SLACK_M,
+    );
+    return this.db.count(
+      sql`SELECT FROM users u WHERE ${inReach} AND ${matching(viewer.id, { upForGame: true })} LIMIT ${atMost}`,
+    );
   }
 
   async profile(viewerId: string, playerId: string, origin: GeoPoint): Promise<PlayerProfile> {

@@ -9,3 +9,12 @@ export class NearbyPlayersQuery extends RadiusQuery {
   /** Part of a name. */
   @Line(SEARCH_TEXT, { optional: true }) q?: string;
 }
+
+/** Tonight's counts stop here, which the app shows as "99+". */
+export const TONIGHT_COUNT_LIMIT = 100;
+
+export interface Tonight {
+  playersUpForGame: number;
+  eventsToday: number;
+  placesOpen: number;
+}

@@ -6,6 +6,7 @@ import { Created, InstantColumn } from '../../common/columns.js';
 @Entity('accounts')
 @Unique(['id', 'status'])
 @Index('accounts_deleting', ['id'], { where: `status = 'deleting'` })
+@Index('accounts_suspended', ['id'], { where: `'suspended' IN (status, status_if_kept)` })
 export class Account extends Created {
   @Column('text', { unique: true }) email!: string;
   @InstantColumn({ nullable: true }) emailProvenAt!: Date | null;

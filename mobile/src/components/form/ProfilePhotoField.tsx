@@ -1,9 +1,11 @@
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { askForPhotos } from '../../hooks/askForPhotos';
+import { photoChoices } from '../../hooks/photoChoices';
 import type { ProfilePhoto } from '../../hooks/useProfile';
+import { showMenu } from '../../store/dialogStore';
 import { spacing } from '../../theme';
+import { toast } from '../../utils/toast';
 import { Avatar, Icon, Inline, Stack, Text, Touchable } from '../ui';
 import type { FieldProps } from './FieldFrame';
 
@@ -24,18 +26,17 @@ export function ProfilePhotoField<Values extends FieldValues>({
   const photo = field.value as ProfilePhoto;
   const label = t(photo ? 'media.changePhoto' : 'media.addPhoto');
   const choose = () =>
-    askForPhotos({
-      title: label,
-      onPicked: ([picked]) => field.onChange(picked),
-      more: [
-        !!photo && {
-          label: t('media.removePhoto'),
-          icon: 'trash',
-          destructive: true,
-          onPress: () => field.onChange(null),
-        },
-      ],
-    });
+    showMenu(label, [
+      ...photoChoices(1, (picking) =>
+        picking.then(([picked]) => picked && field.onChange(picked), toast.failed),
+      ),
+      !!photo && {
+        label: t('media.removePhoto'),
+        icon: 'trash',
+        destructive: true,
+        onPress: () => field.onChange(null),
+      },
+    ]);
   return (
     <Stack align="center">
       <Touchable label={label} onPress={choose} style={styles.target}>

@@ -48,9 +48,9 @@ export function Overlays() {
     <>
       {menu && (
         <Sheet title={menu.title} onClose={() => closeMenu()}>
-          {menu.items.map((item) => (
+          {menu.items.map((item, index) => (
             <Row
-              key={item.label}
+              key={index}
               label={item.label}
               icon={item.icon}
               writes={item.writes}

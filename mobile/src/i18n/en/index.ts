@@ -16,4 +16,5 @@ export { practice } from './practice';
 export { profile } from './profile';
 export { reports } from './reports';
 export { teams } from './teams';
+export { tonight } from './tonight';
 export { venues } from './venues';
