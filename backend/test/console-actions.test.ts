@@ -73,6 +73,7 @@ describe('the queue', () => {
     );
     expect(replies.map(({ status }) => status).sort()).toEqual([303, 409, 409]);
     expect(await logged(author)).toHaveLength(1);
+    expect(replies.find(({ status }) => status === 409).html).toMatch(/Sign out[^]*has already been closed/);
   });
 
   test('clearing a profile leaves the other reports on its player open', async () => {
@@ -110,14 +111,20 @@ describe('accounts', () => {
     socket.close();
   });
 
-  test('an account suspended while it is being deleted comes back suspended', async () => {
+  test('leaving and then keeping an account escapes neither a removal nor a suspension', async () => {
     const leaver = await playerWithPassword(server, { displayName: 'Lee Ving' });
+    const post = await leaver.post('/posts', { text: 'Abuse' });
+    const filed = await report(await server.player(), 'post', post);
     await leaver.delete('/users/me');
-    await act('suspend', leaver);
+    expect((await moderator.open(`/reports/${filed.id}`)).text).toMatch(
+      /author is leaving.*Remove the post and suspend/,
+    );
+    await moderator.decide(filed, 'removeAndSuspend');
     expect((await moderator.open('/accounts')).text).toMatch(/Lee Ving .*Leaving/);
     expect(await server.anonymous.post('/auth/keep-account', await offerToKeep(leaver))).toMatchObject({
       readOnly: true,
     });
+    expect(await moderator.app.status('GET', `/posts/${post.id}`)).toBe(404);
   });
 
   test('a deleted account is signed out, hidden and past keeping, and the reports on it close', async () => {

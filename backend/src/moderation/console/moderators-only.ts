@@ -1,7 +1,6 @@
 import {
   applyDecorators,
   Catch,
-  HttpStatus,
   Injectable,
   UnauthorizedException,
   UseFilters,
@@ -10,12 +9,15 @@ import {
   type CanActivate,
   type ExceptionFilter,
   type ExecutionContext,
+  type HttpException,
 } from '@nestjs/common';
 import type { Response } from 'express';
 import type { CallerRequest } from '../../accounts/caller.js';
+import { Refusal } from '../../common/refusal.js';
 import { WebPages } from '../../web/web-pages.js';
 import { ConsoleSignIn } from './console-sign-in.service.js';
 import { cookieText, SIGN_IN_COOKIE } from './cookies.js';
+import { goTo, show } from './replies.js';
 
 @Injectable()
 class ModeratorGuard implements CanActivate {
@@ -29,14 +31,22 @@ class ModeratorGuard implements CanActivate {
   }
 }
 
-@Catch(UnauthorizedException)
-class SignInFirst implements ExceptionFilter {
-  catch(_: unknown, host: ArgumentsHost): void {
-    host.switchToHttp().getResponse<Response>().redirect(HttpStatus.SEE_OTHER, '/moderation/sign-in');
+/** A refusal keeps the console's navigation around it, so it is no dead end. */
+@Catch(UnauthorizedException, Refusal)
+class RefusalPage implements ExceptionFilter {
+  catch(error: HttpException, host: ArgumentsHost): void {
+    const response = host.switchToHttp().getResponse<Response>();
+    if (error instanceof UnauthorizedException) goTo(response, '/sign-in');
+    else
+      show(response.status(error.getStatus()), 'frame', {
+        title: 'That did not work',
+        refusal: error.message,
+        body: '',
+      });
   }
 }
 
 /** Sends everyone but a signed-in moderator to the sign-in page. `@Me()` is then the moderator. */
-export const ModeratorsOnly = () => applyDecorators(UseGuards(ModeratorGuard), UseFilters(new SignInFirst()));
+export const ModeratorsOnly = () => applyDecorators(UseGuards(ModeratorGuard), UseFilters(new RefusalPage()));
 
 export const ConsolePages = (path = '') => applyDecorators(WebPages(`moderation/${path}`), ModeratorsOnly());

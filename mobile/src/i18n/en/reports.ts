@@ -25,9 +25,9 @@ export const reports = {
   send: 'Send report',
   sent: {
     title: 'Report sent',
-    text: 'A moderator will look at it, and can remove it or suspend the account. The person you reported is not told who did.',
+    text: 'A moderator will review it, and can remove content or suspend the account. Nobody is told that you reported them.',
     venueText:
-      'A moderator will look at it, and can correct or remove the venue. Thank you for keeping the map right.',
+      'A moderator will review it, and can correct or remove the venue. Thank you for keeping the map right.',
     danger: 'If anyone is in danger, call your local emergency number.',
   },
 } as const;
