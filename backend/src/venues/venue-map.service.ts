@@ -17,6 +17,9 @@ const STEPS = raw('1e9::float8');
 /** Up to this many venues in a view are read one by one. */
 const FEW = 500;
 
+/** A view, or the part of one that lies on one side of the date line. */
+type View = VenueMapQuery & { level: number };
+
 const cellDegrees = (level: number) => 360 / 2 ** level;
 
 function levelOf({ west, south, east, north }: VenueMapQuery): number {
@@ -26,17 +29,16 @@ function levelOf({ west, south, east, north }: VenueMapQuery): number {
 
 /** Whether two columns lie inside the view, whose edges `toUnit` puts into the columns' unit. */
 function inView(
-  { west, south, east, north }: VenueMapQuery,
+  { west, south, east, north }: View,
   [y, x] = ['lat', 'lon'],
   toUnit = (degrees: number) => degrees,
 ): Sql {
-  return sql`${raw(y)} BETWEEN ${toUnit(south)} AND ${toUnit(north)}
-    AND (${raw(x)} >= ${toUnit(west)} ${raw(west > east ? 'OR' : 'AND')} ${raw(x)} <= ${toUnit(east)})`;
+  return sql`${raw(y)} BETWEEN ${toUnit(south)} AND ${toUnit(north)} AND ${raw(x)} BETWEEN ${toUnit(west)} AND ${toUnit(east)}`;
 }
 
 /** Selects the tallies whose middle is in the view. None are kept for close views, "Open now" or several filters at once. */
-function talliesIn(view: VenueMapQuery): Sql | undefined {
-  const level = TALLIED_LEVELS.find((tallied) => tallied >= levelOf(view));
+function talliesIn(view: View): Sql | undefined {
+  const level = TALLIED_LEVELS.find((tallied) => tallied >= view.level);
   const traits = (['type', 'gameType', 'tableKind'] as const).flatMap((name) =>
     view[name] ? `${name}:${view[name]}` : [],
   );
@@ -53,7 +55,18 @@ function talliesIn(view: VenueMapQuery): Sql | undefined {
 export class VenueMapService {
   constructor(private readonly db: Db) {}
 
-  async read(view: VenueMapQuery): Promise<VenueMap> {
+  async read(query: VenueMapQuery): Promise<VenueMap> {
+    const sides = query.west > query.east ? [{ east: 180 }, { west: -180 }] : [{}];
+    const parts = await Promise.all(
+      sides.map((side) => this.readSide({ ...query, ...side, level: levelOf(query) })),
+    );
+    return {
+      venues: parts.flatMap(({ venues }) => venues),
+      clusters: parts.flatMap(({ clusters }) => clusters),
+    };
+  }
+
+  private async readSide(view: View): Promise<VenueMap> {
     const present = await this.db.count(
       sql`SELECT FROM venues WHERE ${inView(view)} ORDER BY lat LIMIT ${raw(String(FEW + 1))}`,
     );
@@ -69,8 +82,8 @@ export class VenueMapService {
   }
 
   /** Groups weighted points by cell. A venue that is alone in its cell is a pin. */
-  private async cluster(view: VenueMapQuery, points: Sql): Promise<VenueMap> {
-    const degrees = cellDegrees(levelOf(view));
+  private async cluster(view: View, points: Sql): Promise<VenueMap> {
+    const degrees = cellDegrees(view.level);
     const rows = await this.db.rows<VenueRow & VenueCluster>(sql`
       SELECT cell.count, json_build_object('lat', cell.lat, 'lon', cell.lon) AS point, alone.*
       FROM (

@@ -37,7 +37,6 @@ export const venues = {
     thousands: '{{count}}k',
     me: 'You are here',
     locate: 'Go to my position',
-    noPosition: 'Your position is not available. Allow location for Cuetown in your phone’s settings.',
     addMenu: 'Add a place',
     empty: 'No places in this area yet. Zoom out, or add the first.',
     filteredEmpty: 'No places in this area match.',

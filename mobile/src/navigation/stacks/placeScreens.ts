@@ -2,6 +2,7 @@ import type { GeoPoint, VenueSuggestion } from '@cuetown/contract';
 import { AddVenueScreen } from '../../screens/Places/AddVenueScreen';
 import { ChooseVenueScreen } from '../../screens/Places/ChooseVenueScreen';
 import { EditVenueScreen } from '../../screens/Places/EditVenueScreen';
+import { VenueDetailScreen } from '../../screens/Places/VenueDetailScreen';
 import { VenuesAroundScreen } from '../../screens/Places/VenuesAroundScreen';
 import { VenueSuggestionsScreen } from '../../screens/Places/VenueSuggestionsScreen';
 import type { Screens } from '../../utils/routes';
@@ -26,6 +27,7 @@ declare global {
 }
 
 export const placeScreens: Screens = {
+  VenueDetail: VenueDetailScreen,
   AddVenue: AddVenueScreen,
   EditVenue: EditVenueScreen,
   ChooseVenue: ChooseVenueScreen,

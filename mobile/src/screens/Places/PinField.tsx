@@ -5,18 +5,17 @@ import { StyleSheet } from 'react-native';
 import { FieldFrame } from '../../components/form';
 import { PinPicker } from '../../components/map/PinPicker';
 import { Button, Card } from '../../components/ui';
-import { useLocate } from '../../hooks/useLocate';
-import { useBrowsedPlace } from '../../hooks/useOrigin';
+import { useBrowsedPlace, useLocate } from '../../hooks/useOrigin';
 import type { VenueValues } from './venueValues';
 
 export function PinField({ control, near }: { control: Control<VenueValues>; near?: GeoPoint }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'point' });
   const browsed = useBrowsedPlace().point;
-  const { locate, isLocating } = useLocate();
+  const { locate, isLocating, problem } = useLocate();
   const start = field.value ?? near ?? browsed;
   return (
-    <FieldFrame label={t('venues.form.point')} fault={fieldState.error?.message}>
+    <FieldFrame label={t('venues.form.point')} hint={problem} fault={fieldState.error?.message}>
       <Card style={styles.map}>
         {start && (
           <PinPicker
@@ -33,7 +32,7 @@ export function PinField({ control, near }: { control: Control<VenueValues>; nea
         icon="locate"
         label={t('venues.form.here')}
         busy={isLocating}
-        onPress={() => locate(field.onChange)}
+        onPress={() => locate().then((here) => here && field.onChange(here))}
       />
     </FieldFrame>
   );

@@ -1,0 +1,49 @@
+import type { RadiusKm } from '@cuetown/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { VenueCard } from '../../components/cards/VenueCard';
+import { PagedList, Toolbar } from '../../components/layout';
+import { Inline, RadiusFilter, SearchBox, Stack } from '../../components/ui';
+import { useNearbyVenues, useVenueFilter, venueFilters } from '../../hooks/useVenues';
+import { AddPlaceFab } from './AddPlaceFab';
+import { PlacesFilters } from './PlacesFilters';
+
+const setRadius = (radiusKm: RadiusKm) => venueFilters.set({ radiusKm });
+
+export function PlacesList() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { filter, radiusKm, isFiltered, clear } = useVenueFilter();
+  const [name, setName] = useState('');
+  const venues = useNearbyVenues({ ...filter, radiusKm }, name);
+  const isNarrowed = isFiltered || !!name;
+  return (
+    <>
+      <Toolbar>
+        <PlacesFilters />
+        <Inline>
+          <Stack grow>
+            <SearchBox label={t('venues.list.search')} onSearch={setName} />
+          </Stack>
+          <RadiusFilter value={radiusKm} onChange={setRadius} />
+        </Inline>
+      </Toolbar>
+      <PagedList
+        list={venues}
+        renderItem={(venue) => <VenueCard venue={venue} metres={venue.distanceMetres} />}
+        onWiden={setRadius}
+        empty={{
+          icon: 'map',
+          title: t(isNarrowed ? 'venues.list.filteredTitle' : 'venues.list.emptyTitle'),
+          text: t(isNarrowed ? 'venues.list.filteredText' : 'venues.list.emptyText'),
+          actions: [
+            isFiltered && { label: t('common.clearFilters'), onPress: clear },
+            { label: t('venues.add'), writes: true, onPress: () => navigation.navigate('AddVenue') },
+          ],
+        }}
+      />
+      <AddPlaceFab />
+    </>
+  );
+}

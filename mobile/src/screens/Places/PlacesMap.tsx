@@ -1,0 +1,148 @@
+import { METRES_PER_DEGREE, metresBetween, type GeoPoint, type Venue } from '@cuetown/contract';
+import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Toolbar } from '../../components/layout';
+import { AppMap } from '../../components/map/AppMap';
+import { IconButton, Stack } from '../../components/ui';
+import { useLocate } from '../../hooks/useOrigin';
+import { useVenueMap } from '../../hooks/useVenues';
+import type { MapBounds, MapCamera, MapMarker } from '../../platform/map';
+import { browse, usePositionStore } from '../../store/placeStore';
+import { colors, spacing, tint } from '../../theme';
+import { Failure } from '../../utils/failure';
+import { dotted } from '../../utils/format';
+import { toast } from '../../utils/toast';
+import { AddPlaceFab } from './AddPlaceFab';
+import { gatherPins, spanThatParts, type PinGroup } from './gatherPins';
+import { MapStatus } from './MapStatus';
+import { ClusterPin, PositionDot, VenuePin } from './Pins';
+import { PlacesFilters } from './PlacesFilters';
+import { VenuePreview } from './VenuePreview';
+
+const TOWN_SPAN_KM = 16;
+const MARKERS_ACROSS = 9;
+/** A position drifts, and the map should not jump back each time that it does. */
+const DRIFT_M = 1000;
+
+type MapView = MapCamera & { bounds: MapBounds };
+
+const townAround = (centre: GeoPoint): MapCamera => ({ centre, spanKm: TOWN_SPAN_KM });
+
+export function PlacesMap({ origin }: { origin: GeoPoint }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { position } = usePositionStore();
+  const { locate, isLocating, problem } = useLocate();
+  const [followed, setFollowed] = useState(origin);
+  const [camera, setCamera] = useState(townAround(origin));
+  const [view, setView] = useState<MapView>();
+  const [selected, setSelected] = useState<Venue>();
+  const { map, query } = useVenueMap(view?.bounds);
+
+  if (metresBetween(origin, followed) > DRIFT_M) {
+    setFollowed(origin);
+    setSelected(undefined);
+    setCamera(townAround(origin));
+  }
+
+  useEffect(() => void (problem && toast.failed(new Failure(problem))), [problem]);
+
+  async function goToMe() {
+    const here = await locate();
+    if (here) browse({ kind: 'position' });
+    setCamera(townAround(here ?? origin));
+  }
+
+  function venueMarker(venue: Venue, { centre, spanKm }: MapView): MapMarker {
+    const { id, name, type, point } = venue;
+    return {
+      key: `${id}:${type}:${id === selected?.id}`,
+      point,
+      label: dotted(name, t(`venues.types.${type}`)),
+      view: <VenuePin type={type} selected={id === selected?.id} />,
+      onPress() {
+        setSelected(venue);
+        // The card would cover a pin in the map's lower half.
+        const lat = point.lat - (spanKm * 1000) / METRES_PER_DEGREE / 4;
+        if (lat < centre.lat) setCamera({ centre: { lat, lon: centre.lon }, spanKm });
+      },
+    };
+  }
+
+  const clusterMarker = (group: PinGroup, shown: MapView): MapMarker => ({
+    key: `${group.point.lat}:${group.point.lon}:${group.count}`,
+    point: group.point,
+    label: t('venues.map.cluster', { count: group.count }),
+    view: <ClusterPin count={group.count} />,
+    onPress() {
+      const spanKm = spanThatParts(group, shown.spanKm);
+      setSelected(undefined);
+      if (spanKm) setCamera({ centre: group.point, spanKm });
+      else navigation.navigate('VenuesAround', { point: group.point });
+    },
+  });
+
+  const markers = view
+    ? gatherPins(map, view.bounds, MARKERS_ACROSS).map((group) =>
+        group.count === 1 && group.venues[0]
+          ? venueMarker(group.venues[0], view)
+          : clusterMarker(group, view),
+      )
+    : [];
+  const me = position
+    ? [{ key: 'me', point: position, label: t('venues.map.me'), view: <PositionDot /> }]
+    : [];
+
+  return (
+    <View style={styles.fill}>
+      <AppMap
+        label={t('venues.map.label')}
+        camera={camera}
+        markers={[...me, ...markers]}
+        onViewChange={setView}
+        onPress={() => setSelected(undefined)}
+      />
+      <View style={styles.overlay}>
+        <LinearGradient
+          colors={[colors.background, tint(colors.background, 0.7), tint(colors.background, 0)]}
+        >
+          <Toolbar>
+            <PlacesFilters />
+          </Toolbar>
+        </LinearGradient>
+        <MapStatus map={map} query={query} />
+        <Stack justify="flex-end" style={styles.lower}>
+          <View style={styles.buttons}>
+            <IconButton
+              icon="locate"
+              label={t('venues.map.locate')}
+              disabled={isLocating}
+              onPress={goToMe}
+              style={styles.locate}
+            />
+            <AddPlaceFab near={view?.centre} style={styles.add} />
+          </View>
+          {selected && <VenuePreview venue={selected} metres={metresBetween(origin, selected.point)} />}
+        </Stack>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  overlay: { position: 'absolute', inset: 0, gap: spacing.xs, pointerEvents: 'box-none' },
+  lower: { flex: 1, paddingHorizontal: 12, paddingBottom: spacing.lg, pointerEvents: 'box-none' },
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+    gap: 12,
+    marginRight: spacing.xs,
+  },
+  locate: { backgroundColor: colors.surface },
+  add: { position: 'relative', right: 0, bottom: 0 },
+});
