@@ -3,7 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const identifier = process.env.APP_IDENTIFIER ?? 'app.cuetown';
 
-const config: ExpoConfig = {
+/** The app's settings, for an Expo project from which `assets` is the path to the icons. */
+export const appConfig = (assets: string): ExpoConfig => ({
   name: 'Cuetown',
   slug: 'cuetown',
   scheme: 'cuetown',
@@ -11,14 +12,29 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: colors.background,
+  icon: `${assets}/icon.png`,
   platforms: ['ios', 'android'],
   ios: { bundleIdentifier: identifier, config: { usesNonExemptEncryption: false } },
-  android: { package: identifier, allowBackup: false },
+  android: {
+    package: identifier,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: `${assets}/android-foreground.png`,
+      backgroundImage: `${assets}/android-background.png`,
+      monochromeImage: `${assets}/android-monochrome.png`,
+      backgroundColor: colors.background,
+    },
+    // expo-calendar adds these, but its dialog, which is all that the app uses, needs neither.
+    blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
+  },
   plugins: [
     'expo-font',
     'expo-video',
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-splash-screen', { backgroundColor: colors.background }],
+    [
+      'expo-splash-screen',
+      { image: `${assets}/splash.png`, imageWidth: 200, backgroundColor: colors.background },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_KEY }],
     [
       'expo-location',
@@ -41,6 +57,6 @@ const config: ExpoConfig = {
     ],
     ['expo-calendar', { calendarPermission: 'Cuetown adds the events that you choose to your calendar.' }],
   ],
-};
+});
 
-export default config;
+export default appConfig('./assets');
