@@ -34,6 +34,12 @@ interface CityFile {
 
 const MOST_RESULTS = 20;
 const NEAR_METRES = 100_000;
+const SAME_WORDS = [
+  ['st', 'saint', 'sankt'],
+  ['ste', 'sainte'],
+  ['ft', 'fort'],
+  ['mt', 'mount'],
+];
 
 let loaded: Entry[] | undefined;
 
@@ -55,7 +61,7 @@ export const allCities = (): City[] => entries().map(({ city }) => city);
 /** How well a name fits, as a factor on the city's size: "york" gives York, then New York. */
 function nameWeight(keys: string, name: string): number {
   if (keys.startsWith(`|${name}|`)) return 30;
-  if (keys.includes(`|${name}|`)) return 1.5;
+  if (keys.includes(`|${name}|`)) return 4;
   if (keys.startsWith(`|${name}`)) return 1;
   if (keys.slice(0, keys.indexOf('|', 1)).includes(` ${name}`)) return 0.3;
   return keys.includes(`|${name}`) ? 0.02 : 0;
@@ -63,13 +69,15 @@ function nameWeight(keys: string, name: string): number {
 
 /** Best first. The text is the start of a city's name, with or without its region or country after it. */
 export function searchCities(text: string): City[] {
-  const words = placeKey(text).split(' ');
-  const [firstWord] = words;
-  if (!firstWord) return [];
-  const readings = words.map((_, last) => ({
-    name: words.slice(0, last + 1).join(' '),
-    area: words.slice(last + 1),
-  }));
+  const [first, ...rest] = placeKey(text).split(' ');
+  if (!first) return [];
+  const starts = SAME_WORDS.find((forms) => rest.length > 0 && forms.includes(first)) ?? [first];
+  const readings = starts.flatMap((start) =>
+    [start, ...rest].map((_, last, words) => ({
+      name: words.slice(0, last + 1).join(' '),
+      area: rest.slice(last),
+    })),
+  );
   const weightOf = ({ keys, areaWords }: Entry) =>
     Math.max(
       ...readings.map(({ name, area }) => {
@@ -78,7 +86,7 @@ export function searchCities(text: string): City[] {
       }),
     );
   return entries()
-    .filter(({ keys }) => keys.includes(firstWord))
+    .filter(({ keys }) => starts.some((start) => keys.includes(start)))
     .map((entry) => ({ city: entry.city, score: weightOf(entry) * entry.thousands }))
     .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score)
