@@ -1,5 +1,5 @@
 import type { GeoPoint } from '@cuetown/contract';
-import { bounds, DomUtil, latLng, type Bounds, type LatLng, type Map as LeafletMap } from 'leaflet';
+import { bounds, DomUtil, latLng, Marker, type Bounds, type LatLng, type Map as LeafletMap } from 'leaflet';
 import { fonts, typeScale } from '../../src/theme';
 import { mapColors } from '../../src/theme/map';
 import { allCities } from '../../src/utils/cities';
@@ -8,7 +8,9 @@ import { paintLand } from './land';
 const GRID_FROM_ZOOM = 12;
 const GRID_PIXELS = 48;
 const MOST_LABELS = 12;
-const LABEL_GAP = 26;
+const LABEL_GAP = 24;
+/** Keeps names clear of the scale below and of a hint above. */
+const EDGE = 40;
 
 /** The point in that copy of the world which the map is showing. */
 export function nearestCopy({ lat, lon }: GeoPoint, centre: LatLng): LatLng {
@@ -35,17 +37,22 @@ function paintCityNames(pen: CanvasRenderingContext2D, map: LeafletMap) {
     shadowBlur: 4,
   });
   const [view, centre] = [map.getBounds(), map.getCenter()];
+  const frame = bounds([0, EDGE], map.getSize().subtract([0, EDGE]));
   const taken: Bounds[] = [];
+  map.eachLayer((layer) => {
+    if (layer instanceof Marker) taken.push(bounds([map.latLngToContainerPoint(layer.getLatLng())]));
+  });
+  const most = taken.length + MOST_LABELS;
   for (const { name, point } of allCities()) {
     const place = nearestCopy(point, centre);
     if (!view.contains(place)) continue;
     const at = map.latLngToContainerPoint(place);
     const half = pen.measureText(name).width / 2;
     const room = bounds(at.subtract([half + LABEL_GAP, LABEL_GAP]), at.add([half + LABEL_GAP, LABEL_GAP]));
-    const isCut = at.x < half || at.x + half > map.getSize().x;
+    const isCut = !frame.contains(bounds(at.subtract([half, 0]), at.add([half, 0])));
     if (isCut || taken.some((other) => other.intersects(room))) continue;
     pen.fillText(name, at.x, at.y);
-    if (taken.push(room) === MOST_LABELS) return;
+    if (taken.push(room) === most) return;
   }
 }
 
@@ -53,15 +60,20 @@ function paintCityNames(pen: CanvasRenderingContext2D, map: LeafletMap) {
 export function addBasemap(map: LeafletMap): void {
   const canvas = DomUtil.create('canvas', '', map.getContainer());
   Object.assign(canvas.style, { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' });
-  map.on('unload', () => canvas.remove());
-  map.on('move resize', () => {
+  const paint = () => {
     const pen = canvas.getContext('2d');
-    if (!pen) return;
+    if (!pen || !canvas.isConnected) return;
     canvas.width = map.getSize().x * devicePixelRatio;
     canvas.height = map.getSize().y * devicePixelRatio;
     pen.scale(devicePixelRatio, devicePixelRatio);
     paintLand(pen, map.getPixelBounds(), map.getZoom());
     if (map.getZoom() >= GRID_FROM_ZOOM) paintGrid(pen, map);
     paintCityNames(pen, map);
+  };
+  let nextFrame = 0;
+  map.on('move resize layeradd layerremove', () => {
+    cancelAnimationFrame(nextFrame);
+    nextFrame = requestAnimationFrame(paint);
   });
+  map.on('unload', () => canvas.remove());
 }

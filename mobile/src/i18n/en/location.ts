@@ -1,5 +1,4 @@
-const homePrivacy =
-  'Others never see this pin, only distances in whole kilometres, which at best lead to a 200 m square around it.';
+const homePrivacy = 'Others never see this pin, only a rounded distance to the 200 m square that it lies in.';
 
 export const location = {
   browsing: 'Browsing {{place}}. Change place',
@@ -53,7 +52,7 @@ export const location = {
       advanced: 'Runs racks and builds breaks',
       pro: 'Competes or coaches for a living',
     },
-    home: { title: 'Where is your home area?', lead: homePrivacy },
+    home: { title: 'Set your home area', lead: homePrivacy },
     discoverable: {
       title: 'Can players find you?',
       lead: 'You can change this at any time in your profile.',

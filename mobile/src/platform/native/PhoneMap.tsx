@@ -53,13 +53,15 @@ export function PhoneMap({ label, camera, markers = [], onViewChange, onPress }:
   }, [camera, isReady, keepsStill]);
 
   const reportView = async () => {
-    if (!map.current || !onViewChange) return;
+    // It rejects when the screen has closed meanwhile.
+    const edges = await map.current?.getMapBoundaries().catch(() => undefined);
+    if (!edges) return;
     const {
       southWest: { latitude: south, longitude: west },
       northEast: { latitude: north, longitude: east },
-    } = await map.current.getMapBoundaries();
+    } = edges;
     // Android can be ready before it has a size. It comes to rest again once it has one.
-    if (north > south) onViewChange(viewOf({ west, south, east, north }));
+    if (north > south) onViewChange?.(viewOf({ west, south, east, north }));
   };
 
   return (
