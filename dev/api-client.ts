@@ -2,6 +2,13 @@ import type { ErrorReply, Media, Page } from '@cuetown/contract';
 
 export class Refused extends Error {}
 
+export function withQuery(path: string, query: object = {}): string {
+  const given = Object.entries(query).flatMap(([name, value]) =>
+    value === undefined ? [] : [[name, String(value)]],
+  );
+  return given.length > 0 ? `${path}?${new URLSearchParams(given).toString()}` : path;
+}
+
 /** Calls the API over HTTP, as one signed-in device or as nobody. The demo, the tests and the benchmark use it. */
 export class ApiClient {
   constructor(
@@ -39,15 +46,7 @@ export class ApiClient {
     return body as Reply;
   }
 
-  get = <Reply>(path: string, query: object = {}) => {
-    const given = Object.entries(query).flatMap(([name, value]) =>
-      value === undefined ? [] : [[name, String(value)]],
-    );
-    return this.ok<Reply>(
-      'GET',
-      given.length > 0 ? `${path}?${new URLSearchParams(given).toString()}` : path,
-    );
-  };
+  get = <Reply>(path: string, query?: object) => this.ok<Reply>('GET', withQuery(path, query));
   post = <Reply>(path: string, payload?: unknown) => this.ok<Reply>('POST', path, payload);
   put = <Reply>(path: string, payload?: unknown) => this.ok<Reply>('PUT', path, payload);
   patch = <Reply>(path: string, payload?: unknown) => this.ok<Reply>('PATCH', path, payload);

@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { createApp } from '../src/App';
+import { startTestLoginsInTown } from './demoTown';
 
 const { services } = (
   Platform.OS === 'web' ? require('./browser') : require('./phone')
@@ -13,4 +14,5 @@ const { CUETOWN_API_URL = process.env.EXPO_PUBLIC_API_URL ?? '' } = globalThis a
   CUETOWN_API_URL?: string;
 };
 
+startTestLoginsInTown();
 registerRootComponent(createApp({ ...services, apiUrl: CUETOWN_API_URL }));

@@ -1,3 +1,21 @@
+import * as Notifications from 'expo-notifications';
 import { phoneServices } from '../src/platform/native';
+import { createLocalPush } from './localPush';
 
-export const services = phoneServices;
+Notifications.setNotificationHandler({
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+});
+
+export const services = {
+  ...phoneServices,
+  push: createLocalPush({
+    askPermission: () => Notifications.requestPermissionsAsync(),
+    raise: (content) => Notifications.scheduleNotificationAsync({ content, trigger: null }),
+  }),
+};

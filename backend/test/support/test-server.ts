@@ -1,10 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DataSource } from 'typeorm';
+import { freePort } from '../../../dev/ports.js';
 import { SessionsService } from '../../dist/accounts/sessions.service.js';
 import { Contributions } from '../../dist/common/contributions/contributions.service.js';
 import { Sweep } from '../../dist/common/contributions/sweep.js';
@@ -14,14 +13,6 @@ import { Client } from './client.js';
 import { createDatabase, dropDatabase } from './database.js';
 import { startMailbox } from './mailbox.js';
 import { NEW_YORK } from './places.js';
-
-export async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
 
 export const newAddress = () => `${randomUUID().slice(0, 13)}@example.com`;
 

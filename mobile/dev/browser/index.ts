@@ -1,6 +1,7 @@
 import { colors } from '@cuetown/contract';
 import { enableScreens } from 'react-native-screens';
 import type { DeviceServices } from '../../src/platform/device';
+import { createLocalPush } from '../localPush';
 import { BrowserMap } from './BrowserMap';
 import { addToCalendar } from './calendar';
 import { browserFiles } from './files';
@@ -20,9 +21,16 @@ export const services: Omit<DeviceServices, 'apiUrl'> = {
   files: browserFiles,
   sharing: browserSharing,
   addToCalendar,
+  push: createLocalPush({
+    askPermission: () => Notification.requestPermission(),
+    raise: ({ title, body }) => new Notification(title, { body }),
+  }),
   tokens: {
     read: () => Promise.resolve(localStorage.getItem(TOKEN_KEY)),
     write: (value) => Promise.resolve(localStorage.setItem(TOKEN_KEY, value)),
     clear: () => Promise.resolve(localStorage.removeItem(TOKEN_KEY)),
   },
 };
+
+// The app has read its link by now. Left in the address bar, a reload would open it again.
+history.replaceState(null, '', '/');
