@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { RequestHandler } from 'express';
@@ -26,6 +27,10 @@ export async function startServer(settings: Settings): Promise<NestExpressApplic
     { logger: nestLogger(log), abortOnError: false, bodyParser: false },
   );
   app.set('trust proxy', settings.TRUST_PROXY).set('etag', false);
+  app.useStaticAssets(fileURLToPath(new URL('../views/fonts', import.meta.url)), {
+    prefix: '/fonts',
+    maxAge: '30d',
+  });
   app.use(requestLog(log), noStore);
   app.use(
     helmet({

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Loaded, Screen, Scroll } from '../../components/layout';
+import { PostCard } from '../../components/cards/PostCard';
+import { Loaded, PagedList, Screen } from '../../components/layout';
 import { IconButton } from '../../components/ui';
 import { shareLink } from '../../hooks/shareLink';
 import { usePlayer } from '../../hooks/usePlayers';
+import { usePostsOf } from '../../hooks/usePosts';
 import { useMyId } from '../../hooks/useSession';
 import type { ScreenProps } from '../../utils/routes';
 import { PlayerIntro } from './PlayerIntro';
@@ -12,6 +14,7 @@ export function PlayerProfileScreen({ route }: ScreenProps<'PlayerProfile'>) {
   const { id } = route.params;
   const isMe = id === useMyId();
   const query = usePlayer(id);
+  const posts = usePostsOf({ authorId: id });
   const name = query.data?.displayName;
   return (
     <Screen
@@ -28,9 +31,17 @@ export function PlayerProfileScreen({ route }: ScreenProps<'PlayerProfile'>) {
     >
       <Loaded query={query}>
         {(player) => (
-          <Scroll>
-            <PlayerIntro player={player} isMe={isMe} />
-          </Scroll>
+          <PagedList
+            list={posts}
+            header={<PlayerIntro player={player} isMe={isMe} />}
+            sectionOf={() => t('profile.posts')}
+            renderItem={(post) => <PostCard post={post} />}
+            empty={{
+              icon: 'images',
+              title: t('profile.noPosts.title'),
+              text: t('profile.noPosts.text', { name: player.displayName }),
+            }}
+          />
         )}
       </Loaded>
     </Screen>
