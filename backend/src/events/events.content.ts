@@ -13,7 +13,7 @@ export class EventsContent extends OwnContent {
 
   rows(userId: string): Sql {
     return sql`
-      SELECT id, created_at AS "createdAt", title AS text, NULL::jsonb AS photo, id AS "opensId"
+      SELECT id, created_at AS "createdAt", title AS text, NULL::jsonb AS photo, id AS "opensId", first_day::text AS date
       FROM events WHERE organizer_user_id = ${userId} AND deleted_at IS NULL`;
   }
 

@@ -130,7 +130,7 @@ export class NearbyEventsService {
     const { viewerId, origin } = search;
     const rest =
       after && after[2] > search.opensOn ? { ...search, from: after[2], opensOn: after[2] } : search;
-    const sortDay = sql`greatest(e.first_day, ${rest.opensOn}::date)`;
+    const sortDay = sql`greatest(e.first_day, ${search.opensOn}::date)`;
     const chord = chordTo('e.spot', origin);
     return this.db.rows<SortedRow>(sql`
       SELECT ${eventColumns(viewerId)}, to_char(e.sort_day, 'YYYY-MM-DD') AS "sortDay", e.chord FROM (
