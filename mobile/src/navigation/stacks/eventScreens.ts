@@ -1,5 +1,6 @@
 import type { BusinessSummary, VenueSummary } from '@cuetown/contract';
 import { EventDetailScreen } from '../../screens/Events/EventDetailScreen';
+import { EventFormScreen } from '../../screens/Events/EventFormScreen';
 import type { Screens } from '../../utils/routes';
 
 declare global {
@@ -11,4 +12,4 @@ declare global {
   }
 }
 
-export const eventScreens: Screens = { EventDetail: EventDetailScreen };
+export const eventScreens: Screens = { EventDetail: EventDetailScreen, EventForm: EventFormScreen };
