@@ -9,6 +9,7 @@ import {
   Output,
   QTFF,
   WEBM,
+  type InputVideoTrack,
 } from 'mediabunny';
 import { Refusal, refuseField } from '../common/refusal.js';
 
@@ -34,11 +35,25 @@ async function withVideo<Result>(path: string, work: (input: Input) => Promise<R
   }
 }
 
+/** Tracks are copied, never re-encoded, so any other would give an MP4 that is silent or does not play. */
+async function assertPlayable(input: Input, picture: InputVideoTrack): Promise<void> {
+  const sounds = await Promise.all((await input.getAudioTracks()).map((track) => track.getCodec()));
+  const keepsSound = sounds.length === 0 || sounds.some(Boolean);
+  if (keepsSound && ['avc', 'hevc', 'vp9', 'av1'].includes((await picture.getCodec()) ?? '')) return;
+  throw refuseField(
+    415,
+    'unsupported_media',
+    'file',
+    'Phones cannot play this kind of video. Send H.264 or HEVC, with AAC sound.',
+  );
+}
+
 export function measureVideo(path: string) {
   return withVideo(path, async (input) => {
     const track = await input.getPrimaryVideoTrack();
     const seconds = await input.computeDuration();
     if (!track || seconds <= 0) throw unreadable();
+    await assertPlayable(input, track);
     if (isVideoTooLong(seconds)) {
       throw refuseField(
         400,
