@@ -4,6 +4,7 @@ import { OwnContent } from '../common/contributions/own-content.js';
 import { Db } from '../common/db.service.js';
 import { LikeEntity } from './entities/like.entity.js';
 import { PostsService } from './posts.service.js';
+import { FIRST_PHOTO, postShownTo } from './posts.sql.js';
 
 @Injectable()
 export class LikesService extends OwnContent {
@@ -29,10 +30,13 @@ export class LikesService extends OwnContent {
     if (!affected) await this.posts.assertShown(userId, postId);
   }
 
+  /** A like is known by its post, which it shows for as long as the user may see that. */
   rows(userId: string): Sql {
     return sql`
-      SELECT l.id, l.created_at AS "createdAt", '' AS text, NULL::jsonb AS photo, l.post_id AS "opensId"
-      FROM likes l JOIN posts p ON p.id = l.post_id AND p.deleted_at IS NULL WHERE l.user_id = ${userId}`;
+      SELECT l.id, l.created_at AS "createdAt", coalesce(shown.text, '') AS text, shown.photo, l.post_id AS "opensId"
+      FROM likes l JOIN posts p ON p.id = l.post_id AND p.deleted_at IS NULL
+      LEFT JOIN LATERAL (SELECT p.text, ${FIRST_PHOTO} AS photo) shown ON ${postShownTo(userId)}
+      WHERE l.user_id = ${userId}`;
   }
 
   async remove(userId: string, ids: string[]): Promise<void> {

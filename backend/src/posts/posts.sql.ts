@@ -9,3 +9,6 @@ export const postShownTo = (viewerId: string): Sql =>
 export const commentShownTo = (viewerId: string): Sql => sql`
   c.post_id = p.id AND c.deleted_at IS NULL AND ${visibleTo(viewerId, 'c.author_id')}
   AND ${noBlockBetween('c.author_id', 'p.author_id')}`;
+
+/** The first stored photo of `posts p`, or null. */
+export const FIRST_PHOTO = sql`jsonb_path_query_first(p.media, '$[*] ? (@.kind == "photo")')`;
