@@ -62,17 +62,20 @@ export function useDraftForm(start: Draft, businessId?: string) {
     submit: send,
   });
 
-  const { subscribe } = form;
+  const { subscribe, trigger } = form;
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
         callback({ values, name: changed }) {
           draftsService.saveWords(name, values);
-          if (changed === 'media') draftsService.saveMedia(name, values.media).catch(toast.failed);
+          if (changed !== 'media') return;
+          draftsService.saveMedia(name, values.media).catch(toast.failed);
+          // With a photo, the text may stay empty after all.
+          if (values.media.length > 0) void trigger('text');
         },
       }),
-    [subscribe, name],
+    [subscribe, trigger, name],
   );
 
   function renewId(): string {

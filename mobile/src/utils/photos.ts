@@ -13,12 +13,15 @@ export async function preparePhoto(uri: string): Promise<LocalMedia> {
     const context = ImageManipulator.manipulate(uri);
     let image = await context.renderAsync();
     const edge = MEDIA_LIMITS.photoEdge;
-    if (Math.max(image.width, image.height) > edge) {
-      image = await context
-        .resize(image.width > image.height ? { width: edge } : { height: edge })
-        .renderAsync();
+    const { width, height } = image;
+    if (Math.max(width, height) > edge) {
+      image.release();
+      image = await context.resize(width > height ? { width: edge } : { height: edge }).renderAsync();
     }
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.88 });
+    // A decoded camera photo takes up to 200 MB, too much to leave to the garbage collector before the next.
+    image.release();
+    context.release();
     return { uri: saved.uri, kind: 'photo' };
   } catch {
     throw new Failure(i18n.t('media.unreadable'));

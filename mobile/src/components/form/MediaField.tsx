@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { photoChoices } from '../../hooks/photoChoices';
 import { addressOf, type FormMedia } from '../../hooks/useUploads';
 import type { LocalMedia } from '../../platform/files';
 import { showMenu } from '../../store/dialogStore';
 import { colors, glass, radius, spacing, TOUCH_TARGET } from '../../theme';
 import { messageOf } from '../../utils/failure';
-import { pickPhotos } from '../../utils/photos';
 import { formatLength, pickVideo } from '../../utils/videos';
 import { Icon, Inline, ProgressBar, Text, Touchable } from '../ui';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -43,11 +43,11 @@ export function MediaField<Values extends FieldValues>({
   const addLabel = t(offersVideo ? 'posts.media.addEither' : 'media.addPhoto');
   const isLocked = formState.isSubmitting || picking.isBusy;
 
-  const adding = (pick: () => Promise<LocalMedia[]>) => async () => {
+  const add = async (picked: Promise<LocalMedia[]>) => {
     setPicking({ isBusy: true });
     onPreparing?.(true);
     try {
-      field.onChange([...items, ...(await pick())]);
+      field.onChange([...items, ...(await picked)]);
       setPicking({});
     } catch (error) {
       setPicking({ fault: messageOf(error) });
@@ -56,13 +56,16 @@ export function MediaField<Values extends FieldValues>({
   };
   const offerSources = () =>
     showMenu(addLabel, [
-      { label: t('media.takePhoto'), icon: 'camera', onPress: adding(() => pickPhotos('camera')) },
-      { label: t('media.choosePhoto'), icon: 'images', onPress: adding(() => pickPhotos('library', room)) },
-      offersVideo && { label: t('posts.media.chooseVideo'), icon: 'videocam', onPress: adding(pickVideo) },
+      ...photoChoices(room, add),
+      offersVideo && {
+        label: t('posts.media.chooseVideo'),
+        icon: 'videocam',
+        onPress: () => add(pickVideo()),
+      },
     ]);
 
   return (
-    <FieldFrame {...frame} fault={picking.fault ?? fieldState.error?.message}>
+    <FieldFrame {...frame} fault={[picking.fault, fieldState.error?.message].filter(Boolean).join(' ')}>
       <Inline wrap>
         {items.map((item, index) => (
           <View key={addressOf(item)} style={styles.tile}>
