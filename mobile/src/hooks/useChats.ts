@@ -1,8 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useThrottledCallback } from 'use-debounce';
+import { chatService } from '../services/chat.service';
+import { outboxService } from '../services/outbox.service';
+import { queryClient } from '../services/queryCache';
+import { threadCache } from '../services/threadCache';
 import { refresh } from './cache';
+import { useList } from './useList';
+import { useListedItem } from './useListedItem';
 import { useSocketEvent } from './useSocketEvent';
+import { useWrite } from './useWrite';
 
-export const useUnreadChats = (): number => 0;
+export const useConversations = () => useList(['conversations', 'list'], chatService.list);
+
+export const useUnreadChats = (): number =>
+  useQuery({ queryKey: ['conversations', 'unread'], queryFn: chatService.unread }).data?.count ?? 0;
+
+export const useConversation = (id: string) =>
+  useListedItem(['conversations', id], () => chatService.read(id));
+
+/** Opens the thread with a player, or the one about a listing. */
+export function useStartConversation() {
+  const navigation = useNavigation();
+  const { run, isPending } = useWrite({
+    send: chatService.open,
+    refreshes: ['listings'],
+    onSuccess: (conversation) => queryClient.setQueryData(['conversations', conversation.id], conversation),
+  });
+  const open = (userId: string, listingId?: string) =>
+    run({ userId, listingId }, ({ id }) => navigation.navigate('Conversation', { id }));
+  return { open, isPending };
+}
 
 export function useChatUpdates(): void {
-  useSocketEvent('conversation:update', () => refresh(['conversations']));
+  const refreshConversations = useThrottledCallback(() => void refresh(['conversations']), 500);
+  useEffect(() => outboxService.findKeptPhotos(), []);
+  useSocketEvent('message:new', (message) => threadCache.add(message));
+  useSocketEvent('conversation:update', ({ id, hasDeletions }) => {
+    if (hasDeletions) threadCache.scrub(id);
+    refreshConversations();
+  });
+  useSocketEvent('connect', () => {
+    // If this fails, the next connection asks again from the same moment.
+    threadCache.catchUp().catch(() => undefined);
+    outboxService.resume();
+  });
 }

@@ -1,3 +1,4 @@
+import { ConversationScreen } from '../../screens/Chats/ConversationScreen';
 import type { Screens } from '../../utils/routes';
 
 declare global {
@@ -8,4 +9,4 @@ declare global {
   }
 }
 
-export const chatScreens: Screens = {};
+export const chatScreens: Screens = { Conversation: ConversationScreen };

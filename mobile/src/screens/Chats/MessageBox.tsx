@@ -1,0 +1,124 @@
+import { countCharacters, MESSAGE_LIMITS, tidyText } from '@cuetown/contract';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Icon, IconButton, Inline, Text, Touchable } from '../../components/ui';
+import { photoChoices } from '../../hooks/photoChoices';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useCanWrite } from '../../hooks/useSession';
+import type { LocalMedia } from '../../platform/files';
+import { showMenu } from '../../store/dialogStore';
+import { colors, glass, radius, textStyles, TOUCH_TARGET } from '../../theme';
+import { toast } from '../../utils/toast';
+
+export function MessageBox({ onSend }: { onSend: (text: string, photos: LocalMedia[]) => void }) {
+  const { t } = useTranslation();
+  const canWrite = useCanWrite();
+  const [typed, setTyped] = useState('');
+  const [photos, setPhotos] = useState<LocalMedia[]>([]);
+  const text = tidyText(typed, true);
+  const length = countCharacters(text);
+  const isTooLong = length > MESSAGE_LIMITS.text.max;
+  const hasContent = length + photos.length > 0;
+  const room = MESSAGE_LIMITS.photos.max - photos.length;
+  useDiscardGuard(hasContent, () => false);
+
+  const hold = (picked: LocalMedia[]) =>
+    setPhotos((held) => [...held, ...picked].slice(0, MESSAGE_LIMITS.photos.max));
+  const sources = photoChoices(room, (picking) => picking.then(hold, toast.failed));
+  const addPhotos = () => showMenu(t('media.addPhoto'), sources);
+  const send = () => {
+    onSend(text, photos);
+    setTyped('');
+    setPhotos([]);
+  };
+
+  return (
+    <>
+      {photos.length > 0 && (
+        <Inline>
+          {photos.map((photo, index) => (
+            <Touchable
+              key={photo.uri}
+              label={t('chat.removePhoto', { number: String(index + 1) })}
+              onPress={() => setPhotos(photos.filter((other) => other !== photo))}
+              style={styles.photo}
+            >
+              <Image source={photo.uri} alt="" accessibilityLabel="" style={StyleSheet.absoluteFill} />
+              <View style={styles.cross}>
+                <Icon name="close" size={14} />
+              </View>
+            </Touchable>
+          ))}
+        </Inline>
+      )}
+      {isTooLong && (
+        <Text role="alert" variant="small" tone="danger">
+          {t('chat.tooLong', {
+            limit: MESSAGE_LIMITS.text.max.toLocaleString(),
+            length: length.toLocaleString(),
+          })}
+        </Text>
+      )}
+      <Inline align="flex-end">
+        <IconButton
+          writes
+          icon="image-outline"
+          label={t('media.addPhoto')}
+          disabled={room === 0}
+          onPress={addPhotos}
+        />
+        <View style={styles.box}>
+          {/* An unseen copy of the text gives the box its height. */}
+          <Text aria-hidden style={[styles.padded, styles.unseen]}>{`${typed}\u200b`}</Text>
+          <TextInput
+            multiline
+            aria-label={t('chat.write')}
+            placeholder={t('chat.write')}
+            placeholderTextColor={colors.muted}
+            maxFontSizeMultiplier={2}
+            readOnly={!canWrite}
+            value={typed}
+            onChangeText={setTyped}
+            style={[StyleSheet.absoluteFill, textStyles.body, styles.padded, styles.input]}
+          />
+        </View>
+        <IconButton
+          writes
+          plain
+          icon="send"
+          tone="onAccent"
+          label={t('chat.send')}
+          disabled={!hasContent || isTooLong}
+          onPress={send}
+          style={styles.send}
+        />
+      </Inline>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: {
+    width: 64,
+    height: 64,
+    alignItems: 'flex-end',
+    padding: 3,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+  },
+  cross: { padding: 3, borderRadius: radius.pill, backgroundColor: colors.scrim },
+  box: {
+    ...glass,
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    maxHeight: 136,
+    borderRadius: radius.button,
+    overflow: 'hidden',
+  },
+  padded: { paddingHorizontal: 14, paddingTop: 10, paddingBottom: 9 },
+  unseen: { opacity: 0 },
+  input: { color: colors.text, textAlignVertical: 'top', outlineWidth: 0, outlineStyle: 'solid' },
+  send: { backgroundColor: colors.accent },
+});

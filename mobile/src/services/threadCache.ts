@@ -1,0 +1,54 @@
+import type { Message } from '@cuetown/contract';
+import { useChatStore } from '../store/chatStore';
+import { currentSession } from '../store/sessionStore';
+import { chatService } from './chat.service';
+import { isPaged, queryClient } from './queryCache';
+
+/** A reply that is already on its way may be older than the news, so it is not waited for. */
+async function reload(queryKey: string[]): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+/** Keeps the cached threads in step with the server. */
+export const threadCache = {
+  /** Puts a message in its place, once. */
+  add(message: Message): void {
+    const queryKey = ['messages', message.conversationId];
+    const state = queryClient.getQueryState(queryKey);
+    if (!state) return;
+    const { data, dataUpdatedAt, isInvalidated, fetchStatus } = state;
+    if (
+      isPaged<Message>(data) &&
+      !data.pages.some(({ items }) => items.some(({ id }) => id === message.id))
+    ) {
+      const withMessage = (items: Message[]) =>
+        [message, ...items].sort((one, other) => Date.parse(other.createdAt) - Date.parse(one.createdAt));
+      const pages = data.pages.map((page, index) =>
+        index === 0 ? { ...page, items: withMessage(page.items) } : page,
+      );
+      queryClient.setQueryData(queryKey, { ...data, pages }, { updatedAt: dataUpdatedAt });
+    }
+    if (isInvalidated || fetchStatus !== 'idle') void reload(queryKey);
+  },
+
+  /** Gets deleted messages off the phone: an open thread is loaded again, and a closed one is dropped. */
+  scrub(conversationId: string): void {
+    const queryKey = ['messages', conversationId];
+    queryClient.removeQueries({ queryKey, type: 'inactive' });
+    void reload(queryKey);
+  },
+
+  /** Fetches what happened while the socket was down. */
+  async catchUp(): Promise<void> {
+    void reload(['conversations']);
+    void reload(['messages']);
+    const askedAs = currentSession()?.userId;
+    const { conversationIds, checkedAt } = await chatService.deletions(
+      useChatStore.getState().deletionsCheckedAt,
+    );
+    if (currentSession()?.userId !== askedAs) return;
+    for (const id of conversationIds) threadCache.scrub(id);
+    useChatStore.setState({ deletionsCheckedAt: checkedAt });
+  },
+};
