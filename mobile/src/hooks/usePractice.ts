@@ -1,7 +1,7 @@
 import type { LogPracticeDto, PracticeSession, PracticeWeek } from '@cuetown/contract';
 import { i18n } from '../i18n';
 import { practiceService } from '../services/practice.service';
-import { monday, today } from '../utils/weeks';
+import { today, weeksAgo } from '../utils/weeks';
 import { patchCached } from './cache';
 import { deleteContent } from './deleteContent';
 import { useClientId } from './useClientId';
@@ -14,12 +14,10 @@ export const usePracticeWeeks = () =>
   useList(['practice', 'weeks'], (page) => practiceService.weeks(page, today()));
 
 /** Undefined until it is known. A total that was cached last week is never taken for this week's. */
-export function useThisWeek(): PracticeWeek | undefined {
+export function useThisWeek(): Omit<PracticeWeek, 'id'> | undefined {
   const { items, query } = usePracticeWeeks();
-  const id = monday();
-  return query.data
-    ? (items.find((week) => week.id === id) ?? { id, minutes: 0, sessionCount: 0 })
-    : undefined;
+  if (!query.data) return undefined;
+  return items.find(({ id }) => weeksAgo(id) === 0) ?? { minutes: 0, sessionCount: 0 };
 }
 
 export const useThisWeekMinutes = (): number | undefined => useThisWeek()?.minutes;

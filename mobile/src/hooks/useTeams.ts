@@ -1,8 +1,8 @@
-import type { CreateTeamDto, Team, TeamSummary } from '@cuetown/contract';
+import type { CreateTeamDto, TeamSummary } from '@cuetown/contract';
 import { useQuery } from '@tanstack/react-query';
 import { i18n } from '../i18n';
 import { teamsService } from '../services/teams.service';
-import { patchCached } from './cache';
+import { refresh } from './cache';
 import { deleteContent } from './deleteContent';
 import { useClientId } from './useClientId';
 import { FLEETING, useList } from './useList';
@@ -21,12 +21,12 @@ export const useTeamSearch = (q: string) =>
 export const useTeam = (id: string) =>
   useQuery({ queryKey: ['teams', id], queryFn: () => teamsService.read(id) });
 
-const useTeamWrite = <Input>(send: (input: Input) => Promise<Team>) =>
-  useWrite({
-    send,
-    refreshes: ['teams', 'notices'],
-    onSuccess: (saved) => patchCached<TeamSummary>('teams', saved.id, () => saved),
-  });
+export const useTeamEvents = (id: string) =>
+  useList(['events', 'ofTeam', id], (page) => teamsService.events(page, id));
+
+/** The write lasts until the roster has reloaded, so that a control which is spent cannot be tapped again. */
+const useTeamWrite = <Input, Result>(send: (input: Input) => Promise<Result>) =>
+  useWrite({ send: (input: Input) => send(input).finally(() => refresh(['teams'])), refreshes: ['notices'] });
 
 /** Edits the team with this id, or creates one. */
 export function useSaveTeam(id?: string) {
@@ -43,6 +43,9 @@ export const useCaptainStep = (teamId: string) =>
   useTeamWrite(({ step, userId }: { step: CaptainStep; userId: string }) =>
     teamsService[step](teamId, userId),
   );
+
+export const useEventStep = (teamId: string, step: 'link' | 'unlink') =>
+  useWrite({ send: (eventId: string) => teamsService[step](teamId, eventId), refreshes: ['events'] });
 
 export const deleteTeam = ({ id, name, memberCount }: TeamSummary, onConfirmed: () => void) =>
   deleteContent({

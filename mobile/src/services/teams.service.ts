@@ -1,4 +1,4 @@
-import type { CreateTeamDto, EditTeamDto, Page, Team, TeamSummary } from '@cuetown/contract';
+import type { CreateTeamDto, EditTeamDto, EventSummary, Page, Team, TeamSummary } from '@cuetown/contract';
 import { api, type PageRequest } from './api';
 
 export const teamsService = {
@@ -9,14 +9,18 @@ export const teamsService = {
   edit: (id: string, dto: EditTeamDto) => api.patch<Team>(`/teams/${id}`, dto),
   delete: (id: string) => api.delete(`/teams/${id}`),
 
-  request: (id: string) => api.post<Team>(`/teams/${id}/requests`),
-  accept: (id: string) => api.post<Team>(`/teams/${id}/invitations/accept`),
-  leave: (id: string) => api.post<Team>(`/teams/${id}/leave`),
+  request: (id: string) => api.post(`/teams/${id}/requests`),
+  accept: (id: string) => api.post(`/teams/${id}/invitations/accept`),
+  leave: (id: string) => api.post(`/teams/${id}/leave`),
 
-  invite: (id: string, userId: string) => api.post<Team>(`/teams/${id}/invitations`, { userId }),
-  uninvite: (id: string, userId: string) => api.delete<Team>(`/teams/${id}/invitations/${userId}`),
-  approve: (id: string, userId: string) => api.post<Team>(`/teams/${id}/requests/${userId}/approve`),
-  decline: (id: string, userId: string) => api.post<Team>(`/teams/${id}/requests/${userId}/decline`),
-  remove: (id: string, userId: string) => api.delete<Team>(`/teams/${id}/members/${userId}`),
-  transfer: (id: string, userId: string) => api.put<Team>(`/teams/${id}/captain`, { userId }),
+  invite: (id: string, userId: string) => api.post(`/teams/${id}/invitations`, { userId }),
+  uninvite: (id: string, userId: string) => api.delete(`/teams/${id}/invitations/${userId}`),
+  approve: (id: string, userId: string) => api.post(`/teams/${id}/requests/${userId}/approve`),
+  decline: (id: string, userId: string) => api.post(`/teams/${id}/requests/${userId}/decline`),
+  remove: (id: string, userId: string) => api.delete(`/teams/${id}/members/${userId}`),
+  transfer: (id: string, userId: string) => api.put(`/teams/${id}/captain`, { userId }),
+
+  events: (page: PageRequest, id: string) => api.page<Page<EventSummary>>(`/teams/${id}/events`, page),
+  link: (id: string, eventId: string) => api.put(`/teams/${id}/events/${eventId}`),
+  unlink: (id: string, eventId: string) => api.delete(`/teams/${id}/events/${eventId}`),
 };

@@ -2,7 +2,6 @@ export const businesses = {
   mine: 'My business',
   create: 'Create a business',
   edit: 'Edit business',
-  options: 'Business options',
   categories: {
     hall: 'Pool hall',
     club: 'Club',
@@ -25,7 +24,7 @@ export const businesses = {
     venue: 'Linked venue',
     venueHint: 'Its card will link to your business. This does not let you edit the venue.',
     contactNote: 'Contact note',
-    contactHint: 'How players reach you. Everyone can read it.',
+    contactHint: 'How players reach you. Everyone can read it, beside your name as the owner.',
   },
   owner: 'Owner',
   contact: 'Contact',
@@ -44,7 +43,6 @@ export const businesses = {
     emptyOwnText: 'Create the first one. It is listed for local players under your badge.',
   },
   delete: {
-    action: 'Delete business',
     title: 'Delete {{name}}?',
     message:
       'Its profile and its updates go for good. Its upcoming events are cancelled, and everyone who joined them is told.',

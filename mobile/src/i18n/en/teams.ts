@@ -1,10 +1,11 @@
 export const teams = {
   title: 'Team',
+  all: 'Teams',
   mine: 'My teams',
+  found: 'Teams found',
   search: 'Search teams by name',
   create: 'Create a team',
   edit: 'Edit team',
-  options: 'Team options',
   captain: 'Captain',
   status: { active: 'Member', requested: 'Request sent', invited: 'Invited', removed: 'Removed' },
   memberCount_one: '{{count}} member',
@@ -78,7 +79,10 @@ export const teams = {
   events: {
     title: 'Linked events',
     link: 'Link an event',
-    sources: { nearby: 'Nearby', going: 'Going', hosting: 'Hosting' },
+    linked: 'Event linked',
+    alreadyLinked: 'Linked',
+    unlink: 'Unlink this event',
+    unlinked: 'Event unlinked',
     emptyTitle: 'No upcoming events',
     emptyText: 'The matches and tournaments that the captain links will show here.',
     emptyOwnText: 'Link the matches and tournaments that your team plays in.',
@@ -86,7 +90,6 @@ export const teams = {
     create: 'Create an event',
   },
   delete: {
-    action: 'Delete team',
     title: 'Delete {{name}}?',
     message_one: 'You are its only member, so the team goes for good. Its linked events stay as they are.',
     message_other:

@@ -1,0 +1,51 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EventCard } from '../../components/cards/EventCard';
+import { PostCard } from '../../components/cards/PostCard';
+import { PagedList } from '../../components/layout';
+import { Segments, type EmptyStateProps } from '../../components/ui';
+import { useEventsOf } from '../../hooks/useEvents';
+import { usePostsOf } from '../../hooks/usePosts';
+
+const LISTS = ['updates', 'events'] as const;
+
+interface Props {
+  businessId: string;
+  isMine: boolean;
+  /** What scrolls above the lists. */
+  children: ReactNode;
+}
+
+/** A business's updates or its upcoming events. */
+export function BusinessNews({ businessId, isMine, children }: Props) {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState<(typeof LISTS)[number]>('updates');
+  const updates = usePostsOf({ businessId });
+  const events = useEventsOf({ businessId });
+  const header = (
+    <>
+      {children}
+      <Segments
+        options={LISTS.map((value) => ({ value, label: t(`businesses.${value}.tab`) }))}
+        value={shown}
+        onChange={setShown}
+      />
+    </>
+  );
+  const empty: EmptyStateProps = {
+    icon: shown === 'updates' ? 'megaphone' : 'trophy',
+    tone: 'business',
+    title: t(`businesses.${shown}.emptyTitle`),
+    text: t(`businesses.${shown}.${isMine ? 'emptyOwnText' : 'emptyText'}`),
+  };
+  return shown === 'updates' ? (
+    <PagedList list={updates} header={header} empty={empty} renderItem={(post) => <PostCard post={post} />} />
+  ) : (
+    <PagedList
+      list={events}
+      header={header}
+      empty={empty}
+      renderItem={(event) => <EventCard event={event} />}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { TEAM_LIMITS, type PlayerSummary, type Team, type TeamMember } from '@cuetown/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Byline } from '../../components/cards/Byline';
+import { Card, IconButton, SectionLabel, Stack, Text } from '../../components/ui';
+import { useCaptainStep } from '../../hooks/useTeams';
+import { showMenu } from '../../store/dialogStore';
+import { useMemberActions } from './useMemberActions';
+
+interface GroupProps {
+  title: string;
+  entries: TeamMember[];
+  controlsOf: (player: PlayerSummary) => ReactNode;
+  footnote?: string | false;
+}
+
+function Group({ title, entries, controlsOf, footnote }: GroupProps) {
+  const { t } = useTranslation();
+  if (entries.length === 0 && !footnote) return null;
+  return (
+    <Stack>
+      <SectionLabel>{title}</SectionLabel>
+      <Card>
+        {entries.map(({ player, role }) => (
+          <Byline key={player.id} of={player} note={role === 'captain' ? t('teams.captain') : undefined}>
+            {role === 'member' && controlsOf(player)}
+          </Byline>
+        ))}
+        {!!footnote && (
+          <Text variant="small" tone="muted">
+            {footnote}
+          </Text>
+        )}
+      </Card>
+    </Stack>
+  );
+}
+
+/** The members and, for the captain, the open requests and invitations. */
+export function TeamRoster({ team }: { team: Team }) {
+  const { t } = useTranslation();
+  const { run, isPending } = useCaptainStep(team.id);
+  const { transfer, remove } = useMemberActions(team.id);
+  const unnamed = team.memberCount - team.members.length;
+  const answering = (
+    step: 'approve' | 'decline' | 'uninvite',
+    { id: userId, displayName: name }: PlayerSummary,
+  ) => ({
+    label: t(`teams.roster.${step}`, { name }),
+    writes: true,
+    disabled: isPending,
+    onPress: () => run({ step, userId }),
+  });
+  const manage = (player: PlayerSummary) =>
+    showMenu(player.displayName, [
+      { label: t('teams.transfer.action'), icon: 'star', writes: true, onPress: () => transfer(player) },
+      {
+        label: t('teams.remove.action'),
+        icon: 'person-remove',
+        writes: true,
+        destructive: true,
+        onPress: () => remove(player),
+      },
+    ]);
+
+  return (
+    <>
+      <Group
+        title={t('teams.roster.requests')}
+        entries={team.requests}
+        controlsOf={(player) => (
+          <>
+            <IconButton icon="checkmark" tone="accent" {...answering('approve', player)} />
+            <IconButton icon="close" tone="muted" {...answering('decline', player)} />
+          </>
+        )}
+      />
+      <Group
+        title={t('teams.roster.members', { count: team.memberCount, max: TEAM_LIMITS.members })}
+        entries={team.members}
+        footnote={unnamed > 0 && t('teams.roster.unnamed', { count: unnamed })}
+        controlsOf={(player) =>
+          team.isCaptain && (
+            <IconButton
+              plain
+              icon="ellipsis-horizontal"
+              tone="muted"
+              label={t('teams.roster.manage', { name: player.displayName })}
+              onPress={() => manage(player)}
+            />
+          )
+        }
+      />
+      <Group
+        title={t('teams.roster.invitations')}
+        entries={team.invitations}
+        controlsOf={(player) => <IconButton icon="close" tone="muted" {...answering('uninvite', player)} />}
+      />
+    </>
+  );
+}
