@@ -13,7 +13,8 @@ export class OwnPractice extends OwnContent {
 
   rows(userId: string): Sql {
     return sql`
-      SELECT id, created_at AS "createdAt", drill_note AS text, NULL::jsonb AS photo, id AS "opensId"
+      SELECT id, created_at AS "createdAt", drill_note AS text, NULL::jsonb AS photo, id AS "opensId",
+        date::text AS date
       FROM practice_sessions WHERE user_id = ${userId}`;
   }
 
