@@ -1,6 +1,5 @@
-import { PURGE_AFTER_DAYS, type AccountDeletionReply } from '@cuetown/contract';
+import type { AccountDeletionReply } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
-import { DateTime } from 'luxon';
 import { AccountsService } from '../accounts/accounts.service.js';
 import { Account } from '../accounts/entities/account.entity.js';
 import { SessionsService } from '../accounts/sessions.service.js';
@@ -9,7 +8,8 @@ import { Contributions } from '../common/contributions/contributions.service.js'
 import { PersonalData } from '../common/contributions/personal-data.js';
 import { Db } from '../common/db.service.js';
 import { MailService } from '../mail/mail.service.js';
-import { deletionLetter } from './deletion-letters.js';
+import { getPurgeTime } from './account-purge.sweep.js';
+import { buildDeletionEmail } from './deletion-emails.js';
 
 interface Request {
   eraseMessages?: boolean;
@@ -49,10 +49,9 @@ export class AccountDeletion {
       });
       if (isFirstRequest) await this.leave(account);
 
-      const purgeAt = DateTime.fromJSDate(deletionRequestedAt).toUTC().plus({ days: PURGE_AFTER_DAYS });
-      const reply = { purgeAt: purgeAt.toJSDate().toISOString(), canBeKept: statusIfKept !== null };
+      const reply = { purgeAt: getPurgeTime(deletionRequestedAt), canBeKept: statusIfKept !== null };
       if (isFirstRequest || statusIfKept !== account.statusIfKept)
-        await this.mail.queue({ ...deletionLetter(reply), to: account.email });
+        await this.mail.queue({ ...buildDeletionEmail(reply), to: account.email });
       return reply;
     });
   }

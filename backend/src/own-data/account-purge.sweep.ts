@@ -8,12 +8,16 @@ import { Sweep } from '../common/contributions/sweep.js';
 import { Db } from '../common/db.service.js';
 import { inBatches } from '../common/deletion.js';
 
-/** A backlog must not hold up the other sweeps. */
-const ACCOUNTS_A_RUN = 100;
+/** Bounds one run, so that a backlog does not delay the other sweeps. */
+const MAX_ACCOUNTS_PER_RUN = 100;
+const GRACE_PERIOD_HOURS = PURGE_AFTER_DAYS * 24;
 
-const DUE = sql`status = 'deleting' AND deletion_requested_at <= now() - make_interval(hours => ${PURGE_AFTER_DAYS * 24})`;
+const IS_DUE = sql`status = 'deleting' AND deletion_requested_at <= now() - make_interval(hours => ${GRACE_PERIOD_HOURS})`;
 
-/** Erases the accounts whose waiting time is over. An account's own row goes last, so a purge that stops is taken up again. */
+export const getPurgeTime = (requestedAt: Date): string =>
+  new Date(requestedAt.getTime() + GRACE_PERIOD_HOURS * 3_600_000).toISOString();
+
+/** Erases accounts whose grace period has ended. The `accounts` row is deleted last, so an interrupted purge resumes. */
 @Injectable()
 export class AccountPurge extends Sweep {
   constructor(
@@ -24,30 +28,34 @@ export class AccountPurge extends Sweep {
   }
 
   async run(): Promise<void> {
-    // In no fixed order, so accounts that keep failing cannot fill every run.
-    const due = await this.db.rows<{ id: string }>(
-      sql`SELECT id FROM accounts WHERE ${DUE} ORDER BY random() LIMIT ${ACCOUNTS_A_RUN}`,
+    // Random order prevents accounts that keep failing from starving the rest.
+    const dueAccounts = await this.db.rows<{ id: string }>(
+      sql`SELECT id FROM accounts WHERE ${IS_DUE} ORDER BY random() LIMIT ${MAX_ACCOUNTS_PER_RUN}`,
     );
-    for (const { id } of due) {
-      await this.purge(id).catch((error: Error) =>
-        Logger.error(`Account ${id} will be tried again: ${error.stack}`, undefined, AccountPurge.name),
+    for (const { id } of dueAccounts) {
+      await this.purgeAccount(id).catch((error: Error) =>
+        Logger.error(
+          `Purge of account ${id} failed and will be retried: ${error.stack}`,
+          undefined,
+          AccountPurge.name,
+        ),
       );
     }
   }
 
-  private async purge(id: string): Promise<void> {
-    // This and "Keep my account" lock the same row: whichever comes second finds that it is too late.
-    const begun = await this.db.row(
-      sql`UPDATE accounts SET status_if_kept = NULL WHERE id = ${id} AND ${DUE} RETURNING 1`,
+  private async purgeAccount(id: string): Promise<void> {
+    // "Keep my account" locks the same row and requires `status_if_kept`, so exactly one of the two succeeds.
+    const claimed = await this.db.row(
+      sql`UPDATE accounts SET status_if_kept = NULL WHERE id = ${id} AND ${IS_DUE} RETURNING 1`,
     );
-    if (!begun) return;
+    if (!claimed) return;
     for (const data of this.contributions.of(PersonalData))
-      await inBatches((limit) => this.inTurn(id, () => data.erase(id, limit)));
-    await this.inTurn(id, () => this.db.orm.delete(Account, id));
+      await inBatches((limit) => this.runWithAccountLock(id, () => data.erase(id, limit)));
+    await this.runWithAccountLock(id, () => this.db.orm.delete(Account, id));
   }
 
-  /** A server that loses the sweeps' lock with its connection goes on working, so two can meet on one account. */
-  private inTurn<Result>(id: string, step: () => Promise<Result>): Promise<Result> {
+  /** A server that loses the sweep lock's connection keeps running, so two servers can purge one account at once. */
+  private runWithAccountLock<Result>(id: string, step: () => Promise<Result>): Promise<Result> {
     return this.db.transaction(async () => {
       await this.db.lock(`purge:${id}`);
       return step();

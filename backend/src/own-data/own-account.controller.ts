@@ -1,4 +1,9 @@
-import { archiveName, DeleteAccountDto, type AccountDeletionReply } from '@cuetown/contract';
+import {
+  archiveName,
+  DeleteAccountDto,
+  type AccountDeletionReply,
+  type DeletionPreview,
+} from '@cuetown/contract';
 import { Body, Controller, Delete, Get, Res } from '@nestjs/common';
 import { ApiOperation, ApiProduces, ApiTags } from '@nestjs/swagger';
 import type { Response } from 'express';
@@ -8,6 +13,7 @@ import { Me, type Caller } from '../accounts/caller.js';
 import { RateLimit } from '../accounts/rate-limit.guard.js';
 import { AccountDeletion } from './account-deletion.service.js';
 import { Archives } from './archive.service.js';
+import { DeletionPreviewService } from './deletion-preview.service.js';
 
 @ApiTags('Account')
 @Controller('users/me')
@@ -16,6 +22,7 @@ export class OwnAccountController {
   constructor(
     private readonly archives: Archives,
     private readonly deletion: AccountDeletion,
+    private readonly previews: DeletionPreviewService,
   ) {}
 
   @Get('archive')
@@ -25,6 +32,12 @@ export class OwnAccountController {
   async download(@Me() caller: Caller, @Res() response: Response): Promise<void> {
     const contents = await this.archives.gather(caller.id);
     await this.archives.write(contents, response.attachment(archiveName(DateTime.utc().toISODate())));
+  }
+
+  @Get('deletion-preview')
+  @ApiOperation({ summary: 'What deleting my account would do to my events and teams' })
+  getDeletionPreview(@Me() caller: Caller): Promise<DeletionPreview> {
+    return this.previews.getPreview(caller.id);
   }
 
   @Delete()

@@ -14,14 +14,17 @@ import sql, { join, type Sql } from 'sql-template-tag';
 import { Contributions } from '../common/contributions/contributions.service.js';
 import { OwnContent } from '../common/contributions/own-content.js';
 import { Db } from '../common/db.service.js';
-import { inBatches } from '../common/deletion.js';
+import { inBatches, tooLateToUndo } from '../common/deletion.js';
 import { Paging } from '../common/paging.service.js';
 import { invalid, notFound, Refusal } from '../common/refusal.js';
 import { allOf } from '../common/sql.js';
 import type { StoredMedia } from '../media/entities/upload.entity.js';
 import { MediaLinks } from '../media/media-links.service.js';
 
-type ItemRow = Pick<OwnItem, 'id' | 'text' | 'opensId'> & { createdAt: Date; photo: StoredMedia | null };
+type ItemRow = Pick<OwnItem, 'id' | 'text' | 'date' | 'opensId'> & {
+  createdAt: Date;
+  photo: StoredMedia | null;
+};
 
 const chosen = (content: OwnContent, userId: string, { ids, before }: DeleteContentDto = {}): Sql => sql`
   (${content.rows(userId)}) item
@@ -51,10 +54,11 @@ export class OwnContentService {
       list: `own-${kind}`,
       query,
       rows: this.contentOf(kind).rows(userId),
-      toItem: ({ id, createdAt, text, photo, opensId }: ItemRow) => ({
+      toItem: ({ id, createdAt, text, date, photo, opensId }: ItemRow) => ({
         id,
         createdAt: createdAt.toISOString(),
         text,
+        date,
         thumbnailUrl: photo && this.links.toMedia(photo).thumbnailUrl,
         opensId,
       }),
@@ -85,6 +89,7 @@ export class OwnContentService {
     const content = this.contentOf(kind);
     return this.db.transaction(() => {
       if (!content.restore) throw new Refusal(404, 'no_undo', 'This kind of deletion cannot be undone');
+      if (ids.length === 0) throw tooLateToUndo();
       return content.restore(userId, ids);
     });
   }

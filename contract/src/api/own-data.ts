@@ -1,4 +1,5 @@
 import { Email, Flag, idRule, Instant, ListOf } from '../rules/fields.js';
+import type { TeamHandover } from './teams.js';
 
 /** The kinds that My content lists. */
 export const CONTENT_KINDS = [
@@ -19,7 +20,7 @@ export type ContentKind = (typeof CONTENT_KINDS)[number];
 export const UNDOABLE_KINDS: readonly ContentKind[] = ['post', 'comment', 'listing'];
 
 /** How many items can be named in one request, and so how large a deletion can be undone. */
-export const CHOSEN_ITEMS = { min: 1, max: 2000 } as const;
+export const CHOSEN_ITEMS = { max: 2000 } as const;
 
 export const offersUndo = (kind: ContentKind, count: number): boolean =>
   UNDOABLE_KINDS.includes(kind) && count <= CHOSEN_ITEMS.max;
@@ -29,8 +30,10 @@ export type ContentCounts = Record<ContentKind, number>;
 export interface OwnItem {
   id: string;
   createdAt: string;
-  /** The user's own words, or ''. */
+  /** The item's title or text, or ''. */
   text: string;
+  /** The calendar date of an event or a practice entry. */
+  date?: string;
   thumbnailUrl: string | null;
   /** The post, conversation or other thing that a tap opens. */
   opensId: string | null;
@@ -63,6 +66,27 @@ export interface DeletedContent {
 
 export class RestoreContentDto {
   @ListOf(idRule, CHOSEN_ITEMS) ids!: string[];
+}
+
+export interface HostedEvent {
+  id: string;
+  title: string;
+  /** The calendar date at its venue. */
+  date: string;
+  /** The number of other users who joined it or are on its waiting list. */
+  playerCount: number;
+}
+
+/** What deleting the account now would do to its events and teams. */
+export interface DeletionPreview {
+  purgeAt: string;
+  /** The soonest of the `cancelledEventCount` events that would be cancelled. */
+  cancelledEvents: HostedEvent[];
+  cancelledEventCount: number;
+  /** Seats held at other users' upcoming events. */
+  freedSeatCount: number;
+  captainedTeams: TeamHandover[];
+  otherTeamCount: number;
 }
 
 export class DeleteAccountDto {

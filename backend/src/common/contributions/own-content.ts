@@ -7,8 +7,9 @@ export abstract class OwnContent {
 
   /**
    * Selects the user's undeleted items, whoever has blocked whom, with these columns:
-   * `id`, `"createdAt"`, `text` (the user's own words, or ''), `photo` (a stored photo as jsonb, or null)
-   * and `"opensId"` (the post, conversation or other thing that a tap opens, or null).
+   * `id`, `"createdAt"`, `text` (its title or text, or ''), `photo` (a stored photo as jsonb, or null),
+   * `"opensId"` (the post, conversation or other thing that a tap opens, or null)
+   * and, for events and practice entries, their calendar `date` as text.
    */
   abstract rows(userId: string): Sql;
 

@@ -1,11 +1,11 @@
 import { AUTH_LIMITS, type AccountDeletionReply } from '@cuetown/contract';
 import { DateTime } from 'luxon';
 
-export function deletionLetter({ purgeAt, canBeKept }: AccountDeletionReply) {
-  const moment = DateTime.fromISO(purgeAt, { zone: 'utc', locale: 'en' }).toFormat(
-    "d MMMM yyyy 'at' HH:mm 'UTC'",
-  );
-  const closed = `Your profile and content are hidden, and every device is signed out. The account will be erased for good on ${moment}.`;
+export const formatDate = (iso: string): string =>
+  DateTime.fromISO(iso, { zone: 'utc', locale: 'en' }).toFormat('d MMMM yyyy');
+
+export function buildDeletionEmail({ purgeAt, canBeKept }: AccountDeletionReply) {
+  const closed = `Your profile and content are hidden, and every device is signed out. The account will be erased for good on ${formatDate(purgeAt)} at ${purgeAt.slice(11, 16)} UTC.`;
   return {
     subject: canBeKept ? 'Your Cuetown account is being deleted' : 'A moderator deleted your Cuetown account',
     paragraphs: [
@@ -17,7 +17,7 @@ export function deletionLetter({ purgeAt, canBeKept }: AccountDeletionReply) {
   };
 }
 
-export const deletionLinkLetter = (url: string) => ({
+export const buildDeletionLinkEmail = (url: string) => ({
   subject: 'Confirm deleting your Cuetown account',
   paragraphs: [
     'Open the link to see what deleting your account will do, and to confirm it.',
@@ -26,7 +26,7 @@ export const deletionLinkLetter = (url: string) => ({
   action: { label: 'Review and confirm', url },
 });
 
-export const noAccountLetter = {
+export const NO_ACCOUNT_EMAIL = {
   subject: 'No Cuetown account has this address',
   paragraphs: [
     'Someone asked to delete the Cuetown account of this address, but there is none, so there is nothing to delete.',
