@@ -2,6 +2,7 @@ import type { PlayerProfile } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Inline, Note, Stack } from '../../components/ui';
+import { useStartConversation } from '../../hooks/useChats';
 import { useBlock } from '../../hooks/usePlayers';
 import { dotted, formatKm } from '../../utils/format';
 import { describeLevel, describeOffer } from '../../utils/playerText';
@@ -13,9 +14,10 @@ export function PlayerIntro({ player, isMe }: { player: PlayerProfile; isMe: boo
   const { t } = useTranslation();
   const navigation = useNavigation();
   const block = useBlock();
+  const startConversation = useStartConversation();
   const { displayName, distanceKm, upForGame, connection } = player;
   const away = distanceKm !== null && t('players.away', { distance: formatKm(distanceKm) });
-  const steps = <ConnectionButtons player={player} state={connection} />;
+  const connectionButtons = <ConnectionButtons player={player} state={connection} />;
   return (
     <>
       {isMe && <Note icon="eye" text={t(away ? 'players.asOthers.note' : 'players.asOthers.hiddenNote')} />}
@@ -32,12 +34,23 @@ export function PlayerIntro({ player, isMe }: { player: PlayerProfile; isMe: boo
       )}
       {connection === 'received' && (
         <Note icon="person-add" text={t('players.connection.asks', { name: displayName })}>
-          <Inline>{steps}</Inline>
+          <Inline>{connectionButtons}</Inline>
         </Note>
       )}
       {!isMe && (
         <Stack>
-          <Inline align="stretch">{connection !== 'received' && steps}</Inline>
+          <Inline align="stretch">
+            <Button
+              small
+              grow
+              writes
+              icon="chatbubble"
+              label={t('players.message')}
+              busy={startConversation.isPending}
+              onPress={() => startConversation.open(player.id)}
+            />
+            {connection !== 'received' && connectionButtons}
+          </Inline>
           <Inline align="stretch">
             <Button
               small
