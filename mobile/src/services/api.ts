@@ -4,7 +4,7 @@ import { i18n } from '../i18n';
 import { device } from '../platform/device';
 import { currentSession } from '../store/sessionStore';
 import { Failure, refusalWith } from '../utils/failure';
-import { recheckNetwork } from './network.service';
+import { recheckNetwork, REQUEST_TIMEOUT_MS } from './network.service';
 import { sessionService } from './session.service';
 
 /** What `useList` hands to a service for each page. */
@@ -13,7 +13,7 @@ export interface PageRequest {
   signal: AbortSignal;
 }
 
-const http = create({ timeout: 15_000, transitional: { clarifyTimeoutError: true } });
+const http = create({ timeout: REQUEST_TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
 
 /** For files that are fetched outside `api`: chat photos and the data archive. */
 export function authHeaders(): Record<string, string> {

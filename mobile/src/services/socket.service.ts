@@ -1,25 +1,29 @@
 import type { Acknowledgement, ErrorReply, ServerEvents } from '@cuetown/contract';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
 import { i18n } from '../i18n';
 import { device } from '../platform/device';
 import { currentSession } from '../store/sessionStore';
 import { Failure } from '../utils/failure';
 import { renewTokens } from './api';
-import { recheckNetwork } from './network.service';
+import { recheckNetwork, REQUEST_TIMEOUT_MS } from './network.service';
 
 /** The server's events, and `connect` each time the socket comes up. */
 export type SocketEvents = ServerEvents & { connect: undefined };
 
-const REOPEN_MS = 1000;
+const RECONNECT_DELAY_MS = 1000;
 
 let socket: Socket | undefined;
-let wanted = false;
-let offeredToken: string | undefined;
+let isEnabled = false;
+let handshakeToken: string | undefined;
 
-/** Socket.IO reconnects with backoff by itself, except after the server has turned it away. */
-function reopenSoon(): void {
-  setTimeout(() => wanted && socket?.connect(), REOPEN_MS * (1 + Math.random()));
+/** Socket.IO reconnects with backoff by itself, except after the server has rejected or closed the connection. */
+function scheduleReconnect(): void {
+  setTimeout(() => isEnabled && socket?.connect(), RECONNECT_DELAY_MS * (1 + Math.random()));
+}
+
+function reconnectWithoutBackoff(): void {
+  if (isEnabled) socket?.disconnect().connect();
 }
 
 function createSocket(): Socket {
@@ -27,33 +31,37 @@ function createSocket(): Socket {
     autoConnect: false,
     transports: ['websocket'],
     reconnectionDelayMax: 15_000,
-    auth: (send) => send({ token: (offeredToken = currentSession()?.accessToken) }),
+    auth: (send) => send({ token: (handshakeToken = currentSession()?.accessToken) }),
   });
   created.on('connect_error', (error: Error & { data?: ErrorReply }) => {
-    if (error.data?.statusCode === 401) renewTokens(offeredToken).then(reopenSoon, reopenSoon);
-    else if (!created.active) reopenSoon();
+    if (error.data?.statusCode === 401)
+      renewTokens(handshakeToken).then(scheduleReconnect, scheduleReconnect);
+    else if (!created.active) scheduleReconnect();
   });
   created.on('disconnect', (reason) => {
-    if (reason === 'io server disconnect') reopenSoon();
-    else if (wanted) recheckNetwork();
+    if (reason === 'io server disconnect') scheduleReconnect();
+    else if (reason !== 'io client disconnect') recheckNetwork();
   });
-  // Back online, there is no need to sit out the backoff.
-  onlineManager.subscribe(
-    (online) => online && wanted && !created.connected && created.disconnect().connect(),
-  );
+  // After an outage `connected` can be true for a dead connection, until the heartbeat times out.
+  onlineManager.subscribe((isOnline) => {
+    if (isOnline) reconnectWithoutBackoff();
+  });
+  focusManager.subscribe((isFocused) => {
+    if (isFocused && !created.connected) reconnectWithoutBackoff();
+  });
   return created;
 }
 
-const theSocket = () => (socket ??= createSocket());
+const getSocket = () => (socket ??= createSocket());
 
 export const socketService = {
   /** Keeps the socket up until the returned function is called. */
   open(): () => void {
-    wanted = true;
-    theSocket().connect();
+    isEnabled = true;
+    getSocket().connect();
     return () => {
-      wanted = false;
-      theSocket().disconnect();
+      isEnabled = false;
+      getSocket().disconnect();
     };
   },
 
@@ -61,13 +69,15 @@ export const socketService = {
     name: Name,
     listener: (payload: SocketEvents[Name]) => void,
   ): () => void {
-    theSocket().on<string>(name, listener);
-    return () => void theSocket().off<string>(name, listener);
+    getSocket().on<string>(name, listener);
+    return () => void getSocket().off<string>(name, listener);
   },
 
   /** Sends an event and waits for its acknowledgement. Nothing is buffered, so it cannot go out under a later sign-in. */
   async ask<Reply>(name: string, payload: object): Promise<Reply> {
-    const sent = theSocket().connected ? theSocket().timeout(15_000).emitWithAck(name, payload) : undefined;
+    const sent = getSocket().connected
+      ? getSocket().timeout(REQUEST_TIMEOUT_MS).emitWithAck(name, payload)
+      : undefined;
     const answer = (await sent?.catch(() => undefined)) as Acknowledgement<Reply> | undefined;
     if (!answer) throw new Failure(i18n.t('common.failure.network'));
     if (!answer.ok) throw new Failure(answer.error.message, answer.error);
