@@ -4,11 +4,21 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme';
 
+interface Props {
+  /** The safe-area margin under the content. The open keyboard covers it. */
+  bottomInset?: number;
+  children: ReactNode;
+}
+
 /** The ground of every screen: clear of the status bar and the keyboard, under the header's gradient. */
-export function Backdrop({ children }: { children: ReactNode }) {
+export function Backdrop({ bottomInset = 0, children }: Props) {
   const { top } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.ground, { paddingTop: top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.ground, { paddingTop: top }]}
+    >
       <LinearGradient
         colors={[colors.header, colors.background]}
         style={[styles.gradient, { height: top + 110 }]}

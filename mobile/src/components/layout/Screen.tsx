@@ -25,7 +25,7 @@ export function Screen({ title, action, footer, onBack, children }: ScreenFrameP
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Backdrop>
+    <Backdrop bottomInset={bottom}>
       <Inline style={styles.header}>
         <IconButton
           icon="arrow-back"

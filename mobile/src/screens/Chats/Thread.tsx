@@ -74,6 +74,7 @@ export function Thread({ conversation, list: { items, query }, unsent, ref }: Pr
       }
       ListFooterComponent={query.hasNextPage ? loader(t('chat.loadOlder'), loadOlder) : null}
       maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
