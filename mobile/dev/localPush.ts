@@ -1,4 +1,5 @@
-import type { MyProfile } from '@cuetown/contract';
+import type { Message, MyProfile } from '@cuetown/contract';
+import { focusManager } from '@tanstack/react-query';
 import { i18n } from '../src/i18n';
 import type { PushMessage, PushService } from '../src/platform/device';
 import { queryClient } from '../src/services/queryCache';
@@ -10,27 +11,37 @@ interface Notifier {
   raise: (message: PushMessage) => unknown;
 }
 
+/** The server filters notices by `mutedNotices`, but delivers every chat message. */
+function shouldNotifyOfMessage({ senderId, conversationId }: Message): boolean {
+  const profile = queryClient.getQueryData<MyProfile>(['me']);
+  if (!profile || senderId === profile.id || profile.mutedNotices.includes('messages')) return false;
+  const threadQuery = queryClient.getQueryCache().find({ queryKey: ['messages', conversationId] });
+  const isThreadVisible = threadQuery?.isActive() && focusManager.isFocused();
+  return !isThreadVisible;
+}
+
 /** Stands in for a push vendor: it raises a local notification for each socket event that would be pushed. */
 export function createLocalPush({ askPermission, raise }: Notifier): PushService {
   return {
     register: () => askPermission().then(() => null),
 
     onMessage(callback) {
-      function deliver(body: string) {
-        const message = { title: i18n.t('common.appName'), body };
-        raise(message);
-        callback(message);
+      function raiseNotification(body: string) {
+        const notification = { title: i18n.t('common.appName'), body };
+        raise(notification);
+        callback(notification);
       }
-      const stops = [
-        socketService.on('notice:new', (notice) => deliver(describeNotice(notice))),
-        socketService.on('message:new', ({ senderId }) => {
-          const me = queryClient.getQueryData<MyProfile>(['me']);
-          // A notification cannot be taken back, so it leaves out the text, which can.
-          if (me && senderId !== me.id && !me.mutedNotices.includes('messages'))
-            deliver('You have a new message');
-        }),
-      ];
-      return () => stops.forEach((stop) => stop());
+      const unsubscribeFromNotices = socketService.on('notice:new', (notice) =>
+        raiseNotification(describeNotice(notice)),
+      );
+      const unsubscribeFromMessages = socketService.on('message:new', (message) => {
+        // The body omits `message.text`, which its sender can delete later.
+        if (shouldNotifyOfMessage(message)) raiseNotification('You have a new message');
+      });
+      return () => {
+        unsubscribeFromNotices();
+        unsubscribeFromMessages();
+      };
     },
   };
 }

@@ -9,13 +9,18 @@ import { threadCache } from '../services/threadCache';
 import { refresh } from './cache';
 import { useList } from './useList';
 import { useListedItem } from './useListedItem';
+import { useMe } from './useProfile';
 import { useSocketEvent } from './useSocketEvent';
 import { useWrite } from './useWrite';
 
 export const useConversations = () => useList(['conversations', 'list'], chatService.list);
 
-export const useUnreadChats = (): number =>
-  useQuery({ queryKey: ['conversations', 'unread'], queryFn: chatService.unread }).data?.count ?? 0;
+/** The badge count of the Chats tab: 0 while the Messages toggle in Settings is off. */
+export function useUnreadChats(): number {
+  const isMuted = useMe().data?.mutedNotices.includes('messages');
+  const { data } = useQuery({ queryKey: ['conversations', 'unread'], queryFn: chatService.unread });
+  return data && !isMuted ? data.count : 0;
+}
 
 export const useConversation = (id: string) =>
   useListedItem(['conversations', id], () => chatService.read(id));
