@@ -1,4 +1,4 @@
-import { isPaged, queryClient } from '../services/queryCache';
+import { mapItems, queryClient } from '../services/queryCache';
 
 /** Every query key starts with the resource that it holds. */
 export type Resource =
@@ -42,11 +42,6 @@ function rewrite(resource: Resource, change: (data: unknown) => unknown): void {
     queryClient.setQueryData(queryKey, change, { updatedAt: state.isInvalidated ? 0 : state.dataUpdatedAt });
   }
 }
-
-const mapItems = <Item>(data: unknown, change: (items: Item[]) => Item[]) =>
-  isPaged<Item>(data)
-    ? { ...data, pages: data.pages.map((page) => ({ ...page, items: change(page.items) })) }
-    : undefined;
 
 /** Changes one item at once in every list and detail that holds it. */
 export function patchCached<Item extends Identified>(

@@ -29,6 +29,11 @@ export const queryClient = new QueryClient({
 export const isPaged = <Item>(data: unknown): data is InfiniteData<Page<Item>> =>
   !!data && typeof data === 'object' && 'pages' in data;
 
+export const mapItems = <Item>(data: unknown, change: (items: Item[]) => Item[]) =>
+  isPaged<Item>(data)
+    ? { ...data, pages: data.pages.map((page) => ({ ...page, items: change(page.items) })) }
+    : undefined;
+
 export const firstPages = (data: unknown, count: number): unknown =>
   isPaged(data) ? { pages: data.pages.slice(0, count), pageParams: data.pageParams.slice(0, count) } : data;
 

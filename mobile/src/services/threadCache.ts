@@ -1,13 +1,24 @@
-import type { Message } from '@cuetown/contract';
+import type { Conversation, Message } from '@cuetown/contract';
 import { useChatStore } from '../store/chatStore';
 import { currentSession } from '../store/sessionStore';
 import { chatService } from './chat.service';
-import { isPaged, queryClient } from './queryCache';
+import { isPaged, mapItems, queryClient } from './queryCache';
 
 /** A reply that is already on its way may be older than the news, so it is not waited for. */
 async function reload(queryKey: string[]): Promise<void> {
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
+}
+
+/** A Chats list that no screen shows is not refetched, so it would keep a deleted `lastMessage`. */
+function clearInactivePreview(conversationId: string): void {
+  const clearPreview = (conversation: Conversation) =>
+    conversation.id === conversationId ? { ...conversation, lastMessage: null } : conversation;
+  queryClient.setQueriesData(
+    { queryKey: ['conversations', 'list'], type: 'inactive' },
+    (data: unknown) => mapItems<Conversation>(data, (conversations) => conversations.map(clearPreview)),
+    { updatedAt: 0 },
+  );
 }
 
 /** Keeps the cached threads in step with the server. */
@@ -36,6 +47,7 @@ export const threadCache = {
   scrub(conversationId: string): void {
     const queryKey = ['messages', conversationId];
     queryClient.removeQueries({ queryKey, type: 'inactive' });
+    clearInactivePreview(conversationId);
     void reload(queryKey);
   },
 
