@@ -5,7 +5,7 @@ import typescript from 'typescript-eslint';
 /** From the ground up: a folder imports only those before it. */
 const SERVER_LAYERS =
   `config common mail accounts web media health realtime users auth notifications connections venues
-  businesses events posts listings practice teams chat discovery own-data moderation`.split(/\s+/);
+  businesses events posts listings practice teams chat discovery links own-data moderation`.split(/\s+/);
 const APP_LAYERS = 'theme i18n platform utils store services hooks components screens navigation'.split(' ');
 
 const oneWay = (root, layers) =>

@@ -3,6 +3,10 @@ import type { ExpoConfig } from 'expo/config';
 
 const identifier = process.env.APP_IDENTIFIER ?? 'app.cuetown';
 
+const serverUrl = process.env.EXPO_PUBLIC_API_URL;
+/** The host whose `/open/` links open the app directly. iOS and Android verify the association over HTTPS only. */
+const linkHost = serverUrl?.startsWith('https://') ? new URL(serverUrl).hostname : undefined;
+
 /** The app's settings, for an Expo project from which `assets` is the path to the icons. */
 export const appConfig = (assets: string): ExpoConfig => ({
   name: 'Cuetown',
@@ -14,10 +18,24 @@ export const appConfig = (assets: string): ExpoConfig => ({
   backgroundColor: colors.background,
   icon: `${assets}/icon.png`,
   platforms: ['ios', 'android'],
-  ios: { bundleIdentifier: identifier, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: identifier,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: identifier,
     allowBackup: false,
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: { scheme: 'https', host: linkHost, pathPrefix: '/open/' },
+          },
+        ]
+      : undefined,
     adaptiveIcon: {
       foregroundImage: `${assets}/android-foreground.png`,
       backgroundImage: `${assets}/android-background.png`,

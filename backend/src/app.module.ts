@@ -8,6 +8,7 @@ import { ConnectionsModule } from './connections/connections.module.js';
 import { DiscoveryModule } from './discovery/discovery.module.js';
 import { EventsModule } from './events/events.module.js';
 import { HealthModule } from './health/health.module.js';
+import { LinksModule } from './links/links.module.js';
 import { ListingsModule } from './listings/listings.module.js';
 import { MediaModule } from './media/media.module.js';
 import { ModerationModule } from './moderation/moderation.module.js';
@@ -43,6 +44,7 @@ import { WebModule } from './web/web.module.js';
     TeamsModule,
     ChatModule,
     DiscoveryModule,
+    LinksModule,
     OwnDataModule,
     ModerationModule,
   ],

@@ -29,6 +29,13 @@ export class Settings {
   @OneOf(['debug', 'info', 'warn', 'error', 'silent']) LOG_LEVEL = 'info';
   /** What links in mail and shared links open. */
   @Line({ min: 1, max: 2000 }) APP_URL = 'cuetown://';
+  /** The app's iOS bundle identifier and Android package name. */
+  @Line({ min: 1, max: 200 }) APP_IDENTIFIER = 'app.cuetown';
+  @Line({ min: 10, max: 10 }, { optional: true }) APPLE_TEAM_ID?: string;
+  /** SHA-256 fingerprints of the Android signing certificates, separated by commas. */
+  @Line({ min: 95, max: 2000 }, { optional: true }) ANDROID_CERT_FINGERPRINTS?: string;
+  @Line({ min: 1, max: 2000 }, { optional: true }) APP_STORE_URL?: string;
+  @Line({ min: 1, max: 2000 }, { optional: true }) PLAY_STORE_URL?: string;
   /** Browser origins that may call the API, separated by commas. Phones need none. */
   @Line({ max: 2000 }) CORS_ORIGINS = '';
   @Line({ min: 1, max: 2000 }, { optional: true }) PLACES_FILE?: string;

@@ -1,12 +1,12 @@
 import type { NoticeKind, VenueSummary } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
-import { DateTime } from 'luxon';
 import sql from 'sql-template-tag';
 import { Db } from '../common/db.service.js';
 import { NoticesService, type News } from '../notifications/notices.service.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 import { venueOf } from '../venues/venue-summary.sql.js';
 import type { EventEntity } from './entities/event.entity.js';
+import { formatLocalDateTime } from './schedule.js';
 
 /** Who brought a change about. The organiser is told only of what they did not do themselves. */
 export type ChangedBy = 'organiser' | 'moderator';
@@ -19,13 +19,12 @@ interface Told extends Subject {
 }
 
 function cancellationLetter(dates: [Told, ...Told[]]): News['letter'] {
-  const when = ({ startsAt, venue }: Told) =>
-    DateTime.fromISO(startsAt, { zone: venue.timeZone, locale: 'en' }).toFormat('cccc d LLLL y, HH:mm');
+  const formatStart = ({ startsAt, venue }: Told) => formatLocalDateTime(new Date(startsAt), venue.timeZone);
   return {
     subject: `Cancelled: ${dates[0].title}`,
     paragraphs: [
       `${dates.length > 1 ? 'These dates are' : 'This event is'} cancelled. Times are the venue's own.`,
-      ...dates.map((date) => `${date.title}: ${when(date)}, at ${date.venue.name}`),
+      ...dates.map((date) => `${date.title}: ${formatStart(date)}, at ${date.venue.name}`),
     ],
   };
 }

@@ -6,6 +6,11 @@ import { notBlockedWith, notLeaving } from '../users/visibility.js';
 /** Still to come, or under way. The end decides, since the sweep that stores `finished` may not have run. */
 export const UPCOMING = raw(`(e.status = 'scheduled' AND e.ends_at > now())`);
 
+/** The status to report: `finished` from `ends_at`, even if the sweep has not stored it yet. */
+export const CURRENT_STATUS = raw(
+  `CASE WHEN e.status = 'scheduled' AND e.ends_at <= now() THEN 'finished' ELSE e.status END`,
+);
+
 /** Neither deleted nor hidden with its organiser's account. */
 export const PUBLISHED = sql`(e.deleted_at IS NULL AND ${notLeaving('e.organizer_user_id')})`;
 

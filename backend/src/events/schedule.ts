@@ -14,6 +14,10 @@ export const exactSpot = (point: GeoPoint): number[] => toSpot(point, '0'.repeat
 
 export const toDay = (moment: DateTime): string => moment.toISODate() ?? '';
 
+/** Formats `instant` in `timeZone` for e-mails and web pages, such as "Saturday 10 July 2027, 19:00". */
+export const formatLocalDateTime = (instant: Date, timeZone: string): string =>
+  DateTime.fromJSDate(instant, { zone: timeZone }).toFormat('cccc d LLLL y, HH:mm', { locale: 'en' });
+
 /** The columns that say when and where an event is. */
 export function placed(
   { startsAt, endsAt }: Times,

@@ -33,3 +33,9 @@ export async function hostedEvent(server: TestServer, playerCount: number, detai
 }
 
 export const noticeKindsOf = async (player) => (await player.all('/notices')).map(({ kind }) => kind);
+
+/** Creates the business "Corner Pocket" for `owner`, and an event that it hosts. */
+export async function addBusinessEvent(owner, venue, details = {}) {
+  const business = await owner.post('/businesses', { name: 'Corner Pocket', category: 'hall' });
+  return addEvent(owner, venue, { businessId: business.id, ...details });
+}

@@ -12,6 +12,9 @@ export interface AppLink {
   value: string;
 }
 
+/** The links that users share, whose `value` is an id. The others carry a sign-in token. */
+export type SharedLinkName = Exclude<AppLink['name'], 'signIn' | 'resetPassword'>;
+
 export const appLinkPath = ({ name, value }: AppLink): string => `${APP_LINK_PATHS[name]}/${value}`;
 
 export const appLink = (serverUrl: string, name: AppLink['name'], value: string): string =>

@@ -1,45 +1,41 @@
-import { readAppLink, type AppLink } from '@cuetown/contract';
+import { readAppLink } from '@cuetown/contract';
 import type { NavigationContainerRef } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
+import { usePendingLinkStore } from '../store/pendingLinkStore';
 import type { Routes } from '../utils/routes';
 
-const SCREEN_OF = { player: 'PlayerProfile', venue: 'VenueDetail', event: 'EventDetail' } as const;
+const ROUTE_BY_LINK_NAME = { player: 'PlayerProfile', venue: 'VenueDetail', event: 'EventDetail' } as const;
 
 /**
- * Opens the links that reach the app. One whose screen needs a sign-in waits, through set-up too, so call the returned
- * function whenever the navigator's state changes.
+ * Opens the launch URL and the URLs received while the app runs. A shared link stays pending until sign-in and set-up
+ * are complete, so call the returned function whenever the state of `navigation` changes.
  */
 export function useIncomingLinks(navigation: NavigationContainerRef<Routes>): () => void {
-  const waiting = useRef(new Set<AppLink>());
-
-  function openWaiting() {
-    if (!navigation.isReady()) return;
-    for (const link of waiting.current) {
-      if (link.name === 'signIn' || link.name === 'resetPassword') {
-        waiting.current.delete(link);
-        navigation.navigate('OpenedLink', {
-          token: link.value,
-          resetPassword: link.name === 'resetPassword',
-        });
-      } else if (navigation.getRootState()?.routeNames.includes('Home')) {
-        waiting.current.delete(link);
-        navigation.navigate(SCREEN_OF[link.name], { id: link.value });
-      }
-    }
+  function openPendingLink() {
+    const { link } = usePendingLinkStore.getState();
+    if (!link || !navigation.getRootState()?.routeNames.includes('Home')) return;
+    usePendingLinkStore.setState({ link: null });
+    navigation.navigate(ROUTE_BY_LINK_NAME[link.name], { id: link.id });
   }
 
-  const receive = useEffectEvent((url: string | null) => {
+  const handleUrl = useEffectEvent((url: string | null) => {
     const link = readAppLink(url ?? '');
-    if (link) waiting.current.add(link);
-    openWaiting();
+    if (!link) return;
+    const { name, value } = link;
+    if (name === 'signIn' || name === 'resetPassword') {
+      navigation.navigate('OpenedLink', { token: value, resetPassword: name === 'resetPassword' });
+    } else {
+      usePendingLinkStore.setState({ link: { name, id: value } });
+      openPendingLink();
+    }
   });
 
   useEffect(() => {
-    void Linking.getInitialURL().then((url) => receive(url));
-    const subscription = Linking.addEventListener('url', ({ url }) => receive(url));
+    void Linking.getInitialURL().then((url) => handleUrl(url));
+    const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
     return () => subscription.remove();
   }, []);
 
-  return openWaiting;
+  return openPendingLink;
 }
