@@ -5,6 +5,7 @@ import { Not } from 'typeorm';
 import { Db } from '../common/db.service.js';
 import { Paging } from '../common/paging.service.js';
 import { forbidden, notFound, Refusal } from '../common/refusal.js';
+import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 import { BlockEffect } from '../users/blocks.service.js';
 import { PlayerMapper, type PlayerRow } from '../users/player.mapper.js';
 import { Visibility } from '../users/visibility.service.js';
@@ -25,6 +26,7 @@ export class SeatsService extends BlockEffect {
     private readonly visibility: Visibility,
     private readonly events: EventsService,
     private readonly news: EventNews,
+    private readonly realtime: RealtimeGateway,
   ) {
     super();
   }
@@ -64,6 +66,7 @@ export class SeatsService extends BlockEffect {
         attendance: isFull ? 'waiting' : 'going',
       });
       await this.recount([eventId]);
+      await this.emitRosterChanges([eventId]);
       return this.events.read(userId, eventId);
     });
   }
@@ -115,7 +118,16 @@ export class SeatsService extends BlockEffect {
       WHERE e.id = ANY(${ids}) AND ${UPCOMING} AND p.event_id = e.id AND p.user_id = front.user_id
       RETURNING p.user_id AS "userId", e.id, e.title, e.organizer_user_id AS "organizerUserId"`);
     await this.recount(ids);
+    await this.emitRosterChanges(ids);
     for (const seat of seated) await this.news.tell([seat.userId], 'eventSeatGiven', seat);
+  }
+
+  private async emitRosterChanges(eventIds: string[]): Promise<void> {
+    const recipients = await this.db.rows<{ eventId: string; userIds: string[] }>(sql`
+      SELECT e.id AS "eventId", e.organizer_user_id ||
+        ARRAY(SELECT user_id FROM event_participants WHERE event_id = e.id AND attendance = 'waiting') AS "userIds"
+      FROM events e WHERE e.id = ANY(${eventIds}) AND ${UPCOMING}`);
+    for (const { eventId, userIds } of recipients) this.realtime.emit(userIds, 'event:roster', { eventId });
   }
 
   private async recount(ids: string[]): Promise<void> {

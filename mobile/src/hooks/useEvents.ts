@@ -8,14 +8,15 @@ import {
   type GameType,
   type RadiusKm,
 } from '@cuetown/contract';
-import { useQuery } from '@tanstack/react-query';
 import { i18n } from '../i18n';
 import { eventsService, type SeatAction } from '../services/events.service';
+import { queryClient } from '../services/queryCache';
 import { rememberedFilters } from '../store/filterStore';
 import { statusOf } from '../utils/eventText';
 import { patchCached, refresh } from './cache';
 import { deleteContent } from './deleteContent';
 import { useList } from './useList';
+import { useListedItem } from './useListedItem';
 import { useOrigin } from './useOrigin';
 import { useSocketEvent } from './useSocketEvent';
 import { useWrite } from './useWrite';
@@ -58,8 +59,11 @@ export const useEventsOf = (of: { venueId: string } | { businessId: string }) =>
     'venueId' in of ? eventsService.ofVenue(page, of.venueId) : eventsService.ofBusiness(page, of.businessId),
   );
 
+/** The fields that `EventDetail` adds are undefined while a list's cached copy is shown, such as offline. */
+export type DisplayedEvent = EventSummary & Partial<EventDetail>;
+
 export const useEvent = (id: string) =>
-  useQuery({ queryKey: ['events', id], queryFn: () => eventsService.event(id) });
+  useListedItem<DisplayedEvent>(['events', id], () => eventsService.event(id));
 
 export const useRoster = (id: string) =>
   useList(['events', id, 'roster'], (page) => eventsService.roster(page, id));
@@ -86,14 +90,14 @@ export const useRemovePlayer = (id: string) =>
   useEventWrite((userId: string) => eventsService.removePlayer(id, userId));
 
 /** Who hears of it if the organiser cancels, as a sentence. */
-export function describeWhoIsTold(event: EventDetail): string {
-  const count = event.participantCount + event.waitingCount - (event.attendance ? 1 : 0);
+export function describeWhoIsTold(event: DisplayedEvent): string {
+  const count = event.participantCount + (event.waitingCount ?? 0) - (event.attendance ? 1 : 0);
   return count > 0 && statusOf(event) === 'scheduled'
     ? i18n.t('events.told', { count })
     : i18n.t('events.nobodyTold');
 }
 
-export const deleteEvent = (event: EventDetail, onConfirmed: () => void) =>
+export const deleteEvent = (event: DisplayedEvent, onConfirmed: () => void) =>
   deleteContent({
     title: i18n.t(event.seriesId ? 'events.delete.dateTitle' : 'events.delete.title'),
     message: i18n.t('events.delete.message', { told: describeWhoIsTold(event) }),
@@ -108,6 +112,10 @@ export function useEventUpdates(): void {
   useSocketEvent('event:cancelled', ({ eventId }) => {
     patchCached<EventSummary>('events', eventId, (event) => ({ ...event, status: 'cancelled' }));
     return refresh(SHOWN_IN);
+  });
+  useSocketEvent('event:roster', ({ eventId }) => {
+    void queryClient.invalidateQueries({ queryKey: ['events', eventId] });
+    void queryClient.invalidateQueries({ queryKey: ['events', 'hosting'] });
   });
   // A seat or a cancellation may have come while the socket was down.
   useSocketEvent('connect', () => refresh(['events']));

@@ -2,10 +2,11 @@ import type { EventStatus, EventSummary } from '@cuetown/contract';
 import { DateTime } from 'luxon';
 import { i18n } from '../i18n';
 import { formatDay, formatTime } from './format';
+import { resolveTimeZone } from './timeZones';
 
 export const timesOf = ({ startsAt, endsAt, venue }: EventSummary) => ({
-  start: DateTime.fromISO(startsAt, { zone: venue.timeZone }),
-  end: DateTime.fromISO(endsAt, { zone: venue.timeZone }),
+  start: DateTime.fromISO(startsAt, { zone: resolveTimeZone(venue.timeZone) }),
+  end: DateTime.fromISO(endsAt, { zone: resolveTimeZone(venue.timeZone) }),
 });
 
 /** A cached event can have ended since it was loaded. */
@@ -29,7 +30,7 @@ export function describeZone(moment: DateTime): string | undefined {
 
 /** Its heading in a list. An event under way is today's. */
 export function describeListDay({ day, venue, endsAt }: EventSummary): string {
-  const zone = venue.timeZone;
+  const zone = resolveTimeZone(venue.timeZone);
   const latest = DateTime.fromMillis(Math.min(Date.now(), Date.parse(endsAt)), { zone });
   return formatDay(DateTime.max(DateTime.fromISO(day, { zone }), latest));
 }

@@ -14,6 +14,8 @@ export interface Option<Value> {
 
 interface Props<Value> {
   title: string;
+  /** The chip's label while the filter is off. Defaults to `title`. */
+  placeholder?: string;
   /** An option whose value is `undefined` turns the filter off. */
   options: Option<Value>[];
   value: Value;
@@ -21,7 +23,7 @@ interface Props<Value> {
 }
 
 /** A chip that opens its choices in a sheet. */
-export function FilterChip<Value>({ title, options, value, onChange }: Props<Value>) {
+export function FilterChip<Value>({ title, placeholder = title, options, value, onChange }: Props<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const chosen = value === undefined ? undefined : options.find((option) => option.value === value);
   const choose = (option: Option<Value>) => {
@@ -32,7 +34,7 @@ export function FilterChip<Value>({ title, options, value, onChange }: Props<Val
     <>
       <Chip
         role="button"
-        label={chosen ? `${title}: ${chosen.label}` : title}
+        label={chosen ? `${title}: ${chosen.label}` : placeholder}
         text={chosen?.label}
         picture={chosen?.picture}
         selected={!!chosen}

@@ -56,6 +56,8 @@ export const events = {
     laterDates_one: 'Weekly, with {{count}} more date after this one',
     laterDates_other: 'Weekly, with {{count}} more dates after this one',
     addToCalendar: 'Add to calendar',
+    calendarError:
+      'The calendar did not open. Check that you have a calendar app, and that Cuetown may use it.',
     entry: 'Entry',
     about: 'About',
     host: 'Hosted by',

@@ -1,7 +1,6 @@
-import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import * as SecureStore from 'expo-secure-store';
-import { Platform } from 'react-native';
 import type { DeviceServices } from '../device';
+import { addToCalendar } from './calendar';
 import { phoneFiles } from './files';
 import { PhoneMap } from './PhoneMap';
 import { phoneSharing } from './sharing';
@@ -20,9 +19,5 @@ export const phoneServices: Omit<DeviceServices, 'apiUrl'> = {
       }),
     clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
   },
-  async addToCalendar(entry) {
-    // The system's own form needs no permission, except before iOS 17.
-    if (Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 17) await requestCalendarPermissionsAsync();
-    await createEventInCalendarAsync(entry);
-  },
+  addToCalendar,
 };

@@ -36,6 +36,7 @@ export function DayFilter({
     <>
       <FilterChip<Choice>
         title={t('events.days.title')}
+        placeholder={t('events.days.any')}
         options={[
           { value: undefined, label: t('events.days.any') },
           ...EVENT_DAYS.map((value) => ({ value, label: t(`events.days.${value}`) })),

@@ -1,11 +1,10 @@
-import type { EventDetail } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
 import { Byline } from '../../components/cards/Byline';
-import { EventTags } from '../../components/cards/EventTags';
+import { EventTags, SeatsBar } from '../../components/cards/EventTags';
 import { Loaded, Screen, Scroll } from '../../components/layout';
-import { Card, SectionLabel, Stack, Text } from '../../components/ui';
-import { useEvent } from '../../hooks/useEvents';
-import { describeHours, describeZone, timesOf } from '../../utils/eventText';
+import { Card, Inline, SectionLabel, Stack, Text } from '../../components/ui';
+import { useEvent, type DisplayedEvent } from '../../hooks/useEvents';
+import { describeHours, describeSeats, describeZone, isFull, statusOf, timesOf } from '../../utils/eventText';
 import { dotted, formatDay } from '../../utils/format';
 import type { ScreenProps } from '../../utils/routes';
 import { EventLinks } from './EventLinks';
@@ -27,8 +26,9 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
         {(event) => (
           <Scroll>
             <Heading event={event} />
-            <EventLinks event={event} />
+            <SeatSummary event={event} />
             <Passage label={t('events.detail.entry')} text={event.entryNote} />
+            <EventLinks event={event} />
             <Passage label={t('events.detail.about')} text={event.description} />
             <Hosts event={event} />
             <Roster event={event} />
@@ -39,7 +39,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
   );
 }
 
-function Heading({ event }: { event: EventDetail }) {
+function Heading({ event }: { event: DisplayedEvent }) {
   const { t } = useTranslation();
   const { start } = timesOf(event);
   return (
@@ -53,12 +53,34 @@ function Heading({ event }: { event: EventDetail }) {
           {formatDay(start)}
         </Text>
         <Text>{dotted(describeHours(event), describeZone(start))}</Text>
-        {event.laterDates > 0 && (
+        {!!event.laterDates && (
           <Text variant="small" tone="muted">
             {t('events.detail.laterDates', { count: event.laterDates })}
           </Text>
         )}
       </Stack>
+    </Stack>
+  );
+}
+
+function SeatSummary({ event }: { event: DisplayedEvent }) {
+  const { t } = useTranslation();
+  const { capacity, participantCount, waitingCount = 0 } = event;
+  const freeSeatCount = capacity === null ? 0 : capacity - participantCount;
+  if (statusOf(event) !== 'scheduled') return null;
+  return (
+    <Stack>
+      <Inline justify="space-between">
+        <Text variant="strong">{describeSeats(event)}</Text>
+        <Text variant="small" tone="muted">
+          {dotted(
+            isFull(event) && t('events.seats.full'),
+            freeSeatCount > 0 && t('events.seats.left', { count: freeSeatCount }),
+            waitingCount > 0 && t('events.seats.waiting', { count: waitingCount }),
+          )}
+        </Text>
+      </Inline>
+      <SeatsBar event={event} />
     </Stack>
   );
 }
@@ -73,7 +95,7 @@ function Passage({ label, text }: { label: string; text: string }) {
   );
 }
 
-function Hosts({ event: { business, organizer } }: { event: EventDetail }) {
+function Hosts({ event: { business, organizer } }: { event: DisplayedEvent }) {
   const { t } = useTranslation();
   if (!business && !organizer) return null;
   return (

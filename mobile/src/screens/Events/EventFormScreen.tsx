@@ -3,11 +3,11 @@ import {
   EditEventDto,
   EVENT_LIMITS,
   type BusinessSummary,
-  type EventDetail,
+  type EventSummary,
   type VenueSummary,
 } from '@cuetown/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipsField, FormScreen, SwitchField, TextField } from '../../components/form';
@@ -20,22 +20,29 @@ import { useCreateEvent, useEditEvent, useEvent } from '../../hooks/useEvents';
 import { useMe } from '../../hooks/useProfile';
 import type { ScreenProps } from '../../utils/routes';
 import { toast } from '../../utils/toast';
-import { faultOfClock, instantOf, valuesForNew, valuesOf, type EventFormValues } from './eventFormValues';
+import {
+  getDefaultStartDate,
+  getDefaultValues,
+  toFormValues,
+  toInstant,
+  validateLocalTime,
+  type EventFormValues,
+} from './eventFormValues';
 import { WhenFields } from './WhenFields';
 
 const FAULTS = {
   shownAt: { startsAt: 'startTime', endsAt: 'endTime', venueId: 'venue' },
   check: (values: EventFormValues) => ({
-    startTime: faultOfClock(values, 'start'),
-    endTime: faultOfClock(values, 'end'),
+    startTime: validateLocalTime(values, 'start'),
+    endTime: validateLocalTime(values, 'end'),
   }),
 } as const;
 
-const toDetails = (values: EventFormValues, saved?: EventDetail) => ({
+const toDetails = (values: EventFormValues, saved?: EventSummary) => ({
   ...values,
   venueId: values.venue?.id,
-  startsAt: instantOf(values, 'start', saved),
-  endsAt: instantOf(values, 'end', saved),
+  startsAt: toInstant(values, 'start', saved),
+  endsAt: toInstant(values, 'end', saved),
 });
 
 export function EventFormScreen({ route: { params } }: ScreenProps<'EventForm'>) {
@@ -50,7 +57,7 @@ function CreateForm({ venue, business }: { venue?: VenueSummary; business?: Busi
   const form = useDtoForm({
     ...FAULTS,
     dto: CreateEventDto,
-    defaults: valuesForNew(venue ?? null, me?.gameTypes[0] ?? ''),
+    defaults: getDefaultValues(venue ?? null, me?.gameTypes[0] ?? ''),
     toInput: (values) => ({
       ...toDetails(values),
       clientId,
@@ -63,8 +70,15 @@ function CreateForm({ venue, business }: { venue?: VenueSummary; business?: Busi
       navigation.dispatch(StackActions.replace('EventDetail', { id }));
     },
   });
-  const { control } = form;
-  const repeats = useWatch({ control, name: 'repeats' });
+  const { control, getFieldState, setValue } = form;
+  const [repeats, selectedVenue] = useWatch({ control, name: ['repeats', 'venue'] });
+
+  // The default start can be in the past in the time zone of `selectedVenue`, so recompute it unless it was edited.
+  useEffect(() => {
+    if (!getFieldState('startDate').isDirty && !getFieldState('startTime').isDirty)
+      setValue('startDate', getDefaultStartDate(selectedVenue));
+  }, [selectedVenue, getFieldState, setValue]);
+
   return (
     <FormScreen title={t('events.form.createTitle')} form={form} submit={{ label: t('events.create') }}>
       {business && (
@@ -105,13 +119,13 @@ function SavedEvent({ id }: { id: string }) {
   );
 }
 
-function EditForm({ event }: { event: EventDetail }) {
+function EditForm({ event }: { event: EventSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useDtoForm({
     ...FAULTS,
     dto: EditEventDto,
-    defaults: valuesOf(event),
+    defaults: toFormValues(event),
     toInput: (values) => toDetails(values, event),
     submit: useEditEvent(event.id).submit,
     onSaved() {

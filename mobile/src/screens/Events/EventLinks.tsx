@@ -1,29 +1,41 @@
-import { appLink, type EventDetail } from '@cuetown/contract';
+import { appLink, type EventSummary } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
+import { DateTime } from 'luxon';
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup } from '../../components/ui';
 import { shareLink } from '../../hooks/shareLink';
+import { i18n } from '../../i18n';
 import { device } from '../../platform/device';
-import { statusOf } from '../../utils/eventText';
+import { statusOf, timesOf } from '../../utils/eventText';
+import { Failure } from '../../utils/failure';
+import { dotted, formatTime } from '../../utils/format';
+import { resolveTimeZone } from '../../utils/timeZones';
 import { toast } from '../../utils/toast';
 
-function addToCalendar({ id, title, startsAt, endsAt, venue, entryNote, description }: EventDetail): void {
+function addToCalendar({ id, title, startsAt, endsAt, venue, entryNote, description }: EventSummary): void {
   device()
     .addToCalendar({
       title,
       startDate: new Date(startsAt),
       endDate: new Date(endsAt),
-      timeZone: venue.timeZone,
+      timeZone: resolveTimeZone(venue.timeZone),
       location: [venue.name, venue.address].filter(Boolean).join(', '),
       notes: [entryNote, description, appLink(device().apiUrl, 'event', id)].filter(Boolean).join('\n\n'),
     })
-    .catch(toast.failed);
+    .catch(() => toast.failed(new Failure(i18n.t('events.detail.calendarError'))));
 }
 
-export function EventLinks({ event }: { event: EventDetail }) {
+/** The message has an absolute date, because "Today" would be wrong for a recipient who reads it later. */
+function shareEvent(event: EventSummary): void {
+  const { start } = timesOf(event);
+  const date = start.toLocaleString(DateTime.DATE_MED_WITH_WEEKDAY);
+  shareLink('event', event.id, dotted(event.title, date, formatTime(start), event.venue.name));
+}
+
+export function EventLinks({ event }: { event: EventSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, title, venue } = event;
+  const { venue } = event;
   return (
     <RowGroup>
       <Row
@@ -40,12 +52,7 @@ export function EventLinks({ event }: { event: EventDetail }) {
           onPress={() => addToCalendar(event)}
         />
       )}
-      <Row
-        icon="share-social"
-        tone="info"
-        label={t('common.share')}
-        onPress={() => shareLink('event', id, title)}
-      />
+      <Row icon="share-social" tone="info" label={t('common.share')} onPress={() => shareEvent(event)} />
     </RowGroup>
   );
 }

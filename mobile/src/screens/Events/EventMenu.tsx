@@ -1,15 +1,15 @@
-import type { CancelScope, EventDetail } from '@cuetown/contract';
+import type { CancelScope } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/ui';
-import { deleteEvent, describeWhoIsTold, useCancelEvent } from '../../hooks/useEvents';
+import { deleteEvent, describeWhoIsTold, useCancelEvent, type DisplayedEvent } from '../../hooks/useEvents';
 import { useMyId } from '../../hooks/useSession';
 import { confirm, showMenu, type MenuItem } from '../../store/dialogStore';
 import { statusOf } from '../../utils/eventText';
 import { toast } from '../../utils/toast';
 
 /** The organiser's tools, or Report for everyone else. */
-export function EventMenu({ event }: { event: EventDetail }) {
+export function EventMenu({ event }: { event: DisplayedEvent }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id } = event;
@@ -42,7 +42,7 @@ export function EventMenu({ event }: { event: EventDetail }) {
         onPress: () => navigation.navigate('EventForm', { id }),
       },
       canChange && cancelItem('thisDate'),
-      canChange && event.laterDates > 0 && cancelItem('fromThisDate'),
+      canChange && !!event.laterDates && cancelItem('fromThisDate'),
       isMine && {
         label: t('events.delete.action'),
         icon: 'trash-outline',

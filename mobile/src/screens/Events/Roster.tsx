@@ -1,27 +1,25 @@
-import type { EventDetail, RosterEntry } from '@cuetown/contract';
+import type { EventSummary, RosterEntry } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
 import { Byline } from '../../components/cards/Byline';
-import { SeatsBar } from '../../components/cards/EventTags';
 import { NotLoaded } from '../../components/layout';
-import { Button, Card, IconButton, Inline, SectionLabel, Stack, Text } from '../../components/ui';
+import { Button, Card, IconButton, SectionLabel, Stack, Text } from '../../components/ui';
 import { useRemovePlayer, useRoster } from '../../hooks/useEvents';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { useMyId } from '../../hooks/useSession';
+import { useIsOnline, useMyId } from '../../hooks/useSession';
 import { confirm } from '../../store/dialogStore';
-import { describeSeats, statusOf } from '../../utils/eventText';
-import { dotted } from '../../utils/format';
+import { statusOf } from '../../utils/eventText';
 import { toast } from '../../utils/toast';
 
-export function Roster({ event }: { event: EventDetail }) {
+export function Roster({ event }: { event: EventSummary }) {
   const { t } = useTranslation();
   const myId = useMyId();
+  const isOnline = useIsOnline();
   const { items, query } = useRoster(event.id);
   const removal = useRemovePlayer(event.id);
   useRefetchOnFocus(query);
-  const { capacity, participantCount, waitingCount } = event;
-  const isOn = statusOf(event) === 'scheduled';
-  const seatsLeft = capacity && capacity - participantCount;
-  const unnamed = participantCount - items.filter(({ attendance }) => attendance === 'going').length;
+  const { participantCount } = event;
+  const isScheduled = statusOf(event) === 'scheduled';
+  const unnamedCount = participantCount - items.filter(({ attendance }) => attendance === 'going').length;
 
   async function remove({ id, displayName: name }: RosterEntry) {
     const question = {
@@ -32,31 +30,19 @@ export function Roster({ event }: { event: EventDetail }) {
       removal.run(id, () => toast.done(t('events.roster.removed', { name })));
   }
 
+  if (!isScheduled && participantCount === 0) return null;
+  if (!isOnline && !query.data) return null;
   return (
     <Stack>
       <SectionLabel>{t('events.roster.title')}</SectionLabel>
       <Card>
-        <Inline justify="space-between">
-          <Text variant="strong">{describeSeats(event)}</Text>
-          {isOn && (
-            <Text variant="small" tone="muted">
-              {dotted(
-                seatsLeft === 0
-                  ? t('events.seats.full')
-                  : !!seatsLeft && t('events.seats.left', { count: seatsLeft }),
-                waitingCount > 0 && t('events.seats.waiting', { count: waitingCount }),
-              )}
-            </Text>
-          )}
-        </Inline>
-        <SeatsBar event={event} />
         {items.map((player) => (
           <Byline
             key={player.id}
             of={player}
             note={player.attendance === 'waiting' ? t('events.roster.waiting') : undefined}
           >
-            {isOn && event.organizerUserId === myId && player.id !== myId && (
+            {isScheduled && event.organizerUserId === myId && player.id !== myId && (
               <IconButton
                 plain
                 writes
@@ -79,12 +65,12 @@ export function Roster({ event }: { event: EventDetail }) {
           />
         )}
         {!query.data && participantCount > 0 && <NotLoaded query={query} />}
-        {!!query.data && !query.hasNextPage && !query.isFetching && unnamed > 0 && (
+        {!!query.data && !query.hasNextPage && !query.isFetching && unnamedCount > 0 && (
           <Text variant="small" tone="muted">
-            {t('events.roster.unnamed', { count: unnamed })}
+            {t('events.roster.unnamed', { count: unnamedCount })}
           </Text>
         )}
-        {isOn && participantCount === 0 && (
+        {participantCount === 0 && (
           <Text variant="small" tone="muted">
             {t('events.roster.nobody')}
           </Text>

@@ -1,19 +1,18 @@
-import type { EventDetail } from '@cuetown/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Note, Text } from '../../components/ui';
-import { useSeat } from '../../hooks/useEvents';
+import { useSeat, type DisplayedEvent } from '../../hooks/useEvents';
 import { confirm } from '../../store/dialogStore';
 import { isFull, statusOf } from '../../utils/eventText';
 import { refusalWith } from '../../utils/failure';
 import { toast } from '../../utils/toast';
 
 /** What the viewer can do about their own seat. */
-export function SeatControls({ event }: { event: EventDetail }) {
+export function SeatControls({ event }: { event: DisplayedEvent }) {
   const { t } = useTranslation();
   const seat = useSeat(event.id);
   const [fullMessage, setFullMessage] = useState<string>();
-  const { attendance } = event;
+  const { attendance, waitingPlace } = event;
   const status = statusOf(event);
   const action = { writes: true, busy: seat.isPending };
   const leave = { ...action, variant: 'glass', onPress: () => seat.run('leave') } as const;
@@ -31,7 +30,8 @@ export function SeatControls({ event }: { event: EventDetail }) {
       message: t('events.seat.leaveMessage'),
       confirmLabel: t('events.seat.leave'),
     };
-    if (event.waitingCount === 0 || (await confirm(question))) seat.run('leave');
+    const hasWaitingList = isFull(event) && event.waitingCount !== 0;
+    if (!hasWaitingList || (await confirm(question))) seat.run('leave');
   }
 
   if (status !== 'scheduled') {
@@ -50,7 +50,9 @@ export function SeatControls({ event }: { event: EventDetail }) {
       <Note
         tone="warning"
         icon="hourglass"
-        text={t('events.seat.place', { place: String(event.waitingPlace) })}
+        text={
+          waitingPlace ? t('events.seat.place', { place: String(waitingPlace) }) : t('events.roster.waiting')
+        }
       >
         <Button {...leave} small label={t('events.seat.stopWaiting')} />
       </Note>

@@ -5,13 +5,14 @@ import { DateField, TimeField } from '../../components/form';
 import { Inline, Note } from '../../components/ui';
 import type { DtoForm } from '../../hooks/useDtoForm';
 import { describeZone } from '../../utils/eventText';
-import { followingEndDate, momentOf, type EventFormValues } from './eventFormValues';
+import { getCurrentDateAt, parseDateTime, shiftEndDate, type EventFormValues } from './eventFormValues';
 
 export function WhenFields({ form }: { form: DtoForm<EventFormValues> }) {
   const { t } = useTranslation();
   const { control, subscribe, getValues, setValue, trigger } = form;
   const { isSubmitted } = form.formState;
-  const zone = useWatch({ control, compute: (values) => describeZone(momentOf(values, 'start')) ?? '' });
+  const zone = useWatch({ control, compute: (values) => describeZone(parseDateTime(values, 'start')) ?? '' });
+  const earliestDate = getCurrentDateAt(useWatch({ control, name: 'venue' }));
 
   useEffect(() => {
     let { startDate } = getValues();
@@ -19,10 +20,10 @@ export function WhenFields({ form }: { form: DtoForm<EventFormValues> }) {
       name: ['venue', 'startDate', 'startTime', 'endDate'],
       formState: { values: true },
       callback({ values }) {
-        const oldStartDate = startDate;
+        const previousStartDate = startDate;
         startDate = values.startDate;
-        if (startDate !== oldStartDate) setValue('endDate', followingEndDate(values, oldStartDate));
-        // A fault shows under a time, but any of these fields can mend it.
+        if (startDate !== previousStartDate) setValue('endDate', shiftEndDate(values, previousStartDate));
+        // Schedule errors are attached to the time fields, but depend on every subscribed field.
         if (isSubmitted) void trigger(['startTime', 'endTime']);
       },
     });
@@ -31,10 +32,21 @@ export function WhenFields({ form }: { form: DtoForm<EventFormValues> }) {
   return (
     <>
       {!!zone && <Note icon="globe-outline" text={t('events.form.zoneNote', { zone })} />}
-      {(['start', 'end'] as const).map((edge) => (
-        <Inline key={edge} align="flex-start">
-          <DateField grow control={control} name={`${edge}Date`} label={t(`events.form.${edge}Date`)} />
-          <TimeField grow control={control} name={`${edge}Time`} label={t(`events.form.${edge}Time`)} />
+      {(['start', 'end'] as const).map((boundary) => (
+        <Inline key={boundary} align="flex-start">
+          <DateField
+            grow
+            earliest={earliestDate}
+            control={control}
+            name={`${boundary}Date`}
+            label={t(`events.form.${boundary}Date`)}
+          />
+          <TimeField
+            grow
+            control={control}
+            name={`${boundary}Time`}
+            label={t(`events.form.${boundary}Time`)}
+          />
         </Inline>
       ))}
     </>

@@ -1,11 +1,14 @@
-import type { EventDetail, GameType, VenueSummary } from '@cuetown/contract';
+import type { EventSummary, GameType, VenueSummary } from '@cuetown/contract';
 import { DateTime } from 'luxon';
 import { i18n } from '../../i18n';
 import { timesOf } from '../../utils/eventText';
+import { resolveTimeZone } from '../../utils/timeZones';
 
-const USUAL = { startHour: 19, hours: 4, repeatWeeks: 8 };
+const DEFAULT_START_HOUR = 19;
+const DEFAULT_DURATION_HOURS = 4;
+const DEFAULT_REPEAT_WEEKS = 8;
 
-/** Dates and times are what the venue's clock reads. */
+/** Dates (`2030-07-10`) and times (`19:30`) are local to the venue's time zone. */
 export interface EventFormValues {
   title: string;
   gameType: GameType | '';
@@ -21,64 +24,88 @@ export interface EventFormValues {
   description: string;
 }
 
-type Edge = 'start' | 'end';
+type Boundary = 'start' | 'end';
 
-const dateOf = (moment: DateTime) => moment.toISODate() ?? '';
-const timeOf = (moment: DateTime) => moment.toISOTime()?.slice(0, 'HH:mm'.length) ?? '';
+const toDateValue = (dateTime: DateTime) => dateTime.toISODate() ?? '';
+const toTimeValue = (dateTime: DateTime) => dateTime.toISOTime()?.slice(0, 'HH:mm'.length) ?? '';
 
-const onTheClock = ({ start, end }: Record<Edge, DateTime>) => ({
-  startDate: dateOf(start),
-  startTime: timeOf(start),
-  endDate: dateOf(end),
-  endTime: timeOf(end),
+const getTimeZone = (venue: VenueSummary | null) => (venue ? resolveTimeZone(venue.timeZone) : 'system');
+
+const toScheduleValues = ({ start, end }: Record<Boundary, DateTime>) => ({
+  startDate: toDateValue(start),
+  startTime: toTimeValue(start),
+  endDate: toDateValue(end),
+  endTime: toTimeValue(end),
 });
 
-/** Starts on the next evening that is at least an hour away. */
-export function valuesForNew(venue: VenueSummary | null, gameType: GameType | ''): EventFormValues {
-  const soonest = DateTime.local({ zone: venue?.timeZone }).plus({ hours: 1 });
-  const day = soonest.plus({ days: soonest.hour < USUAL.startHour ? 0 : 1 });
-  const start = day.set({ hour: USUAL.startHour, minute: 0 });
+export const getCurrentDateAt = (venue: VenueSummary | null): string =>
+  toDateValue(DateTime.local({ zone: getTimeZone(venue) }));
+
+/** Returns the next `DEFAULT_START_HOUR` at `venue` that is at least one hour from now. */
+function getDefaultStart(venue: VenueSummary | null): DateTime {
+  const earliestStart = DateTime.local({ zone: getTimeZone(venue) }).plus({ hours: 1 });
+  const dayOffset = earliestStart.hour < DEFAULT_START_HOUR ? 0 : 1;
+  return earliestStart.plus({ days: dayOffset }).set({ hour: DEFAULT_START_HOUR, minute: 0 });
+}
+
+export const getDefaultStartDate = (venue: VenueSummary | null): string =>
+  toDateValue(getDefaultStart(venue));
+
+export function getDefaultValues(venue: VenueSummary | null, gameType: GameType | ''): EventFormValues {
+  const start = getDefaultStart(venue);
   return {
     title: '',
     gameType,
     venue,
-    ...onTheClock({ start, end: start.plus({ hours: USUAL.hours }) }),
+    ...toScheduleValues({ start, end: start.plus({ hours: DEFAULT_DURATION_HOURS }) }),
     repeats: false,
-    repeatWeeks: String(USUAL.repeatWeeks),
+    repeatWeeks: String(DEFAULT_REPEAT_WEEKS),
     capacity: '',
     entryNote: '',
     description: '',
   };
 }
 
-export const valuesOf = (event: EventDetail): EventFormValues => ({
-  ...valuesForNew(event.venue, event.gameType),
-  ...onTheClock(timesOf(event)),
+export const toFormValues = (event: EventSummary): EventFormValues => ({
+  ...getDefaultValues(event.venue, event.gameType),
+  ...toScheduleValues(timesOf(event)),
   title: event.title,
   capacity: String(event.capacity ?? ''),
   entryNote: event.entryNote,
   description: event.description,
 });
 
-export const momentOf = (values: EventFormValues, edge: Edge): DateTime =>
-  DateTime.fromISO(`${values[`${edge}Date`]}T${values[`${edge}Time`]}`, { zone: values.venue?.timeZone });
+export const parseDateTime = (values: EventFormValues, boundary: Boundary): DateTime =>
+  DateTime.fromISO(`${values[`${boundary}Date`]}T${values[`${boundary}Time`]}`, {
+    zone: getTimeZone(values.venue),
+  });
 
-const reads = (moment: DateTime, values: EventFormValues, edge: Edge) =>
-  dateOf(moment) === values[`${edge}Date`] && timeOf(moment) === values[`${edge}Time`];
+const matchesFields = (dateTime: DateTime, values: EventFormValues, boundary: Boundary) =>
+  toDateValue(dateTime) === values[`${boundary}Date`] && toTimeValue(dateTime) === values[`${boundary}Time`];
 
-/** An untouched time keeps its instant, which may have seconds or fall in the hour that autumn repeats. */
-export function instantOf(values: EventFormValues, edge: Edge, saved?: EventDetail): string | null {
-  const before = saved && timesOf(saved)[edge].setZone(values.venue?.timeZone);
-  return (before && reads(before, values, edge) ? before : momentOf(values, edge)).toUTC().toISO();
+/**
+ * Returns the ISO instant for `boundary`. Unchanged fields keep the instant of `savedEvent`, which may have seconds or
+ * be ambiguous at the end of daylight saving time.
+ */
+export function toInstant(
+  values: EventFormValues,
+  boundary: Boundary,
+  savedEvent?: EventSummary,
+): string | null {
+  const savedDateTime = savedEvent && timesOf(savedEvent)[boundary].setZone(getTimeZone(values.venue));
+  const isUnchanged = savedDateTime && matchesFields(savedDateTime, values, boundary);
+  return (isUnchanged ? savedDateTime : parseDateTime(values, boundary)).toUTC().toISO();
 }
 
-/** Luxon moves a time that the clocks skip on by an hour, which is not what was entered. */
-export const faultOfClock = (values: EventFormValues, edge: Edge): string | false =>
-  !reads(momentOf(values, edge), values, edge) && i18n.t('events.form.skippedTime');
+/** Returns an error message for a local time in a daylight saving gap, which Luxon would silently shift forward. */
+export function validateLocalTime(values: EventFormValues, boundary: Boundary): string | false {
+  const dateTime = parseDateTime(values, boundary);
+  return dateTime.isValid && !matchesFields(dateTime, values, boundary) && i18n.t('events.form.skippedTime');
+}
 
-/** The end date that keeps the event's length once its start has moved from `oldStartDate`. */
-export function followingEndDate({ startDate, endDate }: EventFormValues, oldStartDate: string): string {
-  const day = (date: string) => DateTime.fromISO(date, { zone: 'utc' });
-  const days = Math.max(0, day(endDate).diff(day(oldStartDate), 'days').days);
-  return dateOf(day(startDate).plus({ days }));
+/** Returns the `endDate` that preserves the span in days after `startDate` has changed from `previousStartDate`. */
+export function shiftEndDate({ startDate, endDate }: EventFormValues, previousStartDate: string): string {
+  const parseDate = (date: string) => DateTime.fromISO(date, { zone: 'utc' });
+  const spanDays = Math.max(0, parseDate(endDate).diff(parseDate(previousStartDate), 'days').days);
+  return toDateValue(parseDate(startDate).plus({ days: spanDays }));
 }
