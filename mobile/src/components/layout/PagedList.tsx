@@ -18,6 +18,7 @@ import {
   Stack,
   type EmptyStateProps,
 } from '../ui';
+import { ListCell } from './ListCell';
 import { NotLoaded } from './Loaded';
 
 const HALF_GAP = 5;
@@ -99,6 +100,7 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       numColumns={columns}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
