@@ -118,3 +118,23 @@ test('an unreadable photo and a video of 61 s or 51 MB are never uploaded; one o
   await expect.poll(played).toBeGreaterThan(45);
   await phone.checkScreen('video');
 });
+
+test("signing out clears a draft's text and files", async ({ server, openApp }) => {
+  const { phone } = await openComposer(server, openApp);
+  const countDraftFiles = () =>
+    phone.page.evaluate(async () => {
+      const getResult = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const database = await getResult(indexedDB.open('cuetown'));
+      const drafts = await getResult(database.transaction('kept').objectStore('kept').getAll());
+      return drafts.flat().length;
+    });
+  await phone.fill({ 'Your post': 'Half a thought' });
+  await phone.tap('Add photos or a video');
+  await phone.pick('Choose from library', await photoFile());
+  await expect.poll(countDraftFiles).toBe(1);
+  await phone.tap('Back', 'Profile', 'Settings', 'Sign out');
+  await phone.confirm('Sign out');
+  await expect.poll(countDraftFiles).toBe(0);
+  await expect.poll(phone.stored).not.toContain('Half a thought');
+});

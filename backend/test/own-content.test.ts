@@ -14,6 +14,7 @@ const FULL_ACCOUNT_COUNTS = {
   message: 1,
   event: 2,
   venue: 1,
+  regular: 1,
   team: 2,
   business: 1,
   practice: 1,

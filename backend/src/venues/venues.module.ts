@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { UsersModule } from '../users/users.module.js';
+import { RegularsContent } from './regulars.content.js';
 import { RegularsService } from './regulars.service.js';
 import { SuggestionsService } from './suggestions.service.js';
 import { VenueEditing } from './venue-editing.service.js';
@@ -14,6 +15,7 @@ import { VenuesService } from './venues.service.js';
   imports: [UsersModule],
   controllers: [VenuesController],
   providers: [
+    RegularsContent,
     RegularsService,
     SuggestionsService,
     VenueEditing,

@@ -10,6 +10,7 @@ export const CONTENT_KINDS = [
   'message',
   'event',
   'venue',
+  'regular',
   'team',
   'business',
   'practice',

@@ -11,9 +11,10 @@ export const browserSharing: Sharing = {
     toast.done('Link copied');
   },
 
-  async saveDownload(url, fileName, headers) {
+  async saveDownload({ url, fileName, headers }) {
     const response = await fetch(url, { headers });
     if (!response.ok) throw new Error(`The download failed with status ${response.status}`);
     saveBlob(await response.blob(), fileName);
+    return true;
   },
 };

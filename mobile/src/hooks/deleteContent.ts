@@ -1,7 +1,9 @@
+import { UNDO_SECONDS } from '@cuetown/contract';
 import { i18n } from '../i18n';
 import { confirm } from '../store/dialogStore';
+import { isGone, isPassing } from '../utils/failure';
 import { toast } from '../utils/toast';
-import { dropCached, forgetAbout, refresh, type Resource } from './cache';
+import { forgetAbout, forgetUnshown, refresh, removeOptimistically, type Resource } from './cache';
 
 export interface Deletion {
   /** The confirmation: what will go, and who will be told. */
@@ -19,6 +21,20 @@ export interface Deletion {
   onConfirmed?: () => void;
 }
 
+/** Leaves time for the request to reach the server before `UNDO_SECONDS` expires. */
+const UNDO_TOAST_SECONDS = UNDO_SECONDS - 3;
+
+async function undoDeletion(undo: () => Promise<unknown>, resources: readonly Resource[]): Promise<void> {
+  try {
+    await undo();
+    toast.done(i18n.t('ownData.restored'));
+  } catch (error) {
+    const retryAction = { label: i18n.t('common.retry'), onPress: () => void undoDeletion(undo, resources) };
+    toast.failed(error, isPassing(error) ? retryAction : undefined);
+  }
+  await refresh(resources);
+}
+
 /** The one way that anything is deleted: ask, take it off every screen at once, and bring it back if the call fails. */
 export async function deleteContent({
   ids,
@@ -32,19 +48,26 @@ export async function deleteContent({
   if (!(await confirm({ confirmLabel: i18n.t('common.delete'), destructive: true, ...question })))
     return false;
   const resources = [...from, 'ownContent'] as const;
+  const undoAction = undo && {
+    label: i18n.t('common.undo'),
+    durationSeconds: UNDO_TOAST_SECONDS,
+    onPress: () => void undoDeletion(undo, resources),
+  };
   onConfirmed?.();
-  const putBack = dropCached(resources, ids);
   try {
-    await send();
-    forgetAbout(ids);
-    const onPress = () => void undo?.().then(() => refresh(resources), toast.failed);
-    toast.done(doneText, undo && { label: i18n.t('common.undo'), onPress });
-    return true;
+    await removeOptimistically(resources, ids, send);
+    toast.done(doneText, undoAction);
   } catch (error) {
-    putBack();
-    toast.failed(error);
-    return false;
-  } finally {
-    void refresh(resources);
+    if (!isGone(error)) {
+      toast.failed(error);
+      void refresh(resources);
+      return false;
+    }
+    // A 404 means that another device, or a request whose response was lost, already deleted it.
+    toast.done(doneText);
   }
+  forgetUnshown(resources);
+  forgetAbout(ids);
+  void refresh(resources);
+  return true;
 }

@@ -1,14 +1,13 @@
 import type { Post } from '@cuetown/contract';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useMutation } from '@tanstack/react-query';
 import { i18n } from '../i18n';
 import { postsService } from '../services/posts.service';
-import { isPaged, queryClient } from '../services/queryCache';
-import { isGone } from '../utils/failure';
+import { queryClient } from '../services/queryCache';
 import { toast } from '../utils/toast';
-import { dropCached, patchCached, refresh } from './cache';
+import { patchCached, refresh } from './cache';
 import { deleteContent } from './deleteContent';
-import { FLEETING, useList } from './useList';
+import { useList } from './useList';
+import { useListedItem } from './useListedItem';
 import { useOrigin } from './useOrigin';
 
 type Writer = { authorId: string } | { businessId: string };
@@ -24,26 +23,9 @@ export const useFeed = () => usePostList();
 
 export const usePostsOf = (writer: Writer) => usePostList(writer);
 
-const listedCopy = (id: string) =>
-  queryClient
-    .getQueriesData({ queryKey: ['posts'] })
-    .flatMap(([, data]) => (isPaged<Post>(data) ? data.pages.flatMap(({ items }) => items) : []))
-    .find((post) => post.id === id);
-
-/** Starts from a list's copy and stores none of its own, which would outlive the post's deletion. */
 export function usePost(id: string) {
   const origin = useOrigin();
-  const query = useQuery({
-    ...FLEETING,
-    queryKey: ['posts', id, origin.key],
-    queryFn: async () => postsService.read(id, await origin.resolve()),
-    placeholderData: () => listedCopy(id),
-  });
-  const hasGone = isGone(query.error);
-  useEffect(() => {
-    if (hasGone) dropCached(['posts'], [id]);
-  }, [hasGone, id]);
-  return query;
+  return useListedItem(['posts', id, origin.key], async () => postsService.read(id, await origin.resolve()));
 }
 
 type Liking = Pick<Post, 'id' | 'liked'>;

@@ -9,13 +9,14 @@ import type { Routes } from '../utils/routes';
 import { HomeTabs } from './HomeTabs';
 import { detailScreens } from './stacks';
 import { commonScreens, signedOutScreens } from './stacks/authScreens';
+import { accountDataScreens } from './stacks/ownDataScreens';
 import { useIncomingLinks } from './useIncomingLinks';
 
 const Stack = createNativeStackNavigator();
 
 const STAGES = {
   signedOut: signedOutScreens,
-  settingUp: { SetUp: SetUpScreen },
+  settingUp: { SetUp: SetUpScreen, ...accountDataScreens },
   home: { Home: HomeTabs, ...detailScreens },
 };
 

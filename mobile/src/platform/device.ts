@@ -29,10 +29,17 @@ export interface CalendarEntry {
   notes: string;
 }
 
+export interface DownloadRequest {
+  url: string;
+  fileName: string;
+  headers: Record<string, string>;
+  onProgress: (receivedBytes: number) => void;
+}
+
 export interface Sharing {
   shareLink(title: string, url: string): Promise<void>;
-  /** Downloads a file and offers to save it. */
-  saveDownload(url: string, fileName: string, headers: Record<string, string>): Promise<void>;
+  /** Downloads a file and offers to save it. Resolves to `false` if the platform reports that the user cancelled. */
+  saveDownload(request: DownloadRequest): Promise<boolean>;
 }
 
 /** What an entry point hands to the app. */

@@ -29,9 +29,9 @@ export const queryClient = new QueryClient({
 export const isPaged = <Item>(data: unknown): data is InfiniteData<Page<Item>> =>
   !!data && typeof data === 'object' && 'pages' in data;
 
-export const mapItems = <Item>(data: unknown, change: (items: Item[]) => Item[]) =>
+export const mapItems = <Item>(data: unknown, change: (items: Item[], pageIndex: number) => Item[]) =>
   isPaged<Item>(data)
-    ? { ...data, pages: data.pages.map((page) => ({ ...page, items: change(page.items) })) }
+    ? { ...data, pages: data.pages.map((page, index) => ({ ...page, items: change(page.items, index) })) }
     : undefined;
 
 export const firstPages = (data: unknown, count: number): unknown =>

@@ -5,10 +5,17 @@ import { messageOf } from './failure';
 export interface ToastAction {
   label: string;
   onPress: () => void;
+  /** Overrides how long the toast stays visible. */
+  durationSeconds?: number;
 }
 
 function show(type: 'success' | 'error', text: string, seconds: number, action?: ToastAction): void {
-  Toast.show({ type, text1: text, visibilityTime: seconds * 1000, props: { action } });
+  Toast.show({
+    type,
+    text1: text,
+    visibilityTime: (action?.durationSeconds ?? seconds) * 1000,
+    props: { action },
+  });
   AccessibilityInfo.announceForAccessibility(text);
 }
 

@@ -28,7 +28,7 @@ export const posts = {
   composer: {
     title: 'New post',
     businessTitle: 'New update',
-    asBusiness: 'This goes to local players as {{name}}. Your own name is not shown.',
+    asBusiness: 'This goes to local players as {{name}}.',
     text: 'Your post',
     placeholder: 'A great run, a question, a game you are looking for…',
     media: 'Photos or video',

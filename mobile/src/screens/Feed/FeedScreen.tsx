@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PostCard } from '../../components/cards/PostCard';
 import { PagedList, TabScreen } from '../../components/layout';
 import { Button, Fab, Note, SectionLabel } from '../../components/ui';
+import { refresh } from '../../hooks/cache';
 import { useDraftStatus } from '../../hooks/useDraft';
 import { useFeed } from '../../hooks/usePosts';
 import { Tonight } from './Tonight';
@@ -16,7 +17,7 @@ export function FeedScreen() {
   return (
     <TabScreen title={t('common.tabs.Feed')}>
       <PagedList
-        list={feed}
+        list={{ ...feed, reload: () => Promise.all([feed.reload(), refresh(['tonight'])]) }}
         renderItem={(post) => <PostCard post={post} />}
         header={
           <>

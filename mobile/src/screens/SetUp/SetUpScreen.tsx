@@ -5,6 +5,7 @@ import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { Screen, Scroll, Toolbar } from '../../components/layout';
 import { Button, Note, ProgressBar, Stack, Text } from '../../components/ui';
 import { signOut } from '../../hooks/useAuth';
+import { AccountMenuButton } from '../OwnData/AccountMenuButton';
 import { STEPS } from './steps';
 import { useSetUpForm } from './useSetUpForm';
 
@@ -50,6 +51,7 @@ export function SetUpScreen() {
     <Screen
       title={t('location.setUp.step', { step: index + 1, steps: STEPS.length })}
       onBack={goBack}
+      action={<AccountMenuButton />}
       footer={
         <>
           {!!fault && <Note tone="danger" text={fault} />}

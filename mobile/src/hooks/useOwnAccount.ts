@@ -1,0 +1,39 @@
+import type { DeleteAccountDto } from '@cuetown/contract';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { i18n } from '../i18n';
+import { ownDataService } from '../services/ownData.service';
+import { sessionService } from '../services/session.service';
+import { inform } from '../store/dialogStore';
+import { formatDate } from '../utils/format';
+import { useWrite } from './useWrite';
+
+export function useArchiveDownload() {
+  const [receivedBytes, setReceivedBytes] = useState(0);
+  const { mutate, isPending, error, data } = useMutation({
+    mutationFn: () => ownDataService.downloadArchive(setReceivedBytes),
+    onMutate: () => setReceivedBytes(0),
+  });
+  return { startDownload: mutate, isPending, receivedBytes, error, savedFileName: data };
+}
+
+/** Uncached, so that the user never confirms a deletion from a stale preview. */
+export const useDeletionPreview = () =>
+  useQuery({
+    queryKey: ['ownContent', 'deletionPreview'],
+    queryFn: ownDataService.previewDeletion,
+    staleTime: 0,
+    gcTime: 0,
+    meta: { stored: 'never' },
+  });
+
+async function deleteAccount(dto: DeleteAccountDto): Promise<void> {
+  const { purgeAt } = await ownDataService.deleteAccount(dto);
+  await sessionService.forget();
+  void inform({
+    title: i18n.t('ownData.deleteAccount.done.title'),
+    message: i18n.t('ownData.deleteAccount.done.message', { date: formatDate(purgeAt) }),
+  });
+}
+
+export const useDeleteAccount = () => useWrite({ send: deleteAccount, refreshes: [] });

@@ -1,0 +1,116 @@
+import {
+  CONTENT_KINDS,
+  offersUndo,
+  type ContentCounts,
+  type ContentKind,
+  type DeleteContentDto,
+  type OwnItem,
+} from '@cuetown/contract';
+import { useQuery } from '@tanstack/react-query';
+import { DateTime } from 'luxon';
+import { useState } from 'react';
+import { i18n } from '../i18n';
+import { ownDataService } from '../services/ownData.service';
+import { formatDate } from '../utils/format';
+import { toast } from '../utils/toast';
+import type { Resource } from './cache';
+import { deleteContent, type Deletion } from './deleteContent';
+import { useList } from './useList';
+
+/** The resources that list, quote or count each kind. */
+const AFFECTED_RESOURCES: Record<ContentKind, Resource[]> = {
+  post: ['posts', 'comments', 'notices'],
+  comment: ['comments', 'posts'],
+  like: ['posts'],
+  listing: ['listings', 'conversations'],
+  message: ['messages', 'conversations'],
+  event: ['events', 'teams', 'notices', 'tonight'],
+  venue: ['venues', 'tonight'],
+  regular: ['venues', 'players'],
+  team: ['teams', 'notices'],
+  business: ['businesses', 'posts', 'events', 'tonight'],
+  practice: ['practice'],
+};
+
+const COUNTS_QUERY = { queryKey: ['ownContent', 'counts'], queryFn: ownDataService.getCounts };
+
+export const sumCounts = (counts: ContentCounts): number =>
+  CONTENT_KINDS.reduce((total, kind) => total + counts[kind], 0);
+
+/** Returns text such as "3 posts". */
+export const formatItemCount = (kind: ContentKind, count: number): string =>
+  i18n.t(`ownData.kinds.${kind}.count`, { count });
+
+export const useOwnContentCounts = () => useQuery(COUNTS_QUERY);
+export const useOwnContentTotal = (): number | undefined =>
+  useQuery({ ...COUNTS_QUERY, select: sumCounts }).data;
+export const useOwnItems = (kind: ContentKind) =>
+  useList(['ownContent', kind], (page) => ownDataService.listItems(page, kind));
+
+interface ItemDeletion extends Pick<Deletion, 'title' | 'ids' | 'onConfirmed'> {
+  kind: ContentKind;
+  request: DeleteContentDto;
+  /** The number of items that `request` matches. `ids` holds only the loaded ones. */
+  count: number;
+}
+
+function deleteItems({ kind, request, count, ...deletion }: ItemDeletion): Promise<boolean> {
+  const hasUndo = offersUndo(kind, count);
+  let undoIds: string[] = [];
+  return deleteContent({
+    ...deletion,
+    from: AFFECTED_RESOURCES[kind],
+    message: i18n.t(hasUndo ? 'ownData.confirm.undoable' : 'ownData.confirm.permanent', {
+      effect: i18n.t(`ownData.kinds.${kind}.effect`, { count }),
+    }),
+    doneText: i18n.t('ownData.deleted', { items: formatItemCount(kind, count) }),
+    async send() {
+      undoIds = (await ownDataService.deleteItems(kind, request)).undoIds;
+    },
+    undo: hasUndo ? () => ownDataService.restoreItems(kind, undoIds) : undefined,
+  });
+}
+
+export function deleteSelectedItems(
+  kind: ContentKind,
+  ids: string[],
+  onConfirmed: () => void,
+): Promise<boolean> {
+  const count = ids.length;
+  const title = i18n.t('ownData.confirm.selected', { items: formatItemCount(kind, count) });
+  return deleteItems({ kind, request: { ids }, count, title, ids, onConfirmed });
+}
+
+/** Deletes every item of `kind`, or those created before `cutoffDate`. The confirmation shows the server's count. */
+export function useBulkDeletion(kind: ContentKind, loadedItems: OwnItem[]) {
+  const [status, setStatus] = useState<'idle' | 'confirming' | 'deleting'>('idle');
+
+  async function countAndDeleteItems(cutoffDate?: string): Promise<void> {
+    const cutoffTime = cutoffDate && DateTime.fromISO(cutoffDate).toJSDate().toISOString();
+    const { count, before } = await ownDataService.countItems(kind, cutoffTime);
+    const textValues = {
+      count,
+      items: formatItemCount(kind, count),
+      date: cutoffDate ? formatDate(cutoffDate) : '',
+    };
+    if (count === 0)
+      return toast.done(i18n.t(cutoffDate ? 'ownData.noneOlder' : 'ownData.noneLeft', textValues));
+    await deleteItems({
+      kind,
+      request: { before },
+      count,
+      title: i18n.t(cutoffDate ? 'ownData.confirm.older' : 'ownData.confirm.all', textValues),
+      ids: loadedItems.filter(({ createdAt }) => createdAt < before).map(({ id }) => id),
+      onConfirmed: () => setStatus('deleting'),
+    });
+  }
+
+  function startDeletion(cutoffDate?: string): void {
+    setStatus('confirming');
+    void countAndDeleteItems(cutoffDate)
+      .catch(toast.failed)
+      .finally(() => setStatus('idle'));
+  }
+
+  return { status, startDeletion };
+}

@@ -1,0 +1,80 @@
+import type { ContentKind, OwnItem } from '@cuetown/contract';
+import { selectionAsync } from 'expo-haptics';
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Icon, Stack, Text, Touchable } from '../../components/ui';
+import { useAuthHeaders } from '../../hooks/useSession';
+import { colors, radius, tint } from '../../theme';
+import { dotted, formatAgo, formatDate } from '../../utils/format';
+
+interface Props {
+  kind: ContentKind;
+  item: OwnItem;
+  selected: boolean;
+  onToggle: () => void;
+  /** If omitted, a tap anywhere on the card toggles the selection. */
+  onOpen?: () => void;
+}
+
+export function OwnItemCard({ kind, item, selected, onToggle, onOpen }: Props) {
+  const { t } = useTranslation();
+  const headers = useAuthHeaders();
+  const text = item.text || t(`ownData.kinds.${kind}.placeholder`);
+  const dateText = dotted(
+    formatAgo(item.createdAt),
+    item.date && t('ownData.forDate', { date: formatDate(item.date) }),
+  );
+  const toggleSelection = () => {
+    void selectionAsync();
+    onToggle();
+  };
+  return (
+    <Card style={[styles.card, selected && styles.selected]}>
+      <Touchable
+        role="checkbox"
+        aria-checked={selected}
+        label={t('ownData.select', { text })}
+        onPress={toggleSelection}
+        style={styles.checkbox}
+      >
+        <Icon
+          name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={26}
+          tone={selected ? 'accent' : 'muted'}
+        />
+      </Touchable>
+      <Touchable
+        label={`${text}, ${dateText}`}
+        onPress={onOpen ?? toggleSelection}
+        onLongPress={toggleSelection}
+        style={styles.body}
+      >
+        <Stack grow gap={2}>
+          <Text tone={item.text ? 'text' : 'muted'} numberOfLines={3}>
+            {text}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {dateText}
+          </Text>
+        </Stack>
+        {!!item.thumbnailUrl && (
+          <Image
+            source={{ uri: item.thumbnailUrl, headers: kind === 'message' ? headers : undefined }}
+            recyclingKey={item.id}
+            accessibilityLabel=""
+            style={styles.photo}
+          />
+        )}
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 0, padding: 0 },
+  selected: { backgroundColor: tint(colors.accent, 0.1), borderColor: tint(colors.accent, 0.6) },
+  checkbox: { width: 54, alignItems: 'center', justifyContent: 'center' },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12, paddingLeft: 0 },
+  photo: { width: 52, height: 52, borderRadius: radius.sm, backgroundColor: colors.surface },
+});
