@@ -18,17 +18,18 @@ const QUERY = `[out:json][timeout:${TIMEOUT_SECONDS}];
 (nwr["sport"~"${CUE_SPORTS.join('|')}|pool",i]["name"];${TABLE_TAGS.map((tag) => `nwr["${tag}"]["name"];`).join('')});
 out center;`;
 
-/** Asks an Overpass server for every named billiards place in the world. */
-export async function askOverpass(url: string): Promise<string> {
+/** Fetches every named billiards place in the world from the Overpass server at `url`. */
+export async function fetchOverpassReply(url: string): Promise<string> {
+  const throwNetworkError = (error: Error): never => {
+    throw new Error(`The request to ${url} failed: ${((error.cause ?? error) as Error).message}`);
+  };
   const response = await fetch(url, {
     method: 'POST',
     headers: { 'user-agent': 'Cuetown places import' },
     body: new URLSearchParams({ data: QUERY }),
     signal: AbortSignal.timeout((TIMEOUT_SECONDS + 60) * 1000),
-  }).catch((error: Error) => {
-    throw new Error(`Cannot reach ${url}: ${((error.cause ?? error) as Error).message}`);
-  });
-  if (response.ok) return response.text();
+  }).catch(throwNetworkError);
+  if (response.ok) return response.text().catch(throwNetworkError);
   const advice = [429, 504].includes(response.status) ? ': it is busy, so try later or set OVERPASS_URL' : '';
   throw new Error(`${url} answered ${response.status}${advice}`);
 }
@@ -49,31 +50,54 @@ function hasTables(tags: NonNullable<OsmElement['tags']>): boolean {
 }
 
 function parseReply(text: string): { elements?: unknown; remark?: string } | null {
+  if (text.trimStart().startsWith('<'))
+    throw new Error(
+      'The reply is HTML or XML, not JSON: an error page, or the result of a query without [out:json]',
+    );
   try {
     return JSON.parse(text) as object;
   } catch (cause) {
-    throw new Error(`The reply is not whole JSON (${(cause as Error).message})`, { cause });
+    throw new Error(`The reply is not valid JSON (${(cause as Error).message})`, { cause });
   }
 }
 
-/** The billiards places in an Overpass reply. It throws unless the reply is whole and holds some. */
-export function placesIn(text: string): { places: OsmPlace[]; leftOut: number } {
+function parseElement(element: OsmElement | null): { place: OsmPlace } | { skipReason: string } {
+  const osmId = `${element?.type}/${element?.id}`;
+  if (!OSM_ID.test(osmId)) return { skipReason: 'invalid id, or a type other than node, way or relation' };
+  if (!element?.tags || !hasTables(element.tags)) return { skipReason: 'no billiards tag' };
+  const { lat, lon } = element.center ?? element;
+  const name = Array.from(`${element.tags.name ?? ''}`)
+    .slice(0, VENUE_LIMITS.name.max)
+    .join('');
+  const { dto, faults } = checkInput(OsmPlace, { osmId, name, lat, lon });
+  const [invalidField] = Object.keys(faults);
+  return invalidField ? { skipReason: `missing or invalid ${invalidField}` } : { place: dto };
+}
+
+/**
+ * Returns the billiards places in an Overpass reply, and one warning per reason for skipping elements.
+ * Throws if the reply is malformed or incomplete.
+ */
+export function parsePlaces(text: string): { places: OsmPlace[]; warnings: string[] } {
   const { elements, remark } = parseReply(text) ?? {};
   // A query that ran out of time or memory still answers 200, with whatever it had found by then.
   if (remark) throw new Error(`Overpass did not finish (${remark})`);
   if (!Array.isArray(elements)) throw new Error('This is not an Overpass reply: it has no "elements" list');
 
   const places = new Map<string, OsmPlace>();
-  for (const element of elements as (OsmElement | null)[]) {
-    const osmId = `${element?.type}/${element?.id}`;
-    if (!OSM_ID.test(osmId) || !element?.tags || !hasTables(element.tags)) continue;
-    const { lat, lon } = element.center ?? element;
-    const name = Array.from(`${element.tags.name ?? ''}`)
-      .slice(0, VENUE_LIMITS.name.max)
-      .join('');
-    const { dto, faults } = checkInput(OsmPlace, { osmId, name, lat, lon });
-    if (Object.keys(faults).length === 0) places.set(dto.osmId, dto);
+  const skippedByReason = new Map<string, { count: number; firstIndex: number }>();
+  const skipElement = (index: number, reason: string) => {
+    const { count, firstIndex } = skippedByReason.get(reason) ?? { count: 0, firstIndex: index };
+    skippedByReason.set(reason, { count: count + 1, firstIndex });
+  };
+  for (const [index, element] of (elements as (OsmElement | null)[]).entries()) {
+    const result = parseElement(element);
+    if ('skipReason' in result) skipElement(index, result.skipReason);
+    else if (places.has(result.place.osmId)) skipElement(index, 'duplicate type and id');
+    else places.set(result.place.osmId, result.place);
   }
-  if (places.size === 0) throw new Error('The reply holds no billiards place with a name and a position');
-  return { places: [...places.values()], leftOut: elements.length - places.size };
+  const warnings = [...skippedByReason].map(
+    ([reason, { count, firstIndex }]) => `Skipped ${count}, first at elements[${firstIndex}]: ${reason}.`,
+  );
+  return { places: [...places.values()], warnings };
 }
