@@ -1,11 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { TOUCH_TARGET } from '../../theme';
 import { googleMapStyle } from '../../theme/map';
-import type { MapMarker, MapViewProps } from '../map';
+import type { MapCamera, MapMarker, MapViewProps } from '../map';
 import { regionOf, viewOf } from '../mapGeometry';
+import { useNativeMarkers } from './useNativeMarkers';
 
 const MOVE_MS = 350;
 const SETTLE_MS = 500;
@@ -22,6 +24,8 @@ function PhoneMarker({ marker: { point, label, view, onPress } }: { marker: MapM
       coordinate={{ latitude: point.lat, longitude: point.lon }}
       anchor={{ x: 0.5, y: 0.5 }}
       tracksViewChanges={!isSettled}
+      // The position dot must not intercept presses on a venue at the same point.
+      zIndex={onPress ? 1 : 0}
       // Or the press would bubble up, and count as one on the map too.
       stopPropagation
       onPress={() => onPress?.()}
@@ -39,10 +43,15 @@ function PhoneMarker({ marker: { point, label, view, onPress } }: { marker: MapM
   );
 }
 
-export function PhoneMap({ label, camera, markers = [], onViewChange, onPress }: MapViewProps) {
+interface NativeMapProps extends MapViewProps {
+  initialCamera: MapCamera;
+}
+
+function NativeMap({ label, camera, initialCamera, markers, onViewChange, onPress }: NativeMapProps) {
+  const nativeMarkers = useNativeMarkers(markers);
   const map = useRef<MapView>(null);
   const shownCamera = useRef(camera);
-  const [initialRegion] = useState(() => regionOf(camera));
+  const [initialRegion] = useState(() => regionOf(initialCamera));
   const [isReady, setReady] = useState(false);
   const keepsStill = useReducedMotion();
 
@@ -88,10 +97,29 @@ export function PhoneMap({ label, camera, markers = [], onViewChange, onPress }:
         onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
       }
     >
-      {markers.map((marker) => (
+      {nativeMarkers.map((marker) => (
         <PhoneMarker key={marker.key} marker={marker} />
       ))}
     </MapView>
+  );
+}
+
+export function PhoneMap({ camera, onViewChange, ...props }: MapViewProps) {
+  const isFocused = useIsFocused();
+  const [lastReport, setLastReport] = useState<{ camera: MapCamera; view: MapCamera }>();
+
+  // Android detaches an unfocused screen's views, and a detached map discards camera moves and marker removals.
+  if (Platform.OS === 'android' && !isFocused) return null;
+  return (
+    <NativeMap
+      {...props}
+      camera={camera}
+      initialCamera={lastReport?.camera === camera ? lastReport.view : camera}
+      onViewChange={(view) => {
+        setLastReport({ camera, view });
+        onViewChange?.(view);
+      }}
+    />
   );
 }
 
