@@ -1,7 +1,11 @@
 import type { GeoPoint } from '@cuetown/contract';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { i18n } from '../i18n';
 import { positionService } from '../services/position.service';
+import { confirm } from '../store/dialogStore';
 import { usePlaceStore, usePositionStore } from '../store/placeStore';
 import { useMe } from './useProfile';
 
@@ -17,7 +21,7 @@ export function useOrigin(): Origin {
   return {
     key: place.kind === 'city' ? `city:${place.city.id}` : place.kind,
     async resolve() {
-      if (place.kind === 'position') return (await positionService.current()) ?? undefined;
+      if (place.kind === 'position') return (await positionService.getPosition()) ?? undefined;
       return place.kind === 'city' ? place.city.point : undefined;
     },
   };
@@ -30,7 +34,12 @@ export function useBrowsedPlace(): { label: string; point?: GeoPoint } {
   const position = usePositionStore((state) => state.position);
   const { data: me } = useMe();
   useEffect(() => {
-    if (place.kind === 'position') void positionService.current();
+    if (place.kind !== 'position') return;
+    void positionService.getPosition();
+    // The position and the permission can both change while the app is in the background.
+    return focusManager.subscribe((isFocused) => {
+      if (isFocused) void positionService.getPosition();
+    });
   }, [place.kind]);
   if (place.kind === 'city') return { label: place.city.name, point: place.city.point };
   if (place.kind === 'home') return { label: me?.homeLabel || t('location.home'), point: me?.homePoint };
@@ -40,15 +49,30 @@ export function useBrowsedPlace(): { label: string; point?: GeoPoint } {
   };
 }
 
+async function offerSystemSettings(): Promise<void> {
+  const isConfirmed = await confirm({
+    title: i18n.t('location.settings.title'),
+    message: i18n.t('location.settings.message'),
+    confirmLabel: i18n.t('location.settings.open'),
+  });
+  if (isConfirmed) await Linking.openSettings();
+}
+
 /** For a control that asks for the position. `problem` says why the last try gave none. */
 export function useLocate() {
   const { t } = useTranslation();
   const [state, setState] = useState<'locating' | 'denied' | 'noFix'>();
   async function locate(): Promise<GeoPoint | null> {
     setState('locating');
-    const position = await positionService.request();
+    const { granted, canAskAgain } = await positionService.getPermission();
+    if (!granted && !canAskAgain) {
+      setState('denied');
+      await offerSystemSettings();
+      return null;
+    }
+    const position = await positionService.requestPosition();
     if (position) setState(undefined);
-    else setState((await positionService.isAllowed()) ? 'noFix' : 'denied');
+    else setState((await positionService.getPermission()).granted ? 'noFix' : 'denied');
     return position;
   }
   const isLocating = state === 'locating';

@@ -1,70 +1,84 @@
 import { metresBetween, type GeoPoint } from '@cuetown/contract';
+import type { QueryFilters } from '@tanstack/react-query';
 import * as Location from 'expo-location';
 import { usePositionStore } from '../store/placeStore';
 import { queryClient } from './queryCache';
 
-const LIST_WAIT_MS = 4000;
-const PLAYER_WAIT_MS = 10_000;
-const FRESH_MS = 60_000;
-const DRIFT_METRES = 500;
+const QUERY_TIMEOUT_MS = 4000;
+const USER_REQUEST_TIMEOUT_MS = 15_000;
+const REFRESH_INTERVAL_MS = 60_000;
+/** A lookup that fails or times out keeps the previous position, unless it is older than this. */
+const MAX_POSITION_AGE_MS = 10 * 60_000;
+const REFETCH_DISTANCE_METRES = 500;
 
-let latest: { at: number; fix: Promise<GeoPoint | null> } | undefined;
+const POSITION_QUERIES: QueryFilters = { predicate: ({ queryKey }) => queryKey.includes('position') };
 
-const isAllowed = async () => (await Location.getForegroundPermissionsAsync()).granted;
+let lastLookup: { startedAt: number; result: Promise<GeoPoint | null> } | undefined;
+let positionUpdatedAt = 0;
 
-async function readPosition(mayShowUserSettingsDialog: boolean): Promise<GeoPoint | null> {
-  if (!(await isAllowed())) return null;
+async function refetchPositionQueries(): Promise<void> {
+  // Invalidation alone does not restart a query's first fetch, which has already sent the previous origin.
+  await queryClient.cancelQueries(POSITION_QUERIES);
+  await queryClient.invalidateQueries(POSITION_QUERIES);
+}
+
+function storePosition(position: GeoPoint | null): void {
+  const previous = usePositionStore.getState().position;
+  usePositionStore.setState({ position });
+  if (previous === undefined) return;
+  const hasMoved =
+    previous && position
+      ? metresBetween(previous, position) > REFETCH_DISTANCE_METRES
+      : previous !== position;
+  if (hasMoved) void refetchPositionQueries();
+}
+
+async function updatePosition(mayShowUserSettingsDialog: boolean): Promise<GeoPoint | null> {
+  const { granted } = await Location.getForegroundPermissionsAsync();
+  if (!granted) {
+    // A denial is not cached: the user can grant permission in the system settings at any time.
+    lastLookup = undefined;
+    storePosition(null);
+    return null;
+  }
   const { coords } =
-    (await Location.getLastKnownPositionAsync({ maxAge: FRESH_MS })) ??
+    (await Location.getLastKnownPositionAsync({ maxAge: REFRESH_INTERVAL_MS })) ??
     (await Location.getCurrentPositionAsync({
       accuracy: Location.Accuracy.Balanced,
       mayShowUserSettingsDialog,
     }));
-  return { lat: coords.latitude, lon: coords.longitude };
+  const position = { lat: coords.latitude, lon: coords.longitude };
+  positionUpdatedAt = Date.now();
+  storePosition(position);
+  return position;
 }
 
-/** Keeps the header and the lists in step: those measured from somewhere else are loaded again. */
-function publish(position: GeoPoint | null): void {
-  const before = usePositionStore.getState().position;
-  usePositionStore.setState({ position });
-  if (before === undefined) return;
-  const hasMoved = before && position ? metresBetween(before, position) > DRIFT_METRES : before !== position;
-  if (hasMoved)
-    void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes('position') });
-}
-
-/** A position request can hang, so callers wait only a few seconds. A fix that comes later is still taken. */
-function seek(reading: Promise<GeoPoint | null>, waitMs: number): Promise<GeoPoint | null> {
-  const attempt = {
-    at: Date.now(),
-    fix: new Promise<GeoPoint | null>((resolve) => {
-      const settle = (position: GeoPoint | null) => {
-        clearTimeout(timer);
-        resolve(position);
-        if (latest === attempt) publish(position);
-      };
-      const timer = setTimeout(() => settle(null), waitMs);
-      reading.then(settle, () => settle(null));
-    }),
-  };
-  latest = attempt;
-  return attempt.fix;
+/** Resolves to null after `timeoutMs`, since expo-location has no timeout. A later result is still stored. */
+async function lookUpPosition(timeoutMs: number, { mayPrompt = false } = {}): Promise<GeoPoint | null> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<null>((resolve) => {
+    timer = setTimeout(() => resolve(null), timeoutMs);
+  });
+  const position = await Promise.race([updatePosition(mayPrompt).catch(() => null), timeout]);
+  clearTimeout(timer);
+  if (Date.now() - positionUpdatedAt > MAX_POSITION_AGE_MS) storePosition(null);
+  return position;
 }
 
 export const positionService = {
-  isAllowed,
+  getPermission: () => Location.getForegroundPermissionsAsync(),
 
-  /** The current position, or null. It never asks for permission, and waits only for the first fix. */
-  current(): Promise<GeoPoint | null> {
-    const fix =
-      latest && Date.now() - latest.at <= FRESH_MS ? latest.fix : seek(readPosition(false), LIST_WAIT_MS);
+  /** Returns the stored position, and refreshes it when due. Never prompts, and awaits only the first lookup. */
+  async getPosition(): Promise<GeoPoint | null> {
+    if (!lastLookup || Date.now() - lastLookup.startedAt > REFRESH_INTERVAL_MS)
+      lastLookup = { startedAt: Date.now(), result: lookUpPosition(QUERY_TIMEOUT_MS) };
     const { position } = usePositionStore.getState();
-    return position === undefined ? fix : Promise.resolve(position);
+    return position === undefined ? await lastLookup.result : position;
   },
 
-  /** Asks for permission, and on Android to turn location on, if need be. Then takes a new fix. */
-  async request(): Promise<GeoPoint | null> {
+  /** Prompts for permission, and on Android for location services, if necessary. Then looks up the position. */
+  async requestPosition(): Promise<GeoPoint | null> {
     await Location.requestForegroundPermissionsAsync();
-    return seek(readPosition(true), PLAYER_WAIT_MS);
+    return lookUpPosition(USER_REQUEST_TIMEOUT_MS, { mayPrompt: true });
   },
 };

@@ -6,8 +6,13 @@ export const location = {
   home: 'Home area',
   noPosition: 'Home area · no position',
   locating: 'Finding your position…',
-  denied: 'Location is off for Cuetown. Pick a city, or allow it in your phone’s settings.',
-  noFix: 'Your position could not be found. Pick a city, or try again.',
+  denied: 'Location is off for Cuetown. Allow it in your phone’s settings, or choose the place yourself.',
+  noFix: 'Your position could not be found. Try again, or choose the place yourself.',
+  settings: {
+    title: 'Allow location?',
+    message: 'Cuetown can use your position once you allow it in your phone’s settings. Others never see it.',
+    open: 'Open settings',
+  },
   pin: { label: 'Your pin', place: 'Tap the map to place the pin', move: 'Tap the map to move the pin' },
   cities: {
     search: 'Search for a city',
