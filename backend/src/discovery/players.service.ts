@@ -12,10 +12,10 @@ import {
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { originOf, type Viewer } from '../accounts/caller.js';
+import { countNearby } from '../common/count-nearby.js';
 import { Db } from '../common/db.service.js';
 import { Nearest } from '../common/nearest.service.js';
 import { notFound } from '../common/refusal.js';
-import { spotWithin } from '../common/spots.js';
 import { allOf, contains } from '../common/sql.js';
 import { connectionState } from '../connections/connections.sql.js';
 import { CELL_SLACK_M, toDistanceKm } from '../users/home-area.js';
@@ -53,15 +53,13 @@ export class PlayersService {
     });
   }
 
-  countUpForGame(viewer: Viewer, query: RadiusQuery, atMost: number): Promise<number> {
-    const inReach = spotWithin(
-      'u.spot',
-      originOf(viewer, query),
-      (query.radiusKm ?? DEFAULT_RADIUS_KM) * 1000 + CELL_SLACK_M,
-    );
-    return this.db.count(
-      sql`SELECT FROM users u WHERE ${inReach} AND ${matching(viewer.id, { upForGame: true })} LIMIT ${atMost}`,
-    );
+  countUpForGame(viewer: Viewer, query: RadiusQuery, maxCount: number): Promise<number> {
+    return countNearby(this.db, {
+      rows: sql`SELECT u.spot, u.lat, u.lon FROM users u WHERE ${matching(viewer.id, { upForGame: true })}`,
+      origin: originOf(viewer, query),
+      radiusMetres: (query.radiusKm ?? DEFAULT_RADIUS_KM) * 1000 + CELL_SLACK_M,
+      maxCount,
+    });
   }
 
   async profile(viewerId: string, playerId: string, origin: GeoPoint): Promise<PlayerProfile> {

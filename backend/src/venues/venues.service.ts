@@ -16,10 +16,10 @@ import { Injectable } from '@nestjs/common';
 import sql, { join, type Sql } from 'sql-template-tag';
 import { originOf, type Viewer } from '../accounts/caller.js';
 import { Contributions } from '../common/contributions/contributions.service.js';
+import { countNearby } from '../common/count-nearby.js';
 import { Db } from '../common/db.service.js';
 import { Nearest } from '../common/nearest.service.js';
 import { notFound } from '../common/refusal.js';
-import { spotWithin } from '../common/spots.js';
 import { allOf, contains } from '../common/sql.js';
 import type { VenueEntity } from './entities/venue.entity.js';
 import { VenueUser } from './venue-user.js';
@@ -48,16 +48,14 @@ export class VenuesService {
     });
   }
 
-  /** How many venues `nearby` lists under "Open now". Counting stops at `atMost`, if that is given. */
-  countOpen(viewer: Viewer, query: RadiusQuery, atMost?: number): Promise<number> {
-    const inReach = spotWithin(
-      'v.spot',
-      originOf(viewer, query),
-      (query.radiusKm ?? DEFAULT_RADIUS_KM) * 1000,
-    );
-    return this.db.count(
-      sql`SELECT FROM venues v WHERE ${inReach} AND ${matching({ openNow: true })} LIMIT ${atMost}`,
-    );
+  /** Counts the venues that `nearby` lists with `openNow`, up to `maxCount`. */
+  countOpen(viewer: Viewer, query: RadiusQuery, maxCount: number): Promise<number> {
+    return countNearby(this.db, {
+      rows: sql`SELECT v.spot, v.lat, v.lon FROM venues v WHERE ${matching({ openNow: true })}`,
+      origin: originOf(viewer, query),
+      radiusMetres: (query.radiusKm ?? DEFAULT_RADIUS_KM) * 1000,
+      maxCount,
+    });
   }
 
   async find(id: string): Promise<Venue> {

@@ -15,4 +15,12 @@ export function rememberedFilters<Filters extends object>(list: string, defaults
 
 export const MAP_PANES = ['places', 'players', 'teams'] as const;
 
-export const mapTab = rememberedFilters<{ pane: (typeof MAP_PANES)[number] }>('mapTab', { pane: 'places' });
+type MapPane = (typeof MAP_PANES)[number];
+
+export const mapTab = rememberedFilters<{ pane: MapPane; resetAt: number }>('mapTab', {
+  pane: 'places',
+  resetAt: 0,
+});
+
+/** Selects `pane` and remounts it, which clears its search text and scroll position. */
+export const resetMapPane = (pane: MapPane) => mapTab.set({ pane, resetAt: Date.now() });

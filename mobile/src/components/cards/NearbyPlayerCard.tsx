@@ -1,5 +1,6 @@
 import type { PlayerCard } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
+import { DateTime } from 'luxon';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { dotted, formatKm } from '../../utils/format';
@@ -12,7 +13,9 @@ export function NearbyPlayerCard({ player }: { player: PlayerCard }) {
   const { id, displayName, distanceKm, gameTypes, upForGame } = player;
   const distance = distanceKm !== null && formatKm(distanceKm);
   const level = describeLevel(player);
-  const offer = upForGame && dotted(describeOffer(upForGame), upForGame.note);
+  // A cached card can outlive `upForGame.until`.
+  const isUpForGame = upForGame && DateTime.fromISO(upForGame.until) > DateTime.now();
+  const offer = isUpForGame && dotted(describeOffer(upForGame), upForGame.note);
   return (
     <CardButton
       label={dotted(

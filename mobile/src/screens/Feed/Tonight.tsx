@@ -1,74 +1,73 @@
-import { TONIGHT_COUNT_LIMIT } from '@cuetown/contract';
+import { TONIGHT_COUNT_LIMIT, type Tonight as TonightCounts } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CardButton, Icon, Inline, SectionLabel, Stack, Text } from '../../components/ui';
+import { CardButton, Icon, Inline, SectionLabel, Stack, Text, type IconName } from '../../components/ui';
 import { refresh } from '../../hooks/cache';
 import { eventFilters } from '../../hooks/useEvents';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { playerFilters } from '../../hooks/usePlayers';
 import { useTonight } from '../../hooks/useTonight';
 import { venueFilters } from '../../hooks/useVenues';
-import { mapTab } from '../../store/filterStore';
+import { resetMapPane } from '../../store/filterStore';
 
-/** Each tile sets its list to exactly what was counted. */
-const TILES = [
-  {
-    name: 'playersUpForGame',
-    icon: 'flash',
-    tab: 'Map',
-    resource: 'players',
-    filter: () => {
-      playerFilters.set({ ...playerFilters.defaults, upForGame: true });
-      mapTab.set({ pane: 'players' });
-    },
-  },
-  {
-    name: 'eventsToday',
-    icon: 'trophy',
-    tab: 'Events',
-    resource: 'events',
-    filter: () => eventFilters.set({ ...eventFilters.defaults, day: 'today' }),
-  },
-  {
-    name: 'placesOpen',
-    icon: 'location',
-    tab: 'Map',
-    resource: 'venues',
-    filter: () => {
-      venueFilters.set({ ...venueFilters.defaults, openNow: true, view: 'list' });
-      mapTab.set({ pane: 'places' });
-    },
-  },
-] as const;
+interface TileProps {
+  name: keyof TonightCounts;
+  icon: IconName;
+  counts?: TonightCounts;
+  onPress: () => void;
+}
 
+const formatCount = (count: number) =>
+  count < TONIGHT_COUNT_LIMIT ? String(count) : `${TONIGHT_COUNT_LIMIT - 1}+`;
+
+function Tile({ name, icon, counts, onPress }: TileProps) {
+  const { t } = useTranslation();
+  const countText = counts && formatCount(counts[name]);
+  const caption = t(`tonight.${name}`, { count: counts?.[name] ?? 0 });
+  return (
+    <CardButton label={countText ? `${countText} ${caption}` : caption} onPress={onPress} style={styles.tile}>
+      <Icon name={icon} size={18} tone="accent" />
+      <Text variant="heading">{countText ?? '–'}</Text>
+      <Text variant="caption" tone="muted">
+        {caption}
+      </Text>
+    </CardButton>
+  );
+}
+
+/** Each tile replaces its list's remembered filters with the ones that `GET /tonight` counts by. */
 export function Tonight() {
   const { t } = useTranslation();
   const counts = useTonight();
   const openTab = useOpenTab();
+
+  function openPlayers() {
+    playerFilters.set({ ...playerFilters.defaults, upForGame: true });
+    resetMapPane('players');
+    void refresh(['players']);
+    openTab('Map');
+  }
+
+  function openEvents() {
+    eventFilters.set({ ...eventFilters.defaults, day: 'today' });
+    void refresh(['events']);
+    openTab('Events');
+  }
+
+  function openVenues() {
+    venueFilters.set({ ...venueFilters.defaults, openNow: true, view: 'list' });
+    resetMapPane('places');
+    void refresh(['venues']);
+    openTab('Map');
+  }
+
   return (
     <Stack>
       <SectionLabel>{t('tonight.title')}</SectionLabel>
       <Inline align="stretch">
-        {TILES.map(({ name, icon, tab, resource, filter }) => {
-          const count = counts?.[name];
-          const figure =
-            count === undefined ? '–' : count < TONIGHT_COUNT_LIMIT ? count : `${TONIGHT_COUNT_LIMIT - 1}+`;
-          const words = t(`tonight.${name}`, { count: count ?? 0 });
-          const open = () => {
-            filter();
-            void refresh([resource]);
-            openTab(tab);
-          };
-          return (
-            <CardButton key={name} label={`${figure} ${words}`} onPress={open} style={styles.tile}>
-              <Icon name={icon} size={18} tone="accent" />
-              <Text variant="heading">{figure}</Text>
-              <Text variant="caption" tone="muted">
-                {words}
-              </Text>
-            </CardButton>
-          );
-        })}
+        <Tile name="playersUpForGame" icon="flash" counts={counts} onPress={openPlayers} />
+        <Tile name="eventsToday" icon="trophy" counts={counts} onPress={openEvents} />
+        <Tile name="placesOpen" icon="location" counts={counts} onPress={openVenues} />
       </Inline>
     </Stack>
   );

@@ -10,7 +10,7 @@ const PANES = { places: PlacesPane, players: PlayersPane, teams: TeamsPane };
 
 export function MapScreen() {
   const { t } = useTranslation();
-  const { pane } = mapTab.useValues();
+  const { pane, resetAt } = mapTab.useValues();
   const Pane = PANES[pane];
   return (
     <TabScreen title={t('common.tabs.Map')}>
@@ -21,7 +21,7 @@ export function MapScreen() {
           onChange={(chosen) => mapTab.set({ pane: chosen })}
         />
       </Toolbar>
-      <Pane />
+      <Pane key={resetAt} />
     </TabScreen>
   );
 }

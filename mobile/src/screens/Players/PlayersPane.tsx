@@ -1,9 +1,10 @@
 import { RADII_KM, SKILLS } from '@cuetown/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NearbyPlayerCard } from '../../components/cards/NearbyPlayerCard';
 import { PagedList, Toolbar } from '../../components/layout';
-import { Chip, ChipRow, FilterChip, GameFilter, IconButton, SearchBox } from '../../components/ui';
+import { Button, Chip, ChipRow, FilterChip, GameFilter, IconButton, SearchBox } from '../../components/ui';
 import { shareLink } from '../../hooks/shareLink';
 import { playerFilters, useNearbyPlayers } from '../../hooks/usePlayers';
 import { useMe } from '../../hooks/useProfile';
@@ -11,6 +12,7 @@ import { formatKm } from '../../utils/format';
 
 export function PlayersPane() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { data: me } = useMe();
   const filters = playerFilters.useValues();
   const [name, setName] = useState<string>();
@@ -20,6 +22,16 @@ export function PlayersPane() {
   const clearFilters = () => {
     playerFilters.set({ ...playerFilters.defaults, radiusKm: filters.radiusKm });
     setName(undefined);
+  };
+  const canOfferGame = filters.upForGame && !!me && !me.upForGame;
+  const offerAction = {
+    label: t('profile.offer.start'),
+    writes: true,
+    onPress: () => navigation.navigate('UpForGame'),
+  };
+  const inviteAction = me && {
+    label: t('players.empty.invite'),
+    onPress: () => shareLink('player', me.id, me.displayName),
   };
 
   return (
@@ -62,6 +74,10 @@ export function PlayersPane() {
       </Toolbar>
       <PagedList
         list={players}
+        header={
+          canOfferGame &&
+          players.items.length > 0 && <Button small variant="outline" icon="flash" {...offerAction} />
+        }
         renderItem={(player) => <NearbyPlayerCard player={player} />}
         onWiden={(radiusKm) => playerFilters.set({ radiusKm })}
         empty={{
@@ -70,10 +86,7 @@ export function PlayersPane() {
           text: t(isFiltered ? 'players.empty.filteredText' : 'players.empty.text'),
           actions: [
             isFiltered && { label: t('common.clearFilters'), onPress: clearFilters },
-            me && {
-              label: t('players.empty.invite'),
-              onPress: () => shareLink('player', me.id, me.displayName),
-            },
+            canOfferGame ? offerAction : inviteAction,
           ],
         }}
       />
