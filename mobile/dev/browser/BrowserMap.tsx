@@ -20,7 +20,7 @@ function createMap(element: HTMLElement): LeafletMap {
     attributionControl: false,
   });
   addBasemap(map);
-  control.scale({ imperial: false }).addTo(map);
+  control.scale({ imperial: false, maxWidth: 70 }).addTo(map);
   control.attribution({ prefix: '© OpenStreetMap contributors, GeoNames' }).addTo(map);
   element
     .querySelectorAll<HTMLElement>('.leaflet-control-scale-line, .leaflet-control-attribution')

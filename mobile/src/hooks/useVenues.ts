@@ -80,7 +80,7 @@ export function useVenueMap(bounds?: MapBounds) {
   const map: VenueMap = isAnswered
     ? { venues: items, clusters }
     : { venues: [...known.values()], clusters: [] };
-  return { map, query };
+  return { map, query, filterKey, nearby };
 }
 
 export function useVenuesAround(point: GeoPoint) {

@@ -43,8 +43,11 @@ export function ChooseVenueScreen({ navigation }: ScreenProps<'ChooseVenue'>) {
             <Row
               icon={VENUE_ICONS[venue.type]}
               label={venue.name}
-              note={dotted(t(`venues.types.${venue.type}`), venue.address)}
-              value={formatMetres(venue.distanceMetres)}
+              note={dotted(
+                t(`venues.types.${venue.type}`),
+                formatMetres(venue.distanceMetres),
+                venue.address,
+              )}
               onPress={() => {
                 choose?.(venue);
                 navigation.goBack();

@@ -1,5 +1,6 @@
 import { WEEKDAYS } from '@cuetown/contract';
-import { useFieldArray, useFormState, useWatch, type Control } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useFieldArray, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipsField, TimeField } from '../../components/form';
 import { Button, Card, Inline, SectionLabel, Stack, Text } from '../../components/ui';
@@ -7,11 +8,15 @@ import type { VenueValues } from './venueValues';
 
 const USUAL_HOURS = { opens: '12:00', closes: '00:00' };
 
-export function HoursFields({ control }: { control: Control<VenueValues> }) {
+export function HoursFields({ form: { control, trigger } }: { form: UseFormReturn<VenueValues> }) {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'hours' });
   const periods = useWatch({ control, name: 'hours' });
-  const { errors } = useFormState({ control });
+  const { errors, isSubmitted } = useFormState({ control });
+  // The error belongs to the `hours` array, but react-hook-form revalidates only the nested field that changed.
+  useEffect(() => {
+    if (isSubmitted) void trigger('hours');
+  }, [periods, isSubmitted, trigger]);
   const fault = errors.hours?.message ?? errors.hours?.root?.message;
   const weekdays = WEEKDAYS.map((value) => ({ value, label: t(`common.weekdays.${value}`) }));
   const freeDays = WEEKDAYS.filter((day) => !periods.some(({ days }) => days.includes(day)));

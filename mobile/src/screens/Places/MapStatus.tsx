@@ -1,30 +1,68 @@
+import type { GeoPoint, Venue } from '@cuetown/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Button, Inline, Text } from '../../components/ui';
-import { useVenueFilter, type useVenueMap } from '../../hooks/useVenues';
+import { Button, Inline, Text, type ActionProps } from '../../components/ui';
+import type { List } from '../../hooks/useList';
+import { useVenueFilter, venueFilters } from '../../hooks/useVenues';
 import { colors, glass, radius, spacing, TOUCH_TARGET } from '../../theme';
 import { messageOf } from '../../utils/failure';
 
-/** Says why the map has no pins, or why those that it has may be out of date. */
-export function MapStatus({ map, query }: ReturnType<typeof useVenueMap>) {
-  const { t } = useTranslation();
-  const { isFiltered, clear } = useVenueFilter();
-  const say = (text: string, action?: { label: string; onPress: () => unknown }) => (
-    <Inline style={styles.status}>
-      <Text variant="small" style={styles.text}>
+function StatusMessage({ text, action }: { text: string; action?: ActionProps }) {
+  return (
+    <Inline wrap gap={0} justify="center" style={styles.status}>
+      <Text variant="small" centred style={styles.text}>
         {text}
       </Text>
       {action && <Button small variant="ghost" {...action} />}
     </Inline>
   );
+}
+
+interface Props {
+  isEmpty: boolean;
+  query: UseQueryResult;
+  /** The venues around the origin that match the map's filters. */
+  nearby: List<Venue>;
+  onMoveTo: (point: GeoPoint) => void;
+  onAdd: () => void;
+}
+
+/** The map's error, offline, loading and empty states. */
+export function MapStatus({ isEmpty, query, nearby, onMoveTo, onAdd }: Props) {
+  const { t } = useTranslation();
+  const { isFiltered, clear } = useVenueFilter();
+
+  function getEmptyAction(): ActionProps {
+    const [nearest] = nearby.items;
+    const { widerRadiusKm } = nearby;
+    if (nearest) return { label: t('venues.map.nearest'), onPress: () => onMoveTo(nearest.point) };
+    if (widerRadiusKm)
+      return {
+        label: t('common.widen', { km: String(widerRadiusKm) }),
+        onPress: () => venueFilters.set({ radiusKm: widerRadiusKm, view: 'list' }),
+      };
+    if (isFiltered) return { label: t('common.clearFilters'), onPress: clear };
+    return { label: t('venues.map.addFirst'), writes: true, onPress: onAdd };
+  }
+
   if (query.isError && !query.isFetching)
-    return say(messageOf(query.error), { label: t('common.retry'), onPress: query.refetch });
-  if (map.venues.length + map.clusters.length > 0) return null;
-  if (query.isPaused) return say(t('common.offline.emptyText'));
-  if (!query.data) return <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />;
-  if (isFiltered)
-    return say(t('venues.map.filteredEmpty'), { label: t('common.clearFilters'), onPress: clear });
-  return say(t('venues.map.empty'));
+    return (
+      <StatusMessage
+        text={messageOf(query.error)}
+        action={{ label: t('common.retry'), onPress: query.refetch }}
+      />
+    );
+  if (!isEmpty) return null;
+  if (query.isPaused) return <StatusMessage text={t('common.offline.emptyText')} />;
+  if (!query.data || query.isPlaceholderData)
+    return <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />;
+  return (
+    <StatusMessage
+      text={t(isFiltered ? 'venues.map.filteredEmpty' : 'venues.map.empty')}
+      action={getEmptyAction()}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,10 @@
 import { TABLE_KINDS } from '@cuetown/contract';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, FilterChip, GameFilter, IconButton, Inline } from '../../components/ui';
 import { venueFilters } from '../../hooks/useVenues';
+import { colors, spacing, tint } from '../../theme';
 import { useVenueTypeOptions } from './useVenueTypeOptions';
 
 /** The filters, and the switch between the map and the list. */
@@ -11,9 +13,9 @@ export function PlacesFilters() {
   const filters = venueFilters.useValues();
   const showsMap = filters.view === 'map';
   return (
-    <Inline>
+    <Inline gap={0}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-        <Inline gap={6}>
+        <Inline gap={6} style={styles.chips}>
           <FilterChip
             title={t('venues.filters.type')}
             options={[{ value: undefined, label: t('venues.filters.anyType') }, ...useVenueTypeOptions()]}
@@ -37,6 +39,12 @@ export function PlacesFilters() {
           <GameFilter value={filters.gameType} onChange={(gameType) => venueFilters.set({ gameType })} />
         </Inline>
       </ScrollView>
+      <LinearGradient
+        colors={[tint(colors.background, 0), colors.background]}
+        start={[0, 0]}
+        end={[1, 0]}
+        style={styles.fade}
+      />
       <IconButton
         icon={showsMap ? 'list' : 'map-outline'}
         label={t(showsMap ? 'venues.filters.showList' : 'venues.filters.showMap')}
@@ -45,3 +53,8 @@ export function PlacesFilters() {
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { paddingRight: spacing.lg },
+  fade: { width: spacing.lg, marginLeft: -spacing.lg, alignSelf: 'stretch', pointerEvents: 'none' },
+});

@@ -17,14 +17,20 @@ export function PlacesList() {
   const { filter, radiusKm, isFiltered, clear } = useVenueFilter();
   const [name, setName] = useState('');
   const venues = useNearbyVenues({ ...filter, radiusKm }, name);
+  const [searchBoxKey, setSearchBoxKey] = useState(0);
   const isNarrowed = isFiltered || !!name;
+  const clearFilters = () => {
+    clear();
+    setName('');
+    setSearchBoxKey(searchBoxKey + 1);
+  };
   return (
     <>
       <Toolbar>
         <PlacesFilters />
         <Inline>
           <Stack grow>
-            <SearchBox label={t('venues.list.search')} onSearch={setName} />
+            <SearchBox key={searchBoxKey} label={t('venues.list.search')} onSearch={setName} />
           </Stack>
           <RadiusFilter value={radiusKm} onChange={setRadius} />
         </Inline>
@@ -38,7 +44,7 @@ export function PlacesList() {
           title: t(isNarrowed ? 'venues.list.filteredTitle' : 'venues.list.emptyTitle'),
           text: t(isNarrowed ? 'venues.list.filteredText' : 'venues.list.emptyText'),
           actions: [
-            isFiltered && { label: t('common.clearFilters'), onPress: clear },
+            isNarrowed && { label: t('common.clearFilters'), onPress: clearFilters },
             { label: t('venues.add'), writes: true, onPress: () => navigation.navigate('AddVenue') },
           ],
         }}

@@ -27,6 +27,12 @@ const MARKERS_ACROSS = 9;
 /** A position drifts, and the map should not jump back each time that it does. */
 const DRIFT_M = 1000;
 
+const TOOLBAR_GRADIENT = [
+  colors.background,
+  tint(colors.background, 0.9),
+  tint(colors.background, 0),
+] as const;
+
 type MapView = MapCamera & { bounds: MapBounds };
 
 const townAround = (centre: GeoPoint): MapCamera => ({ centre, spanKm: TOWN_SPAN_KM });
@@ -39,12 +45,15 @@ export function PlacesMap({ origin }: { origin: GeoPoint }) {
   const [followed, setFollowed] = useState(origin);
   const [camera, setCamera] = useState(townAround(origin));
   const [view, setView] = useState<MapView>();
-  const [selected, setSelected] = useState<Venue>();
-  const { map, query } = useVenueMap(view?.bounds);
+  const { map, query, nearby, filterKey } = useVenueMap(view?.bounds);
+  const [selection, setSelection] = useState<{ venue?: Venue; filterKey: string }>();
+  // A selection is valid only for its `filterKey`: other filters may exclude the venue.
+  const selected = selection?.filterKey === filterKey ? selection.venue : undefined;
+  const selectVenue = (venue?: Venue) => setSelection({ venue, filterKey });
 
   if (metresBetween(origin, followed) > DRIFT_M) {
     setFollowed(origin);
-    setSelected(undefined);
+    selectVenue(undefined);
     setCamera(townAround(origin));
   }
 
@@ -64,7 +73,7 @@ export function PlacesMap({ origin }: { origin: GeoPoint }) {
       label: dotted(name, t(`venues.types.${type}`)),
       view: <VenuePin type={type} selected={id === selected?.id} />,
       onPress() {
-        setSelected(venue);
+        selectVenue(venue);
         // The card would cover a pin in the map's lower half.
         const lat = point.lat - (spanKm * 1000) / METRES_PER_DEGREE / 4;
         if (lat < centre.lat) setCamera({ centre: { lat, lon: centre.lon }, spanKm });
@@ -79,7 +88,7 @@ export function PlacesMap({ origin }: { origin: GeoPoint }) {
     view: <ClusterPin count={group.count} />,
     onPress() {
       const spanKm = spanThatParts(group, shown.spanKm);
-      setSelected(undefined);
+      selectVenue(undefined);
       if (spanKm) setCamera({ centre: group.point, spanKm });
       else navigation.navigate('VenuesAround', { point: group.point });
     },
@@ -103,17 +112,21 @@ export function PlacesMap({ origin }: { origin: GeoPoint }) {
         camera={camera}
         markers={[...me, ...markers]}
         onViewChange={setView}
-        onPress={() => setSelected(undefined)}
+        onPress={() => selectVenue(undefined)}
       />
       <View style={styles.overlay}>
-        <LinearGradient
-          colors={[colors.background, tint(colors.background, 0.7), tint(colors.background, 0)]}
-        >
+        <LinearGradient colors={TOOLBAR_GRADIENT} locations={[0, 0.7, 1]} style={styles.toolbar}>
           <Toolbar>
             <PlacesFilters />
           </Toolbar>
         </LinearGradient>
-        <MapStatus map={map} query={query} />
+        <MapStatus
+          isEmpty={markers.length === 0}
+          query={query}
+          nearby={nearby}
+          onMoveTo={(point) => setCamera(townAround(point))}
+          onAdd={() => navigation.navigate('AddVenue', { near: view?.centre })}
+        />
         <Stack justify="flex-end" style={styles.lower}>
           <View style={styles.buttons}>
             <IconButton
@@ -134,7 +147,8 @@ export function PlacesMap({ origin }: { origin: GeoPoint }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  overlay: { position: 'absolute', inset: 0, gap: spacing.xs, pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  toolbar: { paddingBottom: 12, pointerEvents: 'box-none' },
   lower: { flex: 1, paddingHorizontal: 12, paddingBottom: spacing.lg, pointerEvents: 'box-none' },
   buttons: {
     flexDirection: 'row',

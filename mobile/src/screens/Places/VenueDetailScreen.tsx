@@ -48,12 +48,7 @@ function Regulars({ venue: { id, playsHere, regularCount: count } }: Props) {
   const { data: me } = useMe();
   const change = usePlaysHere(id);
   return (
-    <ListSection
-      title={count > 0 ? t('venues.detail.regularCount', { count }) : t('venues.detail.regulars')}
-      list={useRegulars(id)}
-      renderItem={(player) => <Byline of={player} />}
-      emptyText={t('venues.detail.noRegulars')}
-    >
+    <>
       <RowGroup>
         <SwitchRow
           writes
@@ -65,7 +60,12 @@ function Regulars({ venue: { id, playsHere, regularCount: count } }: Props) {
           onChange={change.run}
         />
       </RowGroup>
-    </ListSection>
+      <ListSection
+        title={t('venues.detail.regularCount', { count })}
+        list={useRegulars(id)}
+        renderItem={(player) => <Byline of={player} />}
+      />
+    </>
   );
 }
 

@@ -101,7 +101,7 @@ export function VenueForm({ venue, near, onSaved, onTakeExisting }: Props) {
         options={useGameOptions()}
       />
       <TableFields control={control} />
-      <HoursFields control={control} />
+      <HoursFields form={form} />
     </FormScreen>
   );
 }

@@ -32,7 +32,7 @@ export function VenueSuggestionsScreen({ navigation }: ScreenProps<'VenueSuggest
               writes
               icon="add"
               label={name}
-              value={formatMetres(distanceMetres)}
+              note={formatMetres(distanceMetres)}
               onPress={() => navigation.navigate('AddVenue', { name, point, sourceOsmId })}
             />
           </RowGroup>
