@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import { addEvent, hostedEvent, lasting, noticeKindsOf } from '../backend/test/support/events.js';
 import { addVenue } from '../backend/test/support/venues.js';
+import { selectDate } from './support/date-sheet.js';
 import { expect, newTown, test } from './support/index.js';
 import type { Phone } from './support/phone.js';
 
@@ -16,11 +17,6 @@ async function selectHour(phone: Phone, label: string, hour: string) {
   await hourInput.fill(hour);
   await phone.tap('Done');
   await expect(phone.control(new RegExp(`^${label}: ${hour}:`))).toBeVisible();
-}
-
-async function selectDate(phone: Phone, label: string, { year, month, day }: DateTime) {
-  await phone.tap(new RegExp(`^${label}:`));
-  await phone.page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
 }
 
 test('acceptance check 6: an end before the start shows an error, and nothing is saved', async ({
@@ -43,6 +39,21 @@ test('acceptance check 6: an end before the start shows an error, and nothing is
   expect(await player.all('/events/hosting')).toEqual([]);
 });
 
+test('submitting scrolls to the first invalid field, even if it has no text input', async ({
+  server,
+  openApp,
+}) => {
+  const phone = await openApp(await server.player({ homePoint: newTown() }));
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await phone.tap('Events', 'Create event');
+  await phone.fill({ Title: 'Scotch doubles night', Description: 'Partners are drawn on the night.' });
+  await expect(phone.control('Venue: Choose a venue')).not.toBeInViewport();
+
+  await phone.tap('Create event');
+
+  await expect(phone.page.getByRole('alert').getByText('Choose a venue')).toBeInViewport();
+});
+
 test('19:00 entered in New York for a Berlin venue is stored as 17:00Z and shown with the zone', async ({
   server,
   openApp,
@@ -55,7 +66,8 @@ test('19:00 entered in New York for a Berlin venue is stored as 17:00Z and shown
   await phone.tap('Events', 'Create event', 'Venue: Choose a venue', /^Billardsalon Mitte/);
   await phone.fill({ Title: 'Sommerturnier' });
 
-  await selectDate(phone, 'Start date', DateTime.utc(year, 7, 10));
+  await phone.tap(/^Start date:/);
+  await selectDate(phone, DateTime.utc(year, 7, 10));
   await phone.sees("Times are the venue's own: Berlin time.", '7:00 PM');
   await phone.tap('Create event');
 

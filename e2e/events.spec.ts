@@ -1,5 +1,13 @@
-import { addEvent, eveningAt, hostedEvent, lasting } from '../backend/test/support/events.js';
+import { DateTime } from 'luxon';
+import {
+  addBusinessEvent,
+  addEvent,
+  eveningAt,
+  hostedEvent,
+  lasting,
+} from '../backend/test/support/events.js';
 import { addVenue } from '../backend/test/support/venues.js';
+import { selectDate } from './support/date-sheet.js';
 import { away, expect, newTown, test } from './support/index.js';
 
 const EVENT_CARD = /^Thursday 9-ball open/;
@@ -44,9 +52,9 @@ test('the list is grouped by day, with the nearest event first in each group', a
     name: 'The Rail Bar and Billiard Rooms of Old Astoria',
   });
   const monday = eveningAt(nearVenue, 14).set({ weekday: 1 });
-  const longTitle = 'Scotch doubles night 🎱 for partners old and new, with a raffle';
+  const longTitle = 'Scotch doubles 🎱 Mannschaftslandesmeisterschaft, with a raffle';
   await addEvent(host, nearVenue, { title: 'Six-red handicap', ...lasting(monday.plus({ days: 1 })) });
-  await addEvent(host, farVenue, {
+  await addBusinessEvent(host, farVenue, {
     title: longTitle,
     capacity: 16,
     ...lasting(monday.minus({ hours: 8.5 })),
@@ -70,7 +78,7 @@ test('a player checks next weekend in another city', async ({ server, openApp })
   const host = await server.player();
   const venue = await addVenue(host, DUBLIN);
   const nextSunday = eveningAt(venue, 7).set({ weekday: 7 });
-  await addEvent(host, venue, { title: 'Liffey Cup', ...lasting(nextSunday), repeatWeeks: 2 });
+  await addEvent(host, venue, { title: 'Liffey Cup', ...lasting(nextSunday) });
   await addEvent(host, venue, { title: 'Friday frames', ...lasting(nextSunday.minus({ days: 2 })) });
   const phone = await openApp(await server.player({ homePoint: newTown() }));
 
@@ -82,6 +90,22 @@ test('a player checks next weekend in another city', async ({ server, openApp })
 
   await phone.lacks('Friday frames');
   await phone.sees('Liffey Cup', /Dublin time$/);
+});
+
+test('a date picked from the calendar filters the list', async ({ server, openApp }) => {
+  const { host, venue } = await hostedEvent(server, 0);
+  const start = DateTime.local(DateTime.now().year + 1, 7, 10, 19, { zone: venue.timeZone });
+  await addEvent(host, venue, { title: 'Summer cup', ...lasting(start) });
+  const phone = await openApp(host);
+  await phone.page.clock.setSystemTime(start.minus({ days: 5 }).toJSDate());
+  await phone.tap('Events', 'Any day', 'Pick a date');
+  await phone.sees('Thursday 9-ball open');
+  await phone.checkScreen('date-sheet');
+
+  await selectDate(phone, start);
+
+  await phone.lacks('Thursday 9-ball open');
+  await phone.sees('Summer cup', `Jul 10, ${start.year}`);
 });
 
 test('an empty filtered list offers the next radius that has results', async ({ server, openApp }) => {

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from './components/layout/Overlays';
+import { paperSettings } from './components/ui/paperSettings';
 import { useStartUp } from './hooks/useStartUp';
 import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -21,7 +22,7 @@ function App() {
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <QueryClientProvider client={queryClient}>
-            <PaperProvider theme={paperTheme}>
+            <PaperProvider theme={paperTheme} settings={paperSettings}>
               <StatusBar style="light" />
               <RootNavigator />
               <Overlays />

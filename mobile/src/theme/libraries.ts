@@ -40,6 +40,12 @@ export const paperTheme: MD3Theme = {
   },
 };
 
+/** The calendar draws its month label in `onSurfaceVariant` at 70% opacity, where `muted` has too little contrast. */
+export const calendarTheme: MD3Theme = {
+  ...paperTheme,
+  colors: { ...paperTheme.colors, onSurfaceVariant: text },
+};
+
 export const navigationTheme: Theme = {
   ...DarkTheme,
   colors: {

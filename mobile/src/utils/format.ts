@@ -20,13 +20,15 @@ export const formatDate = (iso: string): string => DateTime.fromISO(iso).toLocal
 /** "Today", "Tomorrow" or the weekday and date, in the moment's own zone. */
 export function formatDay(moment: DateTime): string {
   const now = DateTime.now().setZone(moment.zone);
-  if (moment.hasSame(now, 'day')) return i18n.t('common.today');
-  if (moment.hasSame(now.plus({ days: 1 }), 'day')) return i18n.t('common.tomorrow');
+  // Comparing ISO dates avoids `hasSame`, whose many `Intl` calls are slow on Hermes.
+  const date = moment.toISODate();
+  if (date === now.toISODate()) return i18n.t('common.today');
+  if (date === now.plus({ days: 1 }).toISODate()) return i18n.t('common.tomorrow');
   return moment.toLocaleString({
     weekday: 'long',
     day: 'numeric',
     month: 'long',
-    year: moment.hasSame(now, 'year') ? undefined : 'numeric',
+    year: moment.year === now.year ? undefined : 'numeric',
   });
 }
 

@@ -62,7 +62,7 @@ export function EventCard({ event, grouped }: Props) {
         <Stack grow>
           <Stack gap={0}>
             <Inline gap={6}>
-              <Text variant="strong" numberOfLines={2}>
+              <Text variant="strong" numberOfLines={2} style={styles.title}>
                 {title}
               </Text>
               {business && <Icon name="storefront" size={15} tone="business" />}
@@ -85,6 +85,7 @@ export function EventCard({ event, grouped }: Props) {
 }
 
 const styles = StyleSheet.create({
+  title: { minWidth: 0 },
   time: {
     minWidth: 56,
     minHeight: 56,

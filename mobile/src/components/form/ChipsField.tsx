@@ -15,7 +15,7 @@ export function ChipsField<Values extends FieldValues>({
   const toggled = (tapped: unknown) =>
     options.map(({ value }) => value).filter((value) => isChosen(value) !== (value === tapped));
   return (
-    <FieldFrame {...frame} fault={fieldState.error?.message}>
+    <FieldFrame fieldRef={field.ref} {...frame} fault={fieldState.error?.message}>
       <ChipRow>
         {options.map(({ value, ...chip }) => (
           <Chip

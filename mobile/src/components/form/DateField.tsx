@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { Calendar } from 'react-native-paper-dates';
+import { calendarTheme } from '../../theme/libraries';
 import { Sheet } from '../ui';
 import { ChooserField, type FieldProps } from './FieldFrame';
 
@@ -25,18 +27,18 @@ const toDate = (iso?: string) => (iso ? DateTime.fromISO(iso).toJSDate() : undef
 export function DateSheet({ title, value, earliest, latest, onDone }: SheetProps) {
   const { i18n } = useTranslation();
   return (
-    <Sheet title={title} onClose={() => onDone()}>
+    <Sheet title={title} scrollable={false} onClose={() => onDone()}>
       <View style={styles.calendar}>
-        <Calendar
-          mode="single"
-          locale={i18n.language}
-          startWeekOnMonday
-          date={toDate(value)}
-          validRange={{ startDate: toDate(earliest), endDate: toDate(latest) }}
-          onChange={({ date }) =>
-            onDone(date && DateTime.fromJSDate(date).toFormat('yyyy-MM-dd', { numberingSystem: 'latn' }))
-          }
-        />
+        <ThemeProvider theme={calendarTheme}>
+          <Calendar
+            mode="single"
+            locale={i18n.language}
+            startWeekOnMonday
+            date={toDate(value)}
+            validRange={{ startDate: toDate(earliest), endDate: toDate(latest) }}
+            onChange={({ date }) => onDone(date && (DateTime.fromJSDate(date).toISODate() ?? undefined))}
+          />
+        </ThemeProvider>
       </View>
     </Sheet>
   );
@@ -64,6 +66,7 @@ export function DateField<Values extends FieldValues>({
     <>
       <ChooserField
         {...frame}
+        fieldRef={field.ref}
         icon="calendar-outline"
         value={shown}
         placeholder={t('common.choose')}

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 import { colors, glass, radius, spacing } from '../../theme';
+import { ScrollToViewContext } from '../layout/Screen';
 import { Icon, Stack, Text, Touchable, type IconName } from '../ui';
 
 export interface FieldProps<Values extends FieldValues> {
@@ -17,12 +18,24 @@ interface FrameProps {
   fault?: string;
   /** Shares a row equally with its siblings. */
   grow?: boolean;
+  /** `field.ref` of a control without a text input. The form's focus on an invalid field then scrolls to this frame. */
+  fieldRef?: Ref<{ focus: () => void }>;
 }
 
 /** A label above a control, and its fault or hint below. */
-export function FieldFrame({ label, hint, fault, grow, children }: FrameProps & { children: ReactNode }) {
+export function FieldFrame({
+  label,
+  hint,
+  fault,
+  grow,
+  fieldRef,
+  children,
+}: FrameProps & { children: ReactNode }) {
+  const frameRef = useRef<View>(null);
+  const scrollToView = use(ScrollToViewContext);
+  useImperativeHandle(fieldRef, () => ({ focus: () => scrollToView?.(frameRef.current) }));
   return (
-    <Stack gap={6} grow={grow}>
+    <Stack ref={frameRef} gap={6} grow={grow}>
       <Text variant="smallStrong">{label}</Text>
       {children}
       {fault ? (

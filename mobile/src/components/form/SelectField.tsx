@@ -17,7 +17,7 @@ export function SelectField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   const choices = field.value ? options : [{ value: '', label: t('common.choose') }, ...options];
   return (
-    <FieldFrame {...frame} fault={fieldState.error?.message}>
+    <FieldFrame fieldRef={field.ref} {...frame} fault={fieldState.error?.message}>
       <View style={styles.box}>
         <Picker<string>
           accessibilityLabel={frame.label}

@@ -22,6 +22,7 @@ export function TimeField<Values extends FieldValues>({
     <>
       <ChooserField
         {...frame}
+        fieldRef={field.ref}
         icon="time-outline"
         value={time && formatTime(time)}
         placeholder={t('common.choose')}

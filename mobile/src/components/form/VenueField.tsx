@@ -26,6 +26,7 @@ export function VenueField<Values extends FieldValues>({
     <Stack gap={0}>
       <ChooserField
         {...frame}
+        fieldRef={field.ref}
         icon={venue ? VENUE_ICONS[venue.type] : 'location-outline'}
         value={venue?.name}
         placeholder={t('venues.choose.title')}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { createContext, useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,11 +46,29 @@ export function Screen({ title, action, footer, onBack, children }: ScreenFrameP
   );
 }
 
+/** Scrolls the enclosing `Scroll` until `view` is at its top. */
+export const ScrollToViewContext = createContext<((view: View | null) => void) | null>(null);
+
 /** A screen's padded, scrolling content. */
 export function Scroll({ children }: { children: ReactNode }) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const scrollToView = useCallback((view: View | null) => {
+    if (!contentRef.current) return;
+    view?.measureLayout(contentRef.current, (_, top) =>
+      scrollViewRef.current?.scrollTo({ y: top - spacing.sm }),
+    );
+  }, []);
   return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
-      {children}
+    <ScrollView
+      ref={scrollViewRef}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scrollContainer}
+    >
+      <View ref={contentRef} style={styles.scroll}>
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+      </View>
     </ScrollView>
   );
 }
@@ -69,6 +87,7 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.md, paddingVertical: 12 },
   action: { minWidth: TOUCH_TARGET },
   footer: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: 12 },
+  scrollContainer: { flexGrow: 1 },
   scroll: {
     flexGrow: 1,
     gap: spacing.md,

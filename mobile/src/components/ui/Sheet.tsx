@@ -11,11 +11,13 @@ import { Text } from './Text';
 interface Props {
   title: string;
   onClose: () => void;
+  /** Set to false if `children` contains a virtualized list, which must not be nested in a `ScrollView`. */
+  scrollable?: boolean;
   children: ReactNode;
 }
 
 /** A panel over the bottom of the screen, shown for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: Props) {
+export function Sheet({ title, onClose, scrollable = true, children }: Props) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   useEffect(() => Keyboard.dismiss(), []);
@@ -39,7 +41,7 @@ export function Sheet({ title, onClose, children }: Props) {
             </Text>
             <IconButton plain icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
           </Inline>
-          <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+          {scrollable ? <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView> : children}
         </View>
       </Modal>
     </Portal>

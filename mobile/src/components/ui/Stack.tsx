@@ -1,7 +1,9 @@
+import type { Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing } from '../../theme';
 
 interface Props extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof spacing | number;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
