@@ -15,6 +15,11 @@ interface Transaction {
   afterCommit: (() => void)[];
 }
 
+export interface PlanOptions {
+  /** Bypasses the plan cache. A name search needs it: the best index depends on how common the search text is. */
+  replan?: boolean;
+}
+
 /** The database. Whatever runs inside `transaction` joins it, in whichever service it runs. */
 @Injectable()
 export class Db {
@@ -28,9 +33,11 @@ export class Db {
   }
 
   /** Runs SQL as a prepared statement. Pass a list as `= ANY(${list})`, so that the text stays the same. */
-  async rows<Row extends QueryResultRow>({ text, values }: Sql): Promise<Row[]> {
-    const name = this.statementNames.get(text) ?? `s${this.statementNames.size}`;
-    this.statementNames.set(text, name);
+  async rows<Row extends QueryResultRow>(
+    { text, values }: Sql,
+    { replan }: PlanOptions = {},
+  ): Promise<Row[]> {
+    const name = replan ? undefined : this.getStatementName(text);
     const joined = this.orm.queryRunner;
     const runner = joined ?? this.source.createQueryRunner();
     try {
@@ -86,5 +93,11 @@ export class Db {
   /** Makes transactions that name the same key take turns, on every server. */
   async lock(key: string): Promise<void> {
     await this.rows(sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+  }
+
+  private getStatementName(text: string): string {
+    const name = this.statementNames.get(text) ?? `s${this.statementNames.size}`;
+    this.statementNames.set(text, name);
+    return name;
   }
 }

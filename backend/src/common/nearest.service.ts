@@ -56,17 +56,18 @@ export class Nearest {
   }
 
   private async scan<Row extends Located>(
-    { rows, origin, query }: Search<Row, unknown>,
+    { rows, origin, query, replan }: Search<Row, unknown>,
     metres: number,
     after?: Position,
   ): Promise<Measured<Row>[]> {
     const chord = chordTo('spot', origin);
-    const found = await this.db.rows<Row & { chord: number }>(sql`
+    const statement = sql`
       SELECT * FROM (
         SELECT *, ${chord} AS chord FROM (${rows}) listed
         WHERE ${spotWithin('spot', origin, metres)} ${after ? sql`AND (${chord}, id) > (${after[1]}, ${after[2]})` : empty}
         ORDER BY chord FETCH FIRST ${this.paging.rowsToFetch(query)} ROWS WITH TIES
-      ) nearest ORDER BY chord, id`);
+      ) nearest ORDER BY chord, id`;
+    const found = await this.db.rows<Row & { chord: number }>(statement, { replan });
     return found
       .map((row) => ({ ...row, metres: metresBetween(origin, row) }))
       .filter((row) => row.metres <= metres);

@@ -2,7 +2,7 @@ import { createCipheriv, createDecipheriv, randomBytes, type KeyObject } from 'n
 import { PAGE_SIZE, type Page, type PageQuery } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
-import { Db } from './db.service.js';
+import { Db, type PlanOptions } from './db.service.js';
 import { invalid } from './refusal.js';
 import { Secrets } from './secrets.service.js';
 
@@ -12,7 +12,7 @@ const TAG_BYTES = 16;
 /** Cursors are padded, so that not even their length says anything about a distance. */
 const PADDED_LENGTH = 160;
 
-export interface PagedList<Row, Item> {
+export interface PagedList<Row, Item> extends PlanOptions {
   /** Names the list, whose cursors no other list accepts. */
   list: string;
   query: PageQuery;
@@ -49,9 +49,10 @@ export class Paging {
     const beyond = after
       ? sql`WHERE (${raw(names.join())}) ${raw(direction === 'ASC' ? '>' : '<')} (${join(after)})`
       : empty;
-    const found = await this.db.rows<Row>(sql`
+    const statement = sql`
       SELECT * FROM (${paged.rows}) listed ${beyond}
-      ORDER BY ${raw(names.map((name) => `${name} ${direction}`).join())} LIMIT ${this.rowsToFetch(paged.query)}`);
+      ORDER BY ${raw(names.map((name) => `${name} ${direction}`).join())} LIMIT ${this.rowsToFetch(paged.query)}`;
+    const found = await this.db.rows<Row>(statement, { replan: paged.replan });
     return this.pageOf(paged, found, (row) => columns.map((column) => row[column]));
   }
 

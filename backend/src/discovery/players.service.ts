@@ -46,6 +46,7 @@ export class PlayersService {
     return this.nearest.page<PlayerCardRow, PlayerCard>({
       list: 'nearby-players',
       query,
+      replan: !!query.q,
       origin: originOf(viewer, query),
       slackMetres: CELL_SLACK_M,
       rows: sql`SELECT ${PLAYER_CARD_COLUMNS}, u.spot FROM users u WHERE ${matching(viewer.id, query)}`,

@@ -101,10 +101,11 @@ export class TeamsService {
     }));
   }
 
-  private page(viewerId: string, which: Sql, query: PageQuery): Promise<Page<TeamSummary>> {
+  private page(viewerId: string, which: Sql, query: TeamsQuery): Promise<Page<TeamSummary>> {
     return this.paging.orderedBy<TeamRow & Pick<TeamEntity, 'nameKey'>, TeamSummary>(['nameKey'], 'ASC', {
       list: 'teams',
       query,
+      replan: !!query.q,
       rows: seenBy(viewerId, which),
       toItem: toSummary,
     });

@@ -42,6 +42,7 @@ export class VenuesService {
     return this.nearest.page<VenueRow, NearbyVenue>({
       list: 'nearby-venues',
       query,
+      replan: !!query.q,
       origin: originOf(viewer, query),
       rows: sql`SELECT ${VENUE_COLUMNS}, v.spot FROM venues v WHERE ${wanted}`,
       toItem: (row) => ({ ...toVenue(row), distanceMetres: Math.round(row.metres) }),

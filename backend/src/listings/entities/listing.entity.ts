@@ -4,10 +4,12 @@ import { Created, InstantColumn, Reference, SpotColumn } from '../../common/colu
 import type { StoredMedia } from '../../media/entities/upload.entity.js';
 import { User } from '../../users/entities/user.entity.js';
 
+/** The predicate of the partial index `listings_on_sale`. */
 export const ON_SALE = `deleted_at IS NULL AND status IN ('active', 'reserved')`;
 
 @Entity('listings')
 @Index(['sellerId', 'createdAt', 'id'])
+@Index('listings_on_sale', { synchronize: false })
 @Check('price_minor >= 0')
 export class ListingEntity extends Created {
   @Reference(() => User) sellerId!: string;
@@ -22,7 +24,7 @@ export class ListingEntity extends Created {
   /** The centre of the seller's home area. It is never sent. */
   @Column('float8') lat!: number;
   @Column('float8') lon!: number;
-  @Index('listings_on_sale', { spatial: true, where: ON_SALE }) @SpotColumn() spot!: number[];
+  @SpotColumn() spot!: number[];
   @Index({ where: 'deleted_at IS NOT NULL' }) @InstantColumn({ nullable: true }) deletedAt!: Date | null;
   /** A moderator deleted it, which its seller cannot undo. */
   @Column('boolean', { default: false }) takenDown!: boolean;

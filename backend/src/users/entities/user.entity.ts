@@ -8,6 +8,7 @@ import type { StoredMedia } from '../../media/entities/upload.entity.js';
 @ForeignKey(() => Account, ['id', 'status'], ['id', 'status'], { onDelete: 'CASCADE', onUpdate: 'CASCADE' })
 @Index('users_nearby', { synchronize: false })
 @Index('users_up_for_game', { synchronize: false })
+@Index('users_by_name', { synchronize: false })
 export class User extends Created {
   /** The account's status, which the foreign key copies here for the nearby index. */
   @Column('text', { default: 'active' }) status!: UserStatus;

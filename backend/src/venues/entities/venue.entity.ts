@@ -6,6 +6,8 @@ import { User } from '../../users/entities/user.entity.js';
 @Entity('venues')
 @Index(['lat', 'lon'])
 @Index(['nameKey', 'lat'])
+@Index('venues_nearby', { synchronize: false })
+@Index('venues_by_name', { synchronize: false })
 export class VenueEntity extends Created {
   @Column('text') name!: string;
   /** The name as `foldText` gives it, for search and the duplicate check. */
@@ -13,7 +15,7 @@ export class VenueEntity extends Created {
   @Column('text') type!: VenueType;
   @Column('float8') lat!: number;
   @Column('float8') lon!: number;
-  @Index({ spatial: true }) @SpotColumn() spot!: number[];
+  @SpotColumn() spot!: number[];
   @Column('text') timeZone!: string;
   @Column('text', { default: '' }) address!: string;
   @Column('int', { nullable: true }) tablesCount!: number | null;
