@@ -11,8 +11,9 @@ interface Props {
   ringed?: boolean;
 }
 
-const initialsOf = (name: string) =>
+const getInitials = (name: string) =>
   name
+    .replace(/\p{P}/gu, '')
     .trim()
     .split(/\s+/, 2)
     .map((word) => Array.from(word)[0])
@@ -34,7 +35,7 @@ export function Avatar({ name, url, size = 44, ringed }: Props) {
           allowFontScaling={false}
           style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
         >
-          {initialsOf(name)}
+          {getInitials(name)}
         </Text>
         {!!url && (
           <Image

@@ -15,7 +15,7 @@ export function Text({ variant = 'body', tone = 'text', centred, style, ...rest 
       style={[
         textStyles[variant],
         { color: colors[tone], flexShrink: 1 },
-        centred && { textAlign: 'center' },
+        centred && { textAlign: 'center', maxWidth: '100%' },
         style,
       ]}
     />

@@ -3,6 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup } from '../../components/ui';
 import { useConnectionCounts } from '../../hooks/useConnections';
+import { useThisWeekMinutes } from '../../hooks/usePractice';
+import { useMyTeams } from '../../hooks/useTeams';
 import { describeUntil } from '../../utils/playerText';
 import { DiscoverableRow } from './DiscoverableRow';
 
@@ -10,6 +12,9 @@ export function ProfileRows({ me }: { me: MyProfile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: connections } = useConnectionCounts();
+  const teams = useMyTeams();
+  const teamCount = teams.items.filter(({ myStatus }) => myStatus === 'active').length;
+  const practiceMinutes = useThisWeekMinutes();
   return (
     <>
       <RowGroup title={t('profile.play')}>
@@ -32,8 +37,18 @@ export function ProfileRows({ me }: { me: MyProfile }) {
             navigation.navigate('Connections', { list: connections?.received ? 'received' : 'connected' })
           }
         />
-        <Row icon="people" label={t('profile.teams')} onPress={() => navigation.navigate('MyTeams')} />
-        <Row icon="stopwatch" label={t('profile.practice')} onPress={() => navigation.navigate('Practice')} />
+        <Row
+          icon="people"
+          label={t('profile.teams')}
+          value={teamCount ? String(teamCount) : undefined}
+          onPress={() => navigation.navigate('MyTeams')}
+        />
+        <Row
+          icon="stopwatch"
+          label={t('profile.practice')}
+          value={practiceMinutes ? t('profile.practiceWeek', { count: practiceMinutes }) : undefined}
+          onPress={() => navigation.navigate('Practice')}
+        />
         <Row
           icon="storefront"
           tone="business"

@@ -4,12 +4,14 @@ import { FormScreen, TextField } from '../../components/form';
 import { Text } from '../../components/ui';
 import { useConfirmEmailChange } from '../../hooks/useAuth';
 import { useDtoForm } from '../../hooks/useDtoForm';
+import { useCanWrite } from '../../hooks/useSession';
 import type { ScreenProps } from '../../utils/routes';
 import { toast } from '../../utils/toast';
 
 export function ConfirmEmailScreen({ navigation, route }: ScreenProps<'ConfirmEmail'>) {
   const { t } = useTranslation();
   const { email } = route.params;
+  const canWrite = useCanWrite();
   const form = useDtoForm({
     dto: ConfirmEmailDto,
     defaults: { code: '' },
@@ -34,7 +36,7 @@ export function ConfirmEmailScreen({ navigation, route }: ScreenProps<'ConfirmEm
         kind="code"
         label={t('auth.code.label')}
         autoFocus
-        onSubmitEditing={form.save}
+        onSubmitEditing={canWrite ? form.save : undefined}
       />
     </FormScreen>
   );
