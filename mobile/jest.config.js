@@ -15,7 +15,12 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native-modules.ts'],
+    setupFiles: [
+      '<rootDir>/test/support/hermes-globals.ts',
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/native-modules.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/query-timers.ts'],
     transformIgnorePatterns: [`node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`],
   })),
 };

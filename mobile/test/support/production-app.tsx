@@ -1,0 +1,56 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- The entry reads EXPO_PUBLIC_API_URL when it loads. */
+import { act, cleanup, configure, render, screen, waitFor } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { resolve } from 'node:path';
+import { AppRegistry } from 'react-native';
+import { queryClient } from '../../src/services/queryCache';
+import { sessionService } from '../../src/services/session.service';
+
+/** Starts a server with the demo data for the calling test file, and loads the production entry against it. */
+export function setUpProductionApp() {
+  let serverProcess;
+  beforeAll(async () => {
+    serverProcess = fork('mobile/test/support/demo-server.mts', {
+      cwd: resolve(__dirname, '../../..'),
+      execArgv: ['--import', 'tsx/esm'],
+    });
+    [process.env.EXPO_PUBLIC_API_URL] = await once(serverProcess, 'message');
+    // Replies from a real server arrive outside `act`, which React would otherwise warn about.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    configure({ asyncUtilTimeout: 30_000 });
+    jest.spyOn(AppRegistry, 'registerComponent');
+    require('../../index');
+  });
+  afterAll(async () => {
+    serverProcess.disconnect();
+    await once(serverProcess, 'exit');
+  });
+}
+
+const findScreens = () => screen.UNSAFE_root.findAll(({ props }) => props.navigation && props.route);
+
+const waitForQueries = () => waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+/** Renders the component that the production entry registered, with `session` in the secure store. */
+export async function launchApp(session?: object) {
+  if (session) await SecureStore.setItemAsync('cuetown.session', JSON.stringify(session));
+  const [, getRootComponent] = AppRegistry.registerComponent.mock.lastCall;
+  const App = getRootComponent();
+  render(<App />);
+  await waitFor(() => expect(findScreens()).not.toHaveLength(0));
+  await waitForQueries();
+}
+
+export async function closeApp() {
+  cleanup();
+  await sessionService.forget();
+}
+
+/** Replaces the navigation stack with one route, and waits for its data. */
+export async function openRoute(name: string, params?: object) {
+  const { navigation } = findScreens()[0].props;
+  await act(async () => navigation.reset({ routes: [{ name, params }] }));
+  await waitForQueries();
+}
