@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import { Field, type FieldRule, type Presence } from './field.js';
-import { countCharacters, tidyText } from './text.js';
+import { countCharacters, tidyText, toAsciiDigits } from './text.js';
 
 export interface Range {
   min?: number;
@@ -44,11 +44,13 @@ export const idRule: FieldRule = {
 };
 
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+const GROUPED_INTEGER = /^[1-9]\d{0,2}([,. ]\d{3})+$/;
 
 export const numberRule = ({ min = 0, max }: Range, whole: boolean): FieldRule => ({
   schema: { type: whole ? 'integer' : 'number', minimum: min, maximum: max },
   tidy: ifText((typed) => {
-    const text = typed.normalize('NFKC').trim();
+    const text = toAsciiDigits(typed).trim();
+    if (whole && GROUPED_INTEGER.test(text)) return Number(text.replace(/\D/g, ''));
     return DECIMAL.test(text) ? Number(text) : text;
   }),
   fault: (value) =>

@@ -1,3 +1,5 @@
+import { toAsciiDigits } from './text.js';
+
 /** ISO 4217 codes by the digits of their minor unit. `Intl` would not do: its digits differ between engines. */
 const CODES_BY_DIGITS = {
   0: 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF',
@@ -41,13 +43,7 @@ const SIGNS = {
 
 /** The figure alone: in Western digits, without the currency's own code or sign, or a dash for "no cents". */
 function figureIn(typed: string, currency: string): string {
-  const text = typed
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/٫/g, '.')
-    .replace(/['’٬]/g, ' ')
-    .trim();
+  const text = toAsciiDigits(typed).toUpperCase().replace(/٫/g, '.').replace(/['’٬]/g, ' ').trim();
   const signs = Object.entries(SIGNS).flatMap(([sign, codes]) => (codes.test(currency) ? [sign] : []));
   return [currency, ...signs]
     .reduce(

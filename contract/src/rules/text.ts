@@ -3,6 +3,11 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
+/** Converts full-width, Arabic-Indic and Persian digits, which number pads in those locales produce. */
+export function toAsciiDigits(text: string): string {
+  return text.normalize('NFKC').replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
 const UNSTORABLE = /[^\P{Cc}\t\n]|\p{Cs}/gu;
 
 /** Drops control characters and stray spaces. A single line also loses its line breaks. */
