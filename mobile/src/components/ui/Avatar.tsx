@@ -11,14 +11,11 @@ interface Props {
   ringed?: boolean;
 }
 
-const getInitials = (name: string) =>
-  name
-    .replace(/\p{P}/gu, '')
-    .trim()
-    .split(/\s+/, 2)
-    .map((word) => Array.from(word)[0])
-    .join('')
-    .toUpperCase();
+/** The first letters of the first two words, or the first symbol of a name that has no letters. */
+function getInitials(name: string): string {
+  const letters = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  return letters.slice(0, 2).join('').toUpperCase() || (Array.from(name)[0] ?? '');
+}
 
 function gradientOf(name: string) {
   const sum = Array.from(name).reduce((total, letter) => total + letter.charCodeAt(0), 0);

@@ -14,7 +14,7 @@ export function Text({ variant = 'body', tone = 'text', centred, style, ...rest 
       {...rest}
       style={[
         textStyles[variant],
-        { color: colors[tone], flexShrink: 1 },
+        { color: colors[tone], flexShrink: 1, minWidth: 0 },
         centred && { textAlign: 'center', maxWidth: '100%' },
         style,
       ]}

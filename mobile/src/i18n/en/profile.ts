@@ -10,8 +10,6 @@ export const profile = {
   business: 'My business',
   yourData: 'Your data',
   content: 'My content',
-  items_one: '{{count}} item',
-  items_other: '{{count}} items',
   download: 'Download my data',
   posts: 'Posts',
   noPosts: { title: 'No posts yet', text: 'What {{name}} posts will show here.' },

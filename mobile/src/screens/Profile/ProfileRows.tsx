@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup } from '../../components/ui';
 import { useConnectionCounts } from '../../hooks/useConnections';
+import { useOwnContentTotal } from '../../hooks/useOwnContent';
 import { useThisWeekMinutes } from '../../hooks/usePractice';
 import { useMyTeams } from '../../hooks/useTeams';
 import { describeUntil } from '../../utils/playerText';
@@ -15,6 +16,7 @@ export function ProfileRows({ me }: { me: MyProfile }) {
   const teams = useMyTeams();
   const teamCount = teams.items.filter(({ myStatus }) => myStatus === 'active').length;
   const practiceMinutes = useThisWeekMinutes();
+  const contentCount = useOwnContentTotal();
   return (
     <>
       <RowGroup title={t('profile.play')}>
@@ -61,6 +63,7 @@ export function ProfileRows({ me }: { me: MyProfile }) {
           icon="albums"
           tone="info"
           label={t('profile.content')}
+          value={contentCount ? t('ownData.total', { count: contentCount }) : undefined}
           onPress={() => navigation.navigate('MyContent')}
         />
         <DiscoverableRow me={me} />
