@@ -9,14 +9,17 @@ import { readSettings } from '../dist/config/settings.js';
 import { AccountPurge } from '../dist/own-data/account-purge.sweep.js';
 import { startServer } from '../dist/start-server.js';
 import { serverForFile } from './support/index.js';
-import { backdateDeletion, createFullAccount, findTablesContaining } from './support/own-data.js';
+import {
+  backdateDeletion,
+  createFullAccount,
+  findTablesContaining,
+  waitForMailQueue,
+} from './support/own-data.js';
 
 const server = serverForFile();
 
 async function endGracePeriod(...users) {
-  // Queued e-mails contain addresses. In production the queue drains during the grace period.
-  const listQueuedJobs = () => server.sql('SELECT FROM graphile_worker.jobs');
-  await vi.waitUntil(async () => (await listQueuedJobs()).length === 0, { timeout: 20_000 });
+  await waitForMailQueue(server);
   for (const user of users) await backdateDeletion(server, user);
 }
 

@@ -1,8 +1,11 @@
+import { existsSync } from 'node:fs';
+import { basename } from 'node:path';
 import { CHOSEN_ITEMS, CONTENT_KINDS, UNDOABLE_KINDS } from '@cuetown/contract';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { MediaFiles } from '../dist/media/media-files.service.js';
 import { idsOf, serverForFile } from './support/index.js';
-import { createFullAccount } from './support/own-data.js';
+import { createFullAccount, findTablesContaining, waitForMailQueue } from './support/own-data.js';
 
 const server = serverForFile();
 
@@ -117,6 +120,55 @@ describe('after deleting every item of every kind', () => {
 
   test('the other user loses only their comment and like on the deleted post', async () => {
     expect(await friend.get('/own-content')).toEqual({ ...FULL_ACCOUNT_COUNTS, comment: 0, like: 0 });
+  });
+
+  describe('and the sweep 59 minutes later', () => {
+    beforeAll(async () => {
+      const timestampColumns = await server.sql(
+        `SELECT table_name AS "table", column_name AS "column" FROM information_schema.columns
+        WHERE table_schema = 'public' AND column_name IN ('deleted_at', 'hidden_at')`,
+      );
+      for (const { table, column } of timestampColumns)
+        await server.sql(`UPDATE ${table} SET ${column} = ${column} - interval '59 minutes'`);
+      await waitForMailQueue(server);
+      await server.sweep();
+    });
+
+    /** Every item is reported, and an open report keeps a copy. */
+    const findTablesOtherThanReports = async (text: string) =>
+      (await findTablesContaining(server, text)).filter((table) => table !== 'reports');
+
+    test('their text is erased', async () => {
+      const { post, update, comment, message, pastEvent, emptyTeam, business, practice } = ownerContent;
+      const texts = [
+        post.text,
+        update.text,
+        comment.text,
+        message.text,
+        pastEvent.title,
+        emptyTeam.name,
+        business.name,
+        practice.drillNote,
+      ];
+      for (const text of texts) expect(await findTablesOtherThanReports(text), text).toEqual([]);
+    });
+
+    test('a listing’s title remains only in conversations about it', async () => {
+      expect(await findTablesOtherThanReports(ownerContent.listing.title)).toEqual(['conversations']);
+    });
+
+    test('an upcoming event’s title remains only in cancellation notices', async () => {
+      expect(await findTablesOtherThanReports(ownerContent.event.title)).toEqual(['notices']);
+    });
+
+    test('their files are erased', async () => {
+      const { post, update, listing, message } = ownerContent;
+      const fileNames = [...post.media, ...update.media, ...listing.photos, ...message.photos].map(
+        ({ url }) => basename(url),
+      );
+      const paths = fileNames.map((name) => server.app.get(MediaFiles).pathOf(name));
+      expect(paths.filter((path) => existsSync(path))).toEqual([]);
+    });
   });
 });
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import type { Client } from './client.js';
 import { away, newTown } from './places.js';
 import type { TestServer } from './test-server.js';
@@ -10,6 +11,11 @@ const createMarker = () => `zq${randomUUID().slice(0, 8)}`;
 /** Moves the account's deletion request `hours` into the past. The default makes it due for the purge. */
 export const backdateDeletion = (server: TestServer, { id }: Client, hours = 14 * 24 + 1) =>
   server.sql('UPDATE accounts SET deletion_requested_at = $2 WHERE id = $1', [id, addHoursToNow(-hours)]);
+
+/** Polls until the mail queue is empty. Queued e-mails contain addresses and event titles. */
+export async function waitForMailQueue(server: TestServer): Promise<void> {
+  while ((await server.sql('SELECT FROM graphile_worker.jobs')).length > 0) await setTimeout(20);
+}
 
 /** Returns the names of the tables, in any schema, that contain `text` in any column. */
 export async function findTablesContaining(server: TestServer, text: string): Promise<string[]> {
