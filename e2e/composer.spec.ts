@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import sharp from 'sharp';
 import { expect, newTown, test } from './support/index.js';
 import { photoFile, videoFile } from './support/picked-files.js';
 
@@ -117,6 +118,22 @@ test('an unreadable photo and a video of 61 s or 51 MB are never uploaded; one o
   await video.evaluate((element) => (element.currentTime = 45));
   await expect.poll(played).toBeGreaterThan(45);
   await phone.checkScreen('video');
+});
+
+test('a transparent photo is posted on a light background', async ({ server, openApp }) => {
+  const { player, phone } = await openComposer(server, openApp);
+  const buffer = await sharp({ create: { width: 8, height: 8, channels: 4, background: 'transparent' } })
+    .png()
+    .toBuffer();
+  await phone.tap('Add photos or a video');
+  await phone.pick('Choose from library', { name: 'logo.png', mimeType: 'image/png', buffer });
+  await expect(phone.control('Remove photo 1')).toBeVisible();
+  await phone.tap('Post');
+  await phone.sees('Posted');
+
+  const [{ media }] = await player.all('/posts');
+  const { dominant } = await sharp(await player.get(media[0].url)).stats();
+  expect(dominant.r).toBeGreaterThan(200);
 });
 
 test("signing out clears a draft's text and files", async ({ server, openApp }) => {

@@ -7,8 +7,12 @@ import { Failure } from './failure';
 
 export type PhotoSource = 'camera' | 'library';
 
-/** Draws a photo anew as a JPEG within the size limit, which leaves its location and other metadata behind. */
-export async function preparePhoto(uri: string): Promise<LocalMedia> {
+/** Encoding these as JPEG turns transparent pixels black, so they are sent as PNG for the server to flatten. */
+const TRANSPARENT_MIME_TYPES = ['image/png', 'image/webp', 'image/gif'];
+
+/** Re-encodes a photo within `MEDIA_LIMITS.photoEdge`, which strips its location and other metadata. */
+async function preparePhoto({ uri, mimeType }: ImagePicker.ImagePickerAsset): Promise<LocalMedia> {
+  const format = TRANSPARENT_MIME_TYPES.includes(mimeType ?? '') ? SaveFormat.PNG : SaveFormat.JPEG;
   try {
     const context = ImageManipulator.manipulate(uri);
     let image = await context.renderAsync();
@@ -18,7 +22,7 @@ export async function preparePhoto(uri: string): Promise<LocalMedia> {
       image.release();
       image = await context.resize(width > height ? { width: edge } : { height: edge }).renderAsync();
     }
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.88 });
+    const saved = await image.saveAsync({ format, compress: 0.88 });
     // A decoded camera photo takes up to 200 MB, too much to leave to the garbage collector before the next.
     image.release();
     context.release();
@@ -37,6 +41,6 @@ export async function pickPhotos(source: PhotoSource, limit = 1): Promise<LocalM
     ? ImagePicker.launchCameraAsync()
     : ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: limit > 1, selectionLimit: limit }));
   const photos = [];
-  for (const { uri } of assets?.slice(0, limit) ?? []) photos.push(await preparePhoto(uri));
+  for (const asset of assets?.slice(0, limit) ?? []) photos.push(await preparePhoto(asset));
   return photos;
 }

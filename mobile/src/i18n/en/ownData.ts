@@ -51,8 +51,9 @@ export const ownData = {
       placeholder: 'A listing',
       empty: 'The gear that you offer in Market shows here.',
       emptyAction: 'Open Market',
-      effect_one: 'It leaves Market, with its photos. Chats about it stay. Nobody is told.',
-      effect_other: 'They leave Market, with their photos. Chats about them stay. Nobody is told.',
+      effect_one: 'It leaves Market, with its photos. Chats about it keep its title. Nobody is told.',
+      effect_other:
+        'They leave Market, with their photos. Chats about them keep their titles. Nobody is told.',
     },
     message: {
       title: 'Messages',
@@ -217,13 +218,13 @@ export const ownData = {
     },
     messages: {
       erase: 'Also erase my messages',
-      kept: 'Your chat partners keep the text, under "Deleted user".',
-      erased: 'Your chat partners see "Message deleted" instead.',
+      kept: 'Chat partners keep what you wrote, under "Deleted user".',
+      erased: 'Chat partners see "Message deleted" in place of what you wrote.',
     },
     action: 'Delete my account',
     confirm: {
       title: 'Delete your account?',
-      message: 'You are signed out on every device, and everything is erased on {{date}}. {{messagesNote}}',
+      message: 'You are signed out on every device, and your account is erased on {{date}}. {{messagesNote}}',
       action: 'Delete and sign out',
     },
     done: {

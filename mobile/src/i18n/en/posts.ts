@@ -16,7 +16,7 @@ export const posts = {
     action: 'Delete post',
     title: 'Delete this post?',
     message:
-      'It disappears for everyone at once, with any photos, video, comments and likes. Nobody is told, and you can undo it for a few seconds.',
+      'It disappears for everyone at once, with any photos, video, comments and likes. Nobody is told, and you can undo it straight afterwards.',
     done: 'Post deleted',
   },
   video: {
@@ -63,7 +63,7 @@ export const posts = {
     delete: {
       action: 'Delete comment',
       title: 'Delete your comment?',
-      message: 'It disappears for everyone at once. Nobody is told, and you can undo it for a few seconds.',
+      message: 'It disappears for everyone at once. Nobody is told, and you can undo it straight afterwards.',
       done: 'Comment deleted',
     },
     remove: {

@@ -14,12 +14,9 @@ function removeFolder(folder: Directory): void {
 }
 
 export const phoneFiles: LocalFiles = {
-  toUploadPart({ uri, kind }) {
-    // React Native's FormData takes a file's address where a browser takes a Blob.
-    const part =
-      kind === 'photo'
-        ? { uri, name: 'photo.jpg', type: 'image/jpeg' }
-        : { uri, name: 'video.mp4', type: 'video/mp4' };
+  toUploadPart({ uri }) {
+    // React Native's FormData takes this object in place of a Blob. The server detects the format from the content.
+    const part = { uri, name: Paths.basename(uri), type: 'application/octet-stream' };
     return Promise.resolve(part as unknown as Blob);
   },
 

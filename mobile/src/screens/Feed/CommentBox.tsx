@@ -5,9 +5,11 @@ import { TextField } from '../../components/form';
 import { IconButton, Inline, Note } from '../../components/ui';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { DtoForm } from '../../hooks/useDtoForm';
+import { useCanWrite } from '../../hooks/useSession';
 
 export function CommentBox({ form }: { form: DtoForm<{ text: string }> }) {
   const { t } = useTranslation();
+  const canWrite = useCanWrite();
   useDiscardGuard(form.hasChanges && !form.isSaving, () => false);
   return (
     <>
@@ -19,7 +21,7 @@ export function CommentBox({ form }: { form: DtoForm<{ text: string }> }) {
           name="text"
           label={t('posts.comments.add')}
           limit={POST_LIMITS.comment.max}
-          onSubmitEditing={form.save}
+          onSubmitEditing={canWrite ? form.save : undefined}
         />
         <IconButton
           writes
