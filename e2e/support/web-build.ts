@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { resolve } from 'node:path';
 import express from 'express';
 import { EXPO_ENV } from '../../dev/expo.js';
@@ -19,5 +20,6 @@ export async function serveWebBuild() {
     .use((_, response) => response.sendFile('index.html', { root: WEB_BUILD }))
     .listen(0, '127.0.0.1');
   await once(site, 'listening');
-  return { url: `http://127.0.0.1:${site.address().port}`, close: () => site.close() };
+  const { port } = site.address() as AddressInfo;
+  return { url: `http://127.0.0.1:${port}`, close: () => site.close() };
 }
