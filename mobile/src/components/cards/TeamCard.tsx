@@ -2,19 +2,19 @@ import type { TeamSummary } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { dotted } from '../../utils/format';
-import { Avatar, CardButton, GameTags, Icon, Inline, Stack, Tag, Text } from '../ui';
+import { Avatar, CardButton, GameTags, Icon, Inline, Stack, Text } from '../ui';
 
 export function TeamCard({ team }: { team: TeamSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, name, myStatus, requestCount } = team;
   const facts = dotted(t('teams.memberCount', { count: team.memberCount }), team.homeVenue?.name);
-  const standing = team.isCaptain ? t('teams.captain') : myStatus && t(`teams.status.${myStatus}`);
+  const statusLabel = team.isCaptain ? t('teams.captain') : myStatus && t(`teams.status.${myStatus}`);
   const waiting = requestCount > 0 && t('teams.requestCount', { count: requestCount });
   const games = team.gameTypes.map((game) => t(`common.games.${game}`));
   return (
     <CardButton
-      label={dotted(name, standing, facts, ...games, waiting)}
+      label={dotted(name, statusLabel, facts, ...games, waiting)}
       onPress={() => navigation.navigate('TeamDetail', { id })}
     >
       <Inline gap={12}>
@@ -26,8 +26,12 @@ export function TeamCard({ team }: { team: TeamSummary }) {
           <Text variant="small" tone="muted" numberOfLines={2}>
             {facts}
           </Text>
+          {!!statusLabel && (
+            <Text variant="smallStrong" tone={myStatus === 'active' ? 'accent' : 'info'}>
+              {statusLabel}
+            </Text>
+          )}
         </Stack>
-        {!!standing && <Tag label={standing} tone={myStatus === 'active' ? 'accent' : 'info'} />}
       </Inline>
       <GameTags games={team.gameTypes} />
       {!!waiting && (

@@ -14,10 +14,12 @@ interface Props {
   isMine: boolean;
   /** What scrolls above the lists. */
   children: ReactNode;
+  /** Refetches the data shown in `children` when a list is refreshed. */
+  onReload: () => Promise<unknown>;
 }
 
 /** A business's updates or its upcoming events. */
-export function BusinessNews({ businessId, isMine, children }: Props) {
+export function BusinessNews({ businessId, isMine, children, onReload }: Props) {
   const { t } = useTranslation();
   const [shown, setShown] = useState<(typeof LISTS)[number]>('updates');
   const updates = usePostsOf({ businessId });
@@ -39,10 +41,15 @@ export function BusinessNews({ businessId, isMine, children }: Props) {
     text: t(`businesses.${shown}.${isMine ? 'emptyOwnText' : 'emptyText'}`),
   };
   return shown === 'updates' ? (
-    <PagedList list={updates} header={header} empty={empty} renderItem={(post) => <PostCard post={post} />} />
+    <PagedList
+      list={{ ...updates, reload: () => Promise.all([updates.reload(), onReload()]) }}
+      header={header}
+      empty={empty}
+      renderItem={(post) => <PostCard post={post} />}
+    />
   ) : (
     <PagedList
-      list={events}
+      list={{ ...events, reload: () => Promise.all([events.reload(), onReload()]) }}
       header={header}
       empty={empty}
       renderItem={(event) => <EventCard event={event} />}

@@ -26,7 +26,7 @@ export function BusinessProfileScreen({ navigation, route }: ScreenProps<'Busine
     <Screen title={t('common.business')} action={query.data && optionsOf(query.data)}>
       <Loaded query={query}>
         {(business) => (
-          <BusinessNews businessId={business.id} isMine={isMine}>
+          <BusinessNews businessId={business.id} isMine={isMine} onReload={query.refetch}>
             <BusinessIntro business={business} isMine={isMine} />
           </BusinessNews>
         )}

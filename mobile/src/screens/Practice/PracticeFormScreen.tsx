@@ -32,10 +32,8 @@ export function PracticeFormScreen({ navigation, route }: ScreenProps<'PracticeF
       form={form}
       submit={{ label: t('common.save') }}
     >
-      <Inline align="flex-start">
-        <DateField grow control={control} name="date" label={t('practice.form.date')} latest={today()} />
-        <TextField grow control={control} name="minutes" kind="whole" label={t('practice.form.minutes')} />
-      </Inline>
+      <DateField control={control} name="date" label={t('practice.form.date')} latest={today()} />
+      <TextField control={control} name="minutes" kind="whole" label={t('practice.form.minutes')} />
       <ChipsField control={control} name="gameType" label={t('common.game')} options={useGameOptions()} />
       <Inline align="flex-start">
         {(['potted', 'attempts'] as const).map((name) => (

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { TeamCard } from '../../components/cards/TeamCard';
 import { PagedList, Toolbar } from '../../components/layout';
 import { Fab, SearchBox } from '../../components/ui';
 import { useMyTeams, useTeamSearch } from '../../hooks/useTeams';
+import { spacing } from '../../theme';
 
 /** My teams, until a name is typed. */
 export function TeamsPane() {
@@ -17,7 +19,9 @@ export function TeamsPane() {
   return (
     <>
       <Toolbar>
-        <SearchBox label={t('teams.search')} onSearch={setName} />
+        <View style={styles.search}>
+          <SearchBox label={t('teams.search')} onSearch={setName} />
+        </View>
       </Toolbar>
       <PagedList
         list={name ? found : mine}
@@ -34,3 +38,5 @@ export function TeamsPane() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ search: { paddingVertical: spacing.xs } });
