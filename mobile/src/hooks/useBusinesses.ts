@@ -2,7 +2,7 @@ import type { Business, BusinessSummary, CreateBusinessDto } from '@cuetown/cont
 import { useQuery } from '@tanstack/react-query';
 import { i18n } from '../i18n';
 import { businessesService } from '../services/businesses.service';
-import { forgetUnshown, patchCached } from './cache';
+import { patchCached } from './cache';
 import { deleteContent } from './deleteContent';
 import { useClientId } from './useClientId';
 import { useList } from './useList';
@@ -36,7 +36,7 @@ export const deleteBusiness = ({ id, name }: BusinessSummary, onConfirmed: () =>
     message: i18n.t('businesses.delete.message'),
     ids: [id],
     from: [...SHOWN_IN, 'tonight'],
-    send: () => businessesService.delete(id).then(() => forgetUnshown(SHOWN_IN)),
+    send: () => businessesService.delete(id),
     doneText: i18n.t('businesses.delete.done'),
     onConfirmed,
   });
