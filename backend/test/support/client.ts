@@ -16,6 +16,12 @@ export class Client extends ApiClient {
   status = async (method: string, path: string, payload?: unknown) =>
     (await this.call(method, path, payload)).status;
 
+  /** The same signed-in device, addressing another server instance. */
+  withUrl(url: string): Client {
+    const { id, email, refreshToken } = this;
+    return Object.assign(new Client(url, this.accessToken), { id, email, refreshToken });
+  }
+
   async upload(bytes?: Uint8Array, name?: string) {
     return super.upload(bytes ?? (await plainPhoto()), name);
   }

@@ -13,5 +13,5 @@ export function serveApiDocs(app: INestApplication): void {
     .addBearerAuth()
     .addSecurityRequirements('bearer')
     .build();
-  SwaggerModule.setup('docs', app, () => SwaggerModule.createDocument(app, about));
+  SwaggerModule.setup('docs', app, () => SwaggerModule.createDocument(app, about), { raw: ['json'] });
 }

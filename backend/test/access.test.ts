@@ -1,0 +1,101 @@
+import { beforeAll, describe, expect, test } from 'vitest';
+import { serverForFile } from './support/index.js';
+import { ROLES } from './support/routes/access-policies.js';
+import { listRegisteredRoutes, ROUTES } from './support/routes/index.js';
+import { buildRequest } from './support/routes/route.js';
+import { PRIVATE_MARKER, PUBLIC_MARKER, Scenario } from './support/routes/scenario.js';
+import { sendRequest } from './support/routes/send-request.js';
+
+const server = serverForFile();
+
+const routeNames = Object.keys(ROUTES);
+const readRouteNames = routeNames.filter((name) => name.startsWith('GET '));
+const writeRouteNames = routeNames.filter((name) => !name.startsWith('GET '));
+
+/** Matches `OWNER_HOME` and the centre of its grid cell. */
+const OWNER_COORDINATE = /61\.21\d|149\.(89|90)\d/;
+
+async function requestAs(role: string, routeName: string, scenario: Scenario) {
+  const actor = await scenario.get(role);
+  const request = await buildRequest(ROUTES[routeName], scenario, actor);
+  return { role, routeName, ...(await sendRequest(server.url, actor, routeName, request)) };
+}
+
+/** The owner's request is last, because it may delete the resource. */
+async function requestAsEveryRole(routeName: string, scenario: Scenario) {
+  const otherRoles = ROLES.filter((role) => role !== 'owner');
+  const otherReplies = await Promise.all(otherRoles.map((role) => requestAs(role, routeName, scenario)));
+  return [...otherReplies, await requestAs('owner', routeName, scenario)];
+}
+
+/** A scenario in which every list has an item of the owner's. */
+async function createPopulatedScenario(): Promise<Scenario> {
+  const scenario = await Scenario.create(server);
+  const fixtureNames = readRouteNames.flatMap((name) => ROUTES[name].params ?? []);
+  for (const fixtureName of [...fixtureNames, 'commentId']) await scenario.get(fixtureName);
+  return scenario;
+}
+
+/** The read routes whose reply to `role` contains text that the owner published. */
+async function findRoutesShowingOwner(role: string, scenario: Scenario): Promise<string[]> {
+  const replies = await Promise.all(readRouteNames.map((name) => requestAs(role, name, scenario)));
+  return replies.filter(({ text }) => text.includes(PUBLIC_MARKER)).map(({ routeName }) => routeName);
+}
+
+function describeRoute(routeName: string, getScenario: () => Scenario | Promise<Scenario>): void {
+  describe(routeName, () => {
+    let owner;
+    let replies;
+    beforeAll(async () => {
+      const scenario = await getScenario();
+      owner = scenario.owner;
+      replies = await requestAsEveryRole(routeName, scenario);
+    });
+
+    test('gives each role the outcome in the table', () => {
+      const outcomes = Object.fromEntries(replies.map(({ role, outcome }) => [role, outcome]));
+      expect(outcomes).toEqual(ROUTES[routeName].access);
+    });
+
+    test("sends no other role the owner's private data", () => {
+      const secrets = [owner.email, owner.accessToken, owner.refreshToken, PRIVATE_MARKER];
+      for (const { role, text } of replies.filter(({ role }) => role !== 'owner')) {
+        expect(text, role).not.toMatch(OWNER_COORDINATE);
+        for (const secret of secrets) expect(text, role).not.toContain(secret);
+      }
+    });
+  });
+}
+
+test('the table in support/routes lists exactly the routes and socket events that the server handles', () => {
+  expect(routeNames.toSorted()).toEqual(listRegisteredRoutes(server).toSorted());
+});
+
+test("no read route shows a player's name or content once they request deletion", async () => {
+  const scenario = await createPopulatedScenario();
+  expect(await findRoutesShowingOwner('stranger', scenario)).toContain('GET /posts');
+
+  await scenario.owner.delete('/users/me');
+
+  expect(await findRoutesShowingOwner('stranger', scenario)).toEqual([]);
+});
+
+describe('reads', () => {
+  let scenario: Scenario;
+  beforeAll(async () => {
+    scenario = await createPopulatedScenario();
+  });
+
+  test.each(['blocked', 'anonymous'])(
+    "no route shows the owner's name or content to the %s role",
+    async (role) => {
+      expect(await findRoutesShowingOwner(role, scenario)).toEqual([]);
+    },
+  );
+
+  for (const routeName of readRouteNames) describeRoute(routeName, () => scenario);
+});
+
+describe('writes', () => {
+  for (const routeName of writeRouteNames) describeRoute(routeName, () => Scenario.create(server));
+});

@@ -1,0 +1,34 @@
+import { DiscoveryService } from '@nestjs/core';
+import { MESSAGE_METADATA } from '@nestjs/websockets/constants.js';
+import type { TestServer } from '../test-server.js';
+import { ACCOUNT_ROUTES } from './account-routes.js';
+import { COMMUNITY_ROUTES } from './community-routes.js';
+import type { RouteTable } from './route.js';
+import { WEB_ROUTES } from './web-routes.js';
+
+/** Every route and socket event. The access, bad-input and limit tests all iterate over it. */
+export const ROUTES: RouteTable = { ...ACCOUNT_ROUTES, ...COMMUNITY_ROUTES, ...WEB_ROUTES };
+
+/** Omits Swagger UI's static files. */
+function listHttpRoutes({ app }: TestServer): string[] {
+  const { stack } = app.getHttpAdapter().getInstance().router;
+  const layers = stack.filter(({ route }) => route && !route.path.startsWith('/docs/'));
+  return layers.flatMap(({ route }) =>
+    Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`),
+  );
+}
+
+function listSocketEvents({ app }: TestServer): string[] {
+  return app
+    .get(DiscoveryService)
+    .getProviders()
+    .flatMap(({ metatype }) => Object.values(Object.getOwnPropertyDescriptors(metatype?.prototype ?? {})))
+    .filter(({ value }) => typeof value === 'function' && Reflect.hasMetadata(MESSAGE_METADATA, value))
+    .map(({ value }) => `SOCKET ${Reflect.getMetadata(MESSAGE_METADATA, value)}`);
+}
+
+/** What the running server handles, named like the keys of `ROUTES`. */
+export const listRegisteredRoutes = (server: TestServer) => [
+  ...listHttpRoutes(server),
+  ...listSocketEvents(server),
+];
