@@ -6,7 +6,10 @@ import { buildRequest } from './support/routes/route.js';
 import { PRIVATE_MARKER, PUBLIC_MARKER, Scenario } from './support/routes/scenario.js';
 import { sendRequest } from './support/routes/send-request.js';
 
-const server = serverForFile();
+const server = serverForFile({
+  APPLE_TEAM_ID: 'ABCDE12345',
+  ANDROID_CERT_FINGERPRINTS: Array(32).fill('AB').join(':'),
+});
 
 const routeNames = Object.keys(ROUTES);
 const readRouteNames = routeNames.filter((name) => name.startsWith('GET '));

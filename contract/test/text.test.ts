@@ -35,3 +35,10 @@ test('tidy text can be stored, and tidying it again changes nothing', () => {
     { seed: 1, numRuns: 1000 },
   );
 });
+
+test('a long run of combining marks is split into runs of 30, once', () => {
+  const tidy = tidyText(`x${'\u0301'.repeat(70)}`);
+
+  expect(tidy.split('\u034f').map((run) => run.length)).toEqual([31, 30, 10]);
+  expect(tidyText(tidy)).toBe(tidy);
+});

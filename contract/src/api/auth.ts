@@ -1,5 +1,6 @@
 import { Field, type Presence } from '../rules/field.js';
 import { Email, Flag, Line, OneOf, textRule } from '../rules/fields.js';
+import { normalizeText } from '../rules/text.js';
 import type { ErrorReply } from './common.js';
 
 export const AUTH_LIMITS = {
@@ -14,7 +15,7 @@ export const AUTH_LIMITS = {
 /** Passwords keep their spaces. Only the form of accented letters, which differs between keyboards, is evened out. */
 const passwordRule = (min: number) => ({
   ...textRule({ min, max: AUTH_LIMITS.password.max }),
-  tidy: (value: unknown) => (typeof value === 'string' ? value.normalize('NFC') : value),
+  tidy: (value: unknown) => (typeof value === 'string' ? normalizeText(value, 'NFC') : value),
 });
 const anyPassword = passwordRule(1);
 const newPassword = passwordRule(AUTH_LIMITS.password.min);
@@ -27,7 +28,7 @@ const Code = (presence?: Presence) =>
     {
       schema: { type: 'string' },
       tidy: (value) =>
-        typeof value === 'string' ? value.normalize('NFKC').replace(/[\s\p{Cf}-]/gu, '') : value,
+        typeof value === 'string' ? normalizeText(value, 'NFKC').replace(/[\s\p{Cf}-]/gu, '') : value,
       fault: (value) =>
         !(typeof value === 'string' && value.length === AUTH_LIMITS.codeDigits && /^\d+$/.test(value)) &&
         `Enter the ${AUTH_LIMITS.codeDigits} digits from the e-mail`,

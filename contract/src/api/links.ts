@@ -21,7 +21,7 @@ export const appLink = (serverUrl: string, name: AppLink['name'], value: string)
   `${serverUrl}/open/${appLinkPath({ name, value })}`;
 
 export function readAppLink(url: string): AppLink | undefined {
-  const [, path, value] = /([\w-]+)\/([\w-]+)\/?$/.exec(url.replace(/[?#].*/, '')) ?? [];
+  const [, path, value] = /(?:^|[^\w-])([\w-]+)\/([\w-]+)\/?$/.exec(url.replace(/[?#].*/, '')) ?? [];
   const name = (Object.keys(APP_LINK_PATHS) as AppLink['name'][]).find(
     (known) => APP_LINK_PATHS[known] === path,
   );

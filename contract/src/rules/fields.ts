@@ -43,7 +43,7 @@ export const idRule: FieldRule = {
   fault: (value) => !isId(value) && 'This is not a valid id',
 };
 
-const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([,. ]\d{3})+$/;
 
 export const numberRule = ({ min = 0, max }: Range, whole: boolean): FieldRule => ({
@@ -109,16 +109,22 @@ export const Flag = (presence?: Presence) =>
     presence,
   );
 
+const EMAIL_MAX_LENGTH = 254;
 const EMAIL = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([\p{L}\d-]+\.)+\p{L}[\p{L}\d-]+$/u;
 
 export const Email = (presence?: Presence) =>
   Field(
     {
-      schema: { type: 'string', format: 'email', maxLength: 254 },
+      schema: { type: 'string', format: 'email', maxLength: EMAIL_MAX_LENGTH },
       tidy: ifText((text) => tidyText(text).toLowerCase()),
-      fault: (value) =>
-        !(typeof value === 'string' && value.length <= 254 && EMAIL.test(value)) &&
-        'Enter an e-mail address, such as name@example.com',
+      fault(value) {
+        if (typeof value === 'string' && value.length > EMAIL_MAX_LENGTH)
+          return `Use at most ${EMAIL_MAX_LENGTH} characters`;
+        return (
+          !(typeof value === 'string' && EMAIL.test(value)) &&
+          'Enter an e-mail address, such as name@example.com'
+        );
+      },
     },
     { missing: 'Enter your e-mail address', ...presence },
   );

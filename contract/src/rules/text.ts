@@ -3,16 +3,27 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
+const GRAPHEME_JOINER = '\u034f';
+const COMBINING_MARK_RUN = /(?:(?!\u034f)[\p{M}\uff9e\uff9f]){30}(?!\u034f)/gu;
+
+/**
+ * `String.normalize` in linear time. It sorts each run of combining marks in quadratic time, so longer runs than 30
+ * are split first, as in Unicode's Stream-Safe Text Format.
+ */
+export function normalizeText(text: string, form: 'NFC' | 'NFKC'): string {
+  return text.replace(COMBINING_MARK_RUN, `$&${GRAPHEME_JOINER}`).normalize(form);
+}
+
 /** Converts full-width, Arabic-Indic and Persian digits, which number pads in those locales produce. */
 export function toAsciiDigits(text: string): string {
-  return text.normalize('NFKC').replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+  return normalizeText(text, 'NFKC').replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
 const UNSTORABLE = /[^\P{Cc}\t\n]|\p{Cs}/gu;
 
 /** Drops control characters and stray spaces. A single line also loses its line breaks. */
 export function tidyText(text: string, multiline = false): string {
-  const storable = text.replace(/\r\n?/g, '\n').replace(UNSTORABLE, '').normalize('NFC');
+  const storable = normalizeText(text.replace(/\r\n?/g, '\n').replace(UNSTORABLE, ''), 'NFC');
   const tidy = (multiline ? storable : storable.replace(/\s+/g, ' ')).trim();
   return /^[\s\p{Cf}]*$/u.test(tidy) ? '' : tidy;
 }

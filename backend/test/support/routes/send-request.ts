@@ -15,7 +15,8 @@ export interface RouteReply {
 function encodeFields(fields: object): URLSearchParams {
   const encoded = new URLSearchParams();
   for (const [name, value = []] of Object.entries(fields)) {
-    for (const item of [value].flat()) encoded.append(name, typeof item === 'string' ? item : JSON.stringify(item));
+    for (const item of [value].flat())
+      encoded.append(name, typeof item === 'string' ? item : JSON.stringify(item));
   }
   return encoded;
 }

@@ -16,10 +16,16 @@ export const WEB_ROUTES: RouteTable = {
   'GET /terms': { access: ANYONE },
   'GET /privacy': { access: ANYONE },
   'GET /open/:kind/:value': { access: ANYONE, params: ['linkKind', 'eventId'] },
+  'GET /.well-known/apple-app-site-association': { access: ANYONE },
+  'GET /.well-known/assetlinks.json': { access: ANYONE },
   'GET /delete-account': { access: ANYONE },
   'POST /delete-account': { access: ANYONE, body: (_, { email }) => ({ email }) },
   'GET /delete-account/:token': { access: ANYONE, params: ['deletionToken'] },
-  'POST /delete-account/:token': { access: ANYONE, params: ['deletionToken'], body: () => ({ eraseMessages: true }) },
+  'POST /delete-account/:token': {
+    access: ANYONE,
+    params: ['deletionToken'],
+    body: () => ({ eraseMessages: true }),
+  },
 
   'GET /moderation/sign-in': { access: ANYONE },
   'POST /moderation/sign-in': {
