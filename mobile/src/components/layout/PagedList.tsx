@@ -1,4 +1,5 @@
 import type { RadiusKm } from '@cuetown/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,7 @@ export function PagedList<Item extends { id: string }>({
   const { t } = useTranslation();
   const { items, query, widerRadiusKm: km } = list;
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const [isReloading, setIsReloading] = useState(false);
   useRefetchOnFocus(query);
 
@@ -102,7 +104,8 @@ export function PagedList<Item extends { id: string }>({
       renderItem={renderRow}
       CellRendererComponent={ListCell}
       numColumns={columns}
-      onEndReached={loadMore}
+      // A hidden list can measure as zero high, and would then load page after page.
+      onEndReached={isFocused ? loadMore : undefined}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
