@@ -108,6 +108,15 @@ test('locate reports a denial at the permission prompt without a second dialog',
   expect(useDialogStore.getState().question).toBeUndefined();
 });
 
+test('locate requests permission even when `canAskAgain` is false', async () => {
+  mockPermission({ granted: false, canAskAgain: false });
+  Location.requestForegroundPermissionsAsync.mockImplementationOnce(async () => {
+    mockPermission({ granted: true, canAskAgain: true });
+  });
+  await callLocate();
+  expect(getStoredPosition()).toEqual(OSLO);
+});
+
 test('locate reports a failed lookup', async () => {
   Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
   const result = await callLocate();

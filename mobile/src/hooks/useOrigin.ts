@@ -64,15 +64,13 @@ export function useLocate() {
   const [state, setState] = useState<'locating' | 'denied' | 'noFix'>();
   async function locate(): Promise<GeoPoint | null> {
     setState('locating');
-    const { granted, canAskAgain } = await positionService.getPermission();
-    if (!granted && !canAskAgain) {
-      setState('denied');
-      await offerSystemSettings();
-      return null;
-    }
+    const { canAskAgain } = await positionService.getPermission();
+    // Request regardless of `canAskAgain`: on Android it is a heuristic, and the prompt may still appear.
     const position = await positionService.requestPosition();
+    const { granted } = await positionService.getPermission();
     if (position) setState(undefined);
-    else setState((await positionService.getPermission()).granted ? 'noFix' : 'denied');
+    else setState(granted ? 'noFix' : 'denied');
+    if (!granted && !canAskAgain) await offerSystemSettings();
     return position;
   }
   const isLocating = state === 'locating';

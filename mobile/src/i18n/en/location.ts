@@ -6,8 +6,8 @@ export const location = {
   home: 'Home area',
   noPosition: 'Home area · no position',
   locating: 'Finding your position…',
-  denied: 'Location is off for Cuetown. Allow it in your phone’s settings, or choose the place yourself.',
-  noFix: 'Your position could not be found. Try again, or choose the place yourself.',
+  denied: 'Location is off for Cuetown. Pick a place, or allow it in your phone’s settings.',
+  noFix: 'Your position could not be found. Pick a place, or try again.',
   settings: {
     title: 'Allow location?',
     message: 'Cuetown can use your position once you allow it in your phone’s settings. Others never see it.',
