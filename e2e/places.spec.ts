@@ -116,10 +116,10 @@ test('a cluster zooms in, or lists its venues if they share one point', async ({
   await phone.checkScreen('places-around');
 });
 
-test('the map shows cached pins after an offline restart', async ({ server, openApp }) => {
+test('a cached venue has a pin and opens after an offline restart', async ({ server, openApp }) => {
   const town = newTown();
   const player = await server.player();
-  await addVenue(player, away(town, 3400), { name: 'Nine Lives' });
+  await addVenue(player, away(town, 3400), { name: 'Nine Lives', address: '9 Baize Lane' });
   const phone = await openApp(player, { position: town });
   await phone.tap('Map');
   await expect.poll(phone.stored).toContain('Nine Lives');
@@ -129,6 +129,21 @@ test('the map shows cached pins after an offline restart', async ({ server, open
   await phone.tap('Map', 'Nine Lives · Hall');
   await phone.sees('Offline', 'Nine Lives', '3.4 km');
   await expect(phone.control('Add a place')).toBeDisabled();
+  await phone.tap(/^Nine Lives · 3.4 km/);
+  await phone.sees('9 Baize Lane');
+});
+
+test('neither the current position nor the map bounds are persisted', async ({ server, openApp }) => {
+  const position = { lat: -45.123456, lon: 169.654321 };
+  const player = await server.player();
+  await addVenue(player, { lat: -45.1, lon: 169.65 }, { name: 'Nine Lives' });
+  const phone = await openApp(player, { position });
+  const mapResponse = phone.page.waitForResponse(/venues\/map/);
+  await phone.tap('Map');
+  await mapResponse;
+
+  await expect.poll(phone.stored).toContain('Nine Lives');
+  expect(await phone.stored()).not.toMatch(/45\.1234|169\.6543|south/);
 });
 
 test('a failed map request shows the error and can be retried', async ({ server, openApp }) => {

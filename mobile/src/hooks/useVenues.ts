@@ -4,6 +4,7 @@ import {
   type GeoPoint,
   type NearbyVenuesQuery,
   type RadiusKm,
+  type Venue,
   type VenueDetail,
   type VenueFilter,
   type VenueMap,
@@ -17,6 +18,7 @@ import { rememberedFilters } from '../store/filterStore';
 import type { Resource } from './cache';
 import { deleteContent } from './deleteContent';
 import { FLEETING, useList } from './useList';
+import { useListedItem } from './useListedItem';
 import { useOrigin } from './useOrigin';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { useWrite } from './useWrite';
@@ -95,8 +97,11 @@ export function useVenueSuggestions() {
   );
 }
 
+/** A cached list's copy of a venue, until the remaining `VenueDetail` fields are loaded. */
+export type DisplayedVenue = Venue & Partial<VenueDetail>;
+
 export const useVenue = (id: string) =>
-  useQuery({ queryKey: ['venues', id], queryFn: () => venuesService.detail(id) });
+  useListedItem<DisplayedVenue>(['venues', id], () => venuesService.detail(id));
 
 /** Cached with players, so that a change to a profile reaches it. */
 export const useRegulars = (id: string) =>

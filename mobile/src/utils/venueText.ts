@@ -2,6 +2,7 @@ import { openState, TABLE_KINDS, type DayHours, type Venue } from '@cuetown/cont
 import { DateTime } from 'luxon';
 import { i18n } from '../i18n';
 import { dotted, formatAgo, formatTime } from './format';
+import { resolveTimeZone } from './timeZones';
 
 export const VENUE_ICONS = {
   hall: 'business',
@@ -26,7 +27,7 @@ export const describeConfirmation = ({ confirmedAt }: Venue): string =>
 
 /** "Open until 2:00 AM" or the like, on the venue's own clock; nothing if its hours are not known. */
 export function describeOpening({ hours, timeZone }: Venue): { isOpen: boolean; text: string } | undefined {
-  const now = DateTime.now().setZone(timeZone);
+  const now = DateTime.now().setZone(resolveTimeZone(timeZone));
   const { isOpen, changesAt } = openState(hours, now);
   if (!changesAt) return isOpen ? { isOpen, text: i18n.t('venues.opening.always') } : undefined;
   const weekday = changesAt < now.plus({ days: 1 }) ? '' : `${changesAt.weekdayShort} `;

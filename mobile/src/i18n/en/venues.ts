@@ -55,7 +55,6 @@ export const venues = {
   choose: {
     title: 'Choose a venue',
     clear: 'Remove the venue',
-    near: 'Near {{place}}',
     emptyText: 'Nothing was found within {{distance}}. Add the venue, or look near another place.',
   },
   detail: {

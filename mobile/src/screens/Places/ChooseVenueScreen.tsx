@@ -31,7 +31,8 @@ export function ChooseVenueScreen({ navigation }: ScreenProps<'ChooseVenue'>) {
           <Chip
             role="button"
             icon="location"
-            label={t('venues.choose.near', { place })}
+            label={t('location.browsing', { place })}
+            text={place}
             onPress={() => navigation.navigate('ChoosePlace')}
           />
         </ChipRow>

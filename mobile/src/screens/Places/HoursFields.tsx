@@ -2,6 +2,7 @@ import { WEEKDAYS } from '@cuetown/contract';
 import { useEffect } from 'react';
 import { useFieldArray, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ChipsField, TimeField } from '../../components/form';
 import { Button, Card, Inline, SectionLabel, Stack, Text } from '../../components/ui';
 import type { VenueValues } from './venueValues';
@@ -31,14 +32,13 @@ export function HoursFields({ form: { control, trigger } }: { form: UseFormRetur
             label={t('venues.form.days')}
             options={weekdays}
           />
-          <Inline align="flex-start">
-            <TimeField grow control={control} name={`hours.${index}.opens`} label={t('venues.form.opens')} />
-            <TimeField
-              grow
-              control={control}
-              name={`hours.${index}.closes`}
-              label={t('venues.form.closes')}
-            />
+          <Inline wrap align="flex-start">
+            <View style={styles.time}>
+              <TimeField control={control} name={`hours.${index}.opens`} label={t('venues.form.opens')} />
+            </View>
+            <View style={styles.time}>
+              <TimeField control={control} name={`hours.${index}.closes`} label={t('venues.form.closes')} />
+            </View>
           </Inline>
           <Button small variant="ghost" label={t('venues.form.removeHours')} onPress={() => remove(index)} />
         </Card>
@@ -65,3 +65,5 @@ export function HoursFields({ form: { control, trigger } }: { form: UseFormRetur
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ time: { flexGrow: 1, flexBasis: 140 } });

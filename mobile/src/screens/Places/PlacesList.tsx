@@ -19,6 +19,7 @@ export function PlacesList() {
   const venues = useNearbyVenues({ ...filter, radiusKm }, name);
   const [searchBoxKey, setSearchBoxKey] = useState(0);
   const isNarrowed = isFiltered || !!name;
+  const isEmpty = !!venues.query.data && venues.items.length === 0;
   const clearFilters = () => {
     clear();
     setName('');
@@ -46,10 +47,15 @@ export function PlacesList() {
           actions: [
             isNarrowed && { label: t('common.clearFilters'), onPress: clearFilters },
             { label: t('venues.add'), writes: true, onPress: () => navigation.navigate('AddVenue') },
+            !isNarrowed && {
+              label: t('venues.suggest.title'),
+              writes: true,
+              onPress: () => navigation.navigate('VenueSuggestions'),
+            },
           ],
         }}
       />
-      <AddPlaceFab />
+      {!isEmpty && <AddPlaceFab />}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import type { VenueDetail } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Byline } from '../../components/cards/Byline';
@@ -9,7 +8,14 @@ import { shareLink } from '../../hooks/shareLink';
 import { useBusinessesAt } from '../../hooks/useBusinesses';
 import { useEventsOf } from '../../hooks/useEvents';
 import { useMe } from '../../hooks/useProfile';
-import { deleteVenue, useConfirmVenue, usePlaysHere, useRegulars, useVenue } from '../../hooks/useVenues';
+import {
+  deleteVenue,
+  useConfirmVenue,
+  usePlaysHere,
+  useRegulars,
+  useVenue,
+  type DisplayedVenue,
+} from '../../hooks/useVenues';
 import type { ScreenProps } from '../../utils/routes';
 import { toast } from '../../utils/toast';
 import { describeConfirmation } from '../../utils/venueText';
@@ -18,7 +24,7 @@ import { ListSection } from './ListSection';
 import { VenueHeading, VenueHours, VenueTables, VenueWhereabouts } from './VenueFacts';
 
 interface Props {
-  venue: VenueDetail;
+  venue: DisplayedVenue;
 }
 
 function Events({ venue }: Props) {
@@ -43,7 +49,7 @@ function Events({ venue }: Props) {
   );
 }
 
-function Regulars({ venue: { id, playsHere, regularCount: count } }: Props) {
+function Regulars({ venue: { id, playsHere = false, regularCount: count = 0 } }: Props) {
   const { t } = useTranslation();
   const { data: me } = useMe();
   const change = usePlaysHere(id);
@@ -155,9 +161,9 @@ export function VenueDetailScreen({ route }: ScreenProps<'VenueDetail'>) {
             <Events venue={venue} />
             <VenueHours venue={venue} />
             <VenueWhereabouts venue={venue} />
-            <Regulars venue={venue} />
+            {!query.isPlaceholderData && <Regulars venue={venue} />}
             <Businesses venue={venue} />
-            <Upkeep venue={venue} />
+            {!query.isPlaceholderData && <Upkeep venue={venue} />}
           </Scroll>
         )}
       </Loaded>

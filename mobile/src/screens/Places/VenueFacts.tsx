@@ -7,6 +7,7 @@ import { AppMap } from '../../components/map/AppMap';
 import { Card, GameTags, IconTile, Inline, SectionLabel, Stack, Tag, Text } from '../../components/ui';
 import { useBrowsedPlace } from '../../hooks/useOrigin';
 import { dotted, formatMetres } from '../../utils/format';
+import { resolveTimeZone } from '../../utils/timeZones';
 import { describeDay, describeOpening, describeSize, VENUE_ICONS } from '../../utils/venueText';
 import { VenuePin } from './Pins';
 
@@ -64,7 +65,7 @@ export function VenueTables({ venue: { tables, rateNote } }: Props) {
 export function VenueHours({ venue: { hours, timeZone } }: Props) {
   const { t } = useTranslation();
   const now = DateTime.now();
-  const there = now.setZone(timeZone);
+  const there = now.setZone(resolveTimeZone(timeZone));
   if (Object.keys(hours).length === 0) return null;
   return (
     <Stack>

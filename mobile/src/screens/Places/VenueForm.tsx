@@ -3,6 +3,7 @@ import {
   VENUE_LIMITS,
   type DuplicateVenueReply,
   type GeoPoint,
+  type Venue,
   type VenueDetail,
 } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
@@ -26,7 +27,7 @@ interface Props {
   near?: GeoPoint;
   onSaved: (venue: VenueDetail) => void;
   /** Offers to take the venue that this one would duplicate, where otherwise it is opened. */
-  onTakeExisting?: (venue: VenueDetail) => void;
+  onTakeExisting?: (venue: Venue) => void;
 }
 
 function ExistingVenueLink({ id, onTake }: { id: string; onTake: Props['onTakeExisting'] }) {
