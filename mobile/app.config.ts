@@ -42,12 +42,19 @@ export const appConfig = (assets: string): ExpoConfig => ({
       monochromeImage: `${assets}/android-monochrome.png`,
       backgroundColor: colors.background,
     },
-    // expo-calendar adds these, but its dialog, which is all that the app uses, needs neither.
-    blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
+    // Expo adds these by default. The system's event form and photo picker work without them.
+    blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     'expo-font',
     'expo-video',
+    // The texts are English only, so a right-to-left system language must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -61,6 +68,8 @@ export const appConfig = (assets: string): ExpoConfig => ({
           'Cuetown uses your position to find players, tables and events near you. Others never see it.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        // App Store Connect rejects a binary that links expo-location without this text: https://github.com/expo/expo/issues/49319
+        motionUsagePermission: 'Cuetown does not read your motion or fitness activity.',
       },
     ],
     [
@@ -73,7 +82,13 @@ export const appConfig = (assets: string): ExpoConfig => ({
         microphonePermission: false,
       },
     ],
-    ['expo-calendar', { calendarPermission: 'Cuetown adds the events that you choose to your calendar.' }],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Cuetown adds the events that you choose to your calendar.',
+        remindersPermission: false,
+      },
+    ],
   ],
 });
 

@@ -7,7 +7,8 @@ Notifications.setNotificationHandler({
     Promise.resolve({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: true,
       shouldSetBadge: false,
     }),
 });
