@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { useDialogStore, type MenuItem } from '../../store/dialogStore';
+import { useDialogStore, type MenuItem, type Question } from '../../store/dialogStore';
 import { colors, glass, radius, spacing } from '../../theme';
 import type { ToastAction } from '../../utils/toast';
-import { Button, FAB_CLEARANCE, Icon, Inline, Row, Sheet, Stack, Text } from '../ui';
+import { Button, FAB_CLEARANCE, Icon, Inline, PinnedFontScale, Row, Sheet, Stack, Text } from '../ui';
 
 const TAB_BAR_HEIGHT = 60;
 
@@ -27,17 +27,51 @@ function renderToast({
         name={type === 'error' ? 'alert-circle' : 'checkmark-circle'}
         tone={type === 'error' ? 'danger' : 'accent'}
       />
-      <Text variant="smallStrong" style={styles.toastText}>
-        {text1}
-      </Text>
-      {action && <Button small variant="ghost" label={action.label} onPress={act} />}
+      <PinnedFontScale>
+        <Text variant="smallStrong" style={styles.toastText}>
+          {text1}
+        </Text>
+        {action && <Button small variant="ghost" label={action.label} onPress={act} />}
+      </PinnedFontScale>
     </Inline>
+  );
+}
+
+function QuestionSheet({
+  question,
+  onAnswer,
+}: {
+  question: Question;
+  onAnswer: (isConfirmed: boolean) => void;
+}) {
+  const { t } = useTranslation();
+  const buttons = (
+    <Stack>
+      <Button
+        variant={question.destructive ? 'danger' : 'gradient'}
+        label={question.confirmLabel}
+        onPress={() => onAnswer(true)}
+      />
+      {question.cancelLabel !== null && (
+        <Button
+          variant="glass"
+          label={question.cancelLabel ?? t('common.cancel')}
+          onPress={() => onAnswer(false)}
+        />
+      )}
+    </Stack>
+  );
+  return (
+    <Sheet title={question.title} footer={buttons} onClose={() => onAnswer(false)}>
+      <Text tone="muted" style={styles.message}>
+        {question.message}
+      </Text>
+    </Sheet>
   );
 }
 
 /** Draws what `confirm`, `showMenu` and `toast` ask for. */
 export function Overlays() {
-  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { question, menu } = useDialogStore();
   const closeMenu = (chosen?: MenuItem) => {
@@ -61,27 +95,7 @@ export function Overlays() {
           ))}
         </Sheet>
       )}
-      {question && (
-        <Sheet title={question.title} onClose={() => question.answer(false)}>
-          <Stack>
-            <Text tone="muted" style={styles.message}>
-              {question.message}
-            </Text>
-            <Button
-              variant={question.destructive ? 'danger' : 'gradient'}
-              label={question.confirmLabel}
-              onPress={() => question.answer(true)}
-            />
-            {question.cancelLabel !== null && (
-              <Button
-                variant="glass"
-                label={question.cancelLabel ?? t('common.cancel')}
-                onPress={() => question.answer(false)}
-              />
-            )}
-          </Stack>
-        </Sheet>
-      )}
+      {question && <QuestionSheet question={question} onAnswer={question.answer} />}
       <Toast
         config={{ success: renderToast, error: renderToast }}
         position="bottom"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, TOUCH_TARGET } from '../../theme';
-import { IconButton, Inline, Stack, Text } from '../ui';
+import { IconButton, Inline, PinnedFontScale, Stack, Text } from '../ui';
 import { Backdrop } from './Backdrop';
 import { StatusBanner } from './StatusBanner';
 
@@ -26,21 +26,27 @@ export function Screen({ title, action, footer, onBack, children }: ScreenFrameP
   const { bottom } = useSafeAreaInsets();
   return (
     <Backdrop bottomInset={bottom}>
-      <Inline style={styles.header}>
-        <IconButton
-          icon="arrow-back"
-          label={t('common.back')}
-          onPress={onBack ?? (() => navigation.goBack())}
-        />
-        <Text role="heading" variant="subheading" centred numberOfLines={1} style={styles.fill}>
-          {title}
-        </Text>
-        <Inline style={styles.action}>{action}</Inline>
-      </Inline>
-      <StatusBanner />
+      <PinnedFontScale>
+        <Inline style={styles.header}>
+          <IconButton
+            icon="arrow-back"
+            label={t('common.back')}
+            onPress={onBack ?? (() => navigation.goBack())}
+          />
+          <Text role="heading" variant="subheading" centred numberOfLines={2} style={styles.fill}>
+            {title}
+          </Text>
+          <Inline style={styles.action}>{action}</Inline>
+        </Inline>
+        <StatusBanner />
+      </PinnedFontScale>
       <View style={[styles.fill, { marginBottom: bottom }]}>
         <View style={styles.fill}>{children}</View>
-        {!!footer && <Stack style={styles.footer}>{footer}</Stack>}
+        {!!footer && (
+          <Stack style={styles.footer}>
+            <PinnedFontScale>{footer}</PinnedFontScale>
+          </Stack>
+        )}
       </View>
     </Backdrop>
   );
@@ -77,7 +83,7 @@ export function Scroll({ children }: { children: ReactNode }) {
 export function Toolbar({ children }: { children: ReactNode }) {
   return (
     <Stack gap="xs" style={styles.toolbar}>
-      {children}
+      <PinnedFontScale>{children}</PinnedFontScale>
     </Stack>
   );
 }

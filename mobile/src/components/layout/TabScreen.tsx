@@ -6,7 +6,7 @@ import { useUnreadNotices } from '../../hooks/useNotices';
 import { useBrowsedPlace } from '../../hooks/useOrigin';
 import { useMe } from '../../hooks/useProfile';
 import { spacing, TOUCH_TARGET } from '../../theme';
-import { Avatar, Icon, IconButton, Inline, Text, Touchable } from '../ui';
+import { Avatar, Icon, IconButton, Inline, PinnedFontScale, Text, Touchable } from '../ui';
 import { Backdrop } from './Backdrop';
 import { StatusBanner } from './StatusBanner';
 
@@ -18,34 +18,36 @@ export function TabScreen({ title, children }: { title: string; children: ReactN
   const { data: me } = useMe();
   return (
     <Backdrop>
-      <Inline gap={10} style={styles.header}>
-        <View style={styles.fill}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <Touchable
-            label={t('location.browsing', { place: place.label })}
-            onPress={() => navigation.navigate('ChoosePlace')}
-            style={styles.place}
-          >
-            <Icon name="location" size={14} tone="accent" />
-            <Text variant="small" tone="muted" numberOfLines={1}>
-              {place.label}
+      <PinnedFontScale>
+        <Inline gap={10} style={styles.header}>
+          <View style={styles.fill}>
+            <Text role="heading" variant="title">
+              {title}
             </Text>
-            <Icon name="chevron-down" size={14} tone="muted" />
+            <Touchable
+              label={t('location.browsing', { place: place.label })}
+              onPress={() => navigation.navigate('ChoosePlace')}
+              style={styles.place}
+            >
+              <Icon name="location" size={14} tone="accent" />
+              <Text variant="small" tone="muted" numberOfLines={1}>
+                {place.label}
+              </Text>
+              <Icon name="chevron-down" size={14} tone="muted" />
+            </Touchable>
+          </View>
+          <IconButton
+            icon="notifications-outline"
+            label={t('notices.title')}
+            unread={useUnreadNotices()}
+            onPress={() => navigation.navigate('Notices')}
+          />
+          <Touchable label={t('profile.title')} onPress={() => navigation.navigate('MyProfile')}>
+            <Avatar name={me?.displayName ?? ''} url={me?.thumbnailUrl} />
           </Touchable>
-        </View>
-        <IconButton
-          icon="notifications-outline"
-          label={t('notices.title')}
-          unread={useUnreadNotices()}
-          onPress={() => navigation.navigate('Notices')}
-        />
-        <Touchable label={t('profile.title')} onPress={() => navigation.navigate('MyProfile')}>
-          <Avatar name={me?.displayName ?? ''} url={me?.thumbnailUrl} />
-        </Touchable>
-      </Inline>
-      <StatusBanner />
+        </Inline>
+        <StatusBanner />
+      </PinnedFontScale>
       <View style={styles.fill}>{children}</View>
     </Backdrop>
   );
@@ -58,6 +60,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     maxWidth: '100%',
     marginVertical: -12,
+    paddingVertical: 12,
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'flex-start',

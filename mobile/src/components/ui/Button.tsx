@@ -1,7 +1,10 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, glass, glow, radius, spacing, tint, TOUCH_TARGET } from '../../theme';
 import { AccentFill } from './AccentFill';
+import { useIsLargeText } from './fontScale';
 import { Icon, type IconName } from './Icon';
+import { Inline } from './Stack';
 import { Text } from './Text';
 import { Touchable, type ActionProps } from './Touchable';
 
@@ -17,7 +20,7 @@ export interface ButtonProps extends ActionProps {
   variant?: keyof typeof TONES;
   icon?: IconName;
   small?: boolean;
-  /** Shares a row equally with its siblings. */
+  /** Shares a `ButtonRow` with its siblings: equally, or by label width if the text is large. */
   grow?: boolean;
   busy?: boolean;
 }
@@ -33,12 +36,13 @@ export function Button({
   ...action
 }: ButtonProps) {
   const tone = TONES[variant];
+  const growStyle = useIsLargeText() ? styles.growFromContent : styles.growEqually;
   return (
     <Touchable
       {...action}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.base, styles[variant], small && styles.small, grow && styles.grow, style]}
+      style={[styles.base, styles[variant], small && styles.small, grow && growStyle, style]}
     >
       {variant === 'gradient' && <AccentFill borderRadius={radius.button} />}
       {busy ? (
@@ -50,6 +54,16 @@ export function Button({
         {action.label}
       </Text>
     </Touchable>
+  );
+}
+
+/** Lays out `grow` buttons side by side, and wraps them if large text does not fit. */
+export function ButtonRow({ children }: { children: ReactNode }) {
+  const isLargeText = useIsLargeText();
+  return (
+    <Inline align="stretch" wrap={isLargeText}>
+      {children}
+    </Inline>
   );
 }
 
@@ -65,7 +79,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   small: { minHeight: TOUCH_TARGET, paddingHorizontal: 12 },
-  grow: { flex: 1 },
+  growEqually: { flex: 1 },
+  growFromContent: { flexGrow: 1, flexShrink: 1 },
   gradient: { ...glow, backgroundColor: colors.accent },
   glass,
   outline: { borderWidth: 1, borderColor: colors.accent },

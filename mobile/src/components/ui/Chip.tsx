@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 13,
+    paddingVertical: 3,
     borderRadius: radius.pill,
   },
   selected: { backgroundColor: tint(colors.accent, 0.2), borderColor: tint(colors.accent, 0.6) },

@@ -2,6 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, glass, radius, tint } from '../../theme';
+import { useIsLargeText } from './fontScale';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -22,6 +23,7 @@ const MARKS = {
 
 /** One answer to a screen's main question. */
 export function ChoiceCard({ role, selected, picture, note, onPress, ...action }: Props) {
+  const isLargeText = useIsLargeText();
   const press = () => {
     void selectionAsync();
     onPress();
@@ -35,7 +37,7 @@ export function ChoiceCard({ role, selected, picture, note, onPress, ...action }
       onPress={press}
       style={[styles.card, selected && styles.selected]}
     >
-      {picture}
+      {!isLargeText && picture}
       <Stack gap={0} grow>
         <Text variant="strong">{action.label}</Text>
         {!!note && (

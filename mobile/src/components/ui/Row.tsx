@@ -2,10 +2,14 @@ import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing, tint, type Tone } from '../../theme';
 import { Card } from './Card';
+import { useIsLargeText } from './fontScale';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable, type ActionProps } from './Touchable';
+
+/** Keeps a twelve-letter word unbroken beside a switch at 320 pt. */
+const LABEL_MAX_FONT_SCALE = 1.8;
 
 interface RowLook {
   label: string;
@@ -44,20 +48,33 @@ export function Divider() {
   return <View style={styles.divider} />;
 }
 
-function RowContent({ label, icon, tone, note }: RowLook) {
+/** Large text takes the icon's width, and moves `value` under the label. */
+function RowContent({ label, icon, tone, note, value }: RowLook & { value?: string }) {
+  const isLargeText = useIsLargeText();
+  const valueText = !!value && (
+    <Text variant="small" tone="muted" numberOfLines={2} style={!isLargeText && styles.value}>
+      {value}
+    </Text>
+  );
   return (
     <>
-      <IconTile name={icon} tone={tone} />
+      {!isLargeText && <IconTile name={icon} tone={tone} />}
       <Stack gap={0} style={styles.words}>
-        <Text variant="strong" tone={tone === 'danger' ? tone : 'text'}>
+        <Text
+          variant="strong"
+          tone={tone === 'danger' ? tone : 'text'}
+          maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+        >
           {label}
         </Text>
+        {isLargeText && valueText}
         {!!note && (
           <Text variant="small" tone="muted">
             {note}
           </Text>
         )}
       </Stack>
+      {!isLargeText && valueText}
     </>
   );
 }
@@ -77,14 +94,18 @@ export function Row({
       label={[label, value, note].filter(Boolean).join(', ')}
       style={[styles.row, style]}
     >
-      <RowContent label={label} icon={icon} tone={tone} note={note} />
-      {!!value && (
-        <Text variant="small" tone="muted" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      <RowContent label={label} icon={icon} tone={tone} note={note} value={value} />
       <Icon name="chevron-forward" size={16} tone="muted" />
     </Touchable>
+  );
+}
+
+/** A non-interactive row of a `RowGroup`. */
+export function InfoRow(props: RowLook) {
+  return (
+    <View accessible style={[styles.row, styles.infoRow]}>
+      <RowContent {...props} />
+    </View>
   );
 }
 
@@ -125,8 +146,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  infoRow: { alignItems: 'flex-start', paddingVertical: 12 },
   words: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '40%', textAlign: 'right', marginRight: -spacing.xs },
+  value: { flexShrink: 0, maxWidth: '40%', textAlign: 'right', marginRight: -spacing.xs },
   track: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: tint(colors.muted, 0.5) },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.accentDeep },
   thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.text },

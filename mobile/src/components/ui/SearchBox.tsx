@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import { colors, fonts, glass, radius, TOUCH_TARGET, typeScale } from '../../theme';
+import { useMaxFontScale } from './fontScale';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Inline } from './Stack';
@@ -17,6 +18,7 @@ interface Props {
 
 export function SearchBox({ label, onSearch, autoFocus }: Props) {
   const { t } = useTranslation();
+  const maxFontScale = useMaxFontScale();
   const [text, setText] = useState('');
   const search = useDebouncedCallback(onSearch, 200);
   const change = (typed: string) => {
@@ -37,6 +39,7 @@ export function SearchBox({ label, onSearch, autoFocus }: Props) {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={SEARCH_TEXT.max}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.input}
       />
       {!!text && (

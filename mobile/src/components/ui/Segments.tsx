@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, glass, radius, spacing, TOUCH_TARGET } from '../../theme';
 import { AccentFill } from './AccentFill';
 import type { Option } from './FilterChip';
+import { useIsLargeText } from './fontScale';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,6 +15,7 @@ interface Props<Value> {
 }
 
 export function Segments<Value extends string>({ options, value, onChange }: Props<Value>) {
+  const targetWidth = useIsLargeText() ? styles.growFromContent : styles.growEqually;
   return (
     <View role="tablist" style={styles.bar}>
       {options.map((option) => {
@@ -25,7 +27,7 @@ export function Segments<Value extends string>({ options, value, onChange }: Pro
             aria-selected={isChosen}
             label={option.label}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, targetWidth]}
           >
             <View style={[styles.segment, isChosen && styles.chosen]}>
               {isChosen && <AccentFill borderRadius={INNER_RADIUS} />}
@@ -47,7 +49,9 @@ export function Segments<Value extends string>({ options, value, onChange }: Pro
 
 const styles = StyleSheet.create({
   bar: { ...glass, flexDirection: 'row', borderRadius: radius.button },
-  target: { flex: 1, minHeight: TOUCH_TARGET, padding: spacing.xs },
+  target: { minHeight: TOUCH_TARGET, padding: spacing.xs },
+  growEqually: { flex: 1 },
+  growFromContent: { flexGrow: 1, flexShrink: 1 },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: INNER_RADIUS },
   chosen: { backgroundColor: colors.accent },
 });

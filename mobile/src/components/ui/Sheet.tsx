@@ -4,6 +4,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, spacing } from '../../theme';
+import { PinnedFontScale } from './fontScale';
 import { IconButton } from './IconButton';
 import { Inline } from './Stack';
 import { Text } from './Text';
@@ -13,11 +14,13 @@ interface Props {
   onClose: () => void;
   /** Set to false if `children` contains a virtualized list, which must not be nested in a `ScrollView`. */
   scrollable?: boolean;
+  /** Pinned under the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A panel over the bottom of the screen, shown for as long as it is rendered. */
-export function Sheet({ title, onClose, scrollable = true, children }: Props) {
+export function Sheet({ title, onClose, scrollable = true, footer, children }: Props) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   useEffect(() => Keyboard.dismiss(), []);
@@ -36,12 +39,15 @@ export function Sheet({ title, onClose, scrollable = true, children }: Props) {
           style={[styles.content, { paddingBottom: bottom + spacing.md }]}
         >
           <Inline justify="space-between">
-            <Text role="heading" variant="subheading" numberOfLines={3}>
-              {title}
-            </Text>
+            <PinnedFontScale>
+              <Text role="heading" variant="subheading" numberOfLines={5}>
+                {title}
+              </Text>
+            </PinnedFontScale>
             <IconButton plain icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
           </Inline>
           {scrollable ? <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView> : children}
+          <PinnedFontScale>{footer}</PinnedFontScale>
         </View>
       </Modal>
     </Portal>

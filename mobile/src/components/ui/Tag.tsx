@@ -22,6 +22,7 @@ export function Tag({ label, tone, picture }: { label: string; tone?: Tone; pict
 
 const styles = StyleSheet.create({
   tag: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

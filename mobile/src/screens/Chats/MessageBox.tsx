@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Icon, IconButton, Inline, Text, Touchable } from '../../components/ui';
+import { Icon, IconButton, Inline, Text, Touchable, useMaxFontScale } from '../../components/ui';
 import { photoChoices } from '../../hooks/photoChoices';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useCanWrite } from '../../hooks/useSession';
@@ -15,6 +15,7 @@ import { toast } from '../../utils/toast';
 export function MessageBox({ onSend }: { onSend: (text: string, photos: LocalMedia[]) => void }) {
   const { t } = useTranslation();
   const canWrite = useCanWrite();
+  const maxFontScale = useMaxFontScale();
   const [typed, setTyped] = useState('');
   const [photos, setPhotos] = useState<LocalMedia[]>([]);
   const text = tidyText(typed, true);
@@ -77,7 +78,7 @@ export function MessageBox({ onSend }: { onSend: (text: string, photos: LocalMed
             aria-label={t('chat.write')}
             placeholder={t('chat.write')}
             placeholderTextColor={colors.muted}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={maxFontScale}
             readOnly={!canWrite}
             value={typed}
             onChangeText={setTyped}

@@ -4,7 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Byline } from '../../components/cards/Byline';
 import { ListingStatusTag } from '../../components/cards/ListingCard';
 import { Loaded, Screen, Scroll } from '../../components/layout';
-import { Button, Card, IconButton, Inline, Note, SectionLabel, Stack, Tag, Text } from '../../components/ui';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  IconButton,
+  Inline,
+  Note,
+  SectionLabel,
+  Stack,
+  Tag,
+  Text,
+} from '../../components/ui';
 import { useStartConversation } from '../../hooks/useChats';
 import { deleteListing, useEditListing, useListing } from '../../hooks/useListings';
 import { useMyId } from '../../hooks/useSession';
@@ -105,7 +116,7 @@ function SellerButtons({ listing }: { listing: Listing }) {
   const edit = useEditListing();
   const relists = isOffMarket(listing);
   return (
-    <Inline align="stretch">
+    <ButtonRow>
       <Button
         grow
         writes
@@ -120,6 +131,6 @@ function SellerButtons({ listing }: { listing: Listing }) {
         disabled={edit.isPending}
         onPress={() => edit.run({ id: listing.id, status: relists ? 'active' : 'sold' })}
       />
-    </Inline>
+    </ButtonRow>
   );
 }

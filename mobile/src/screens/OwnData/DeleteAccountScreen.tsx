@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, Screen, Scroll } from '../../components/layout';
-import { Button, Row, RowGroup, Stack, SwitchRow, Text } from '../../components/ui';
+import { Button, InfoRow, Row, RowGroup, Stack, SwitchRow, Text } from '../../components/ui';
 import { useDeleteAccount, useDeletionPreview } from '../../hooks/useOwnAccount';
 import { useIsOnline } from '../../hooks/useSession';
 import { confirm } from '../../store/dialogStore';
 import { formatDate } from '../../utils/format';
 import type { ScreenProps } from '../../utils/routes';
 import { DeletionEffects } from './DeletionEffects';
-import { InfoRow } from './InfoRow';
 
 const GENERAL_EFFECTS = [
   { name: 'erased', icon: 'eye-off', tone: 'danger' },

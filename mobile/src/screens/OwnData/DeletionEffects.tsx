@@ -1,8 +1,7 @@
 import type { DeletionPreview } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
-import { RowGroup } from '../../components/ui';
+import { InfoRow, RowGroup } from '../../components/ui';
 import { dotted, formatDate } from '../../utils/format';
-import { InfoRow } from './InfoRow';
 
 /** What deleting the account does to its events and teams. */
 export function DeletionEffects({ preview }: { preview: DeletionPreview }) {

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Screen, Scroll } from '../../components/layout';
-import { Button, IconTile, Note, RowGroup, Stack, Text } from '../../components/ui';
+import { Button, IconTile, InfoRow, Note, RowGroup, Stack, Text } from '../../components/ui';
 import { useArchiveDownload } from '../../hooks/useOwnAccount';
 import { useIsOnline } from '../../hooks/useSession';
 import { messageOf } from '../../utils/failure';
-import { InfoRow } from './InfoRow';
 
 const ARCHIVE_SECTIONS = [
   { name: 'account', icon: 'person' },

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateSheet } from '../../components/form/DateField';
 import { PagedList, Screen, Scroll, Toolbar } from '../../components/layout';
-import { Button, EmptyState, Inline, Text } from '../../components/ui';
+import { Button, ButtonRow, EmptyState, Inline, Text } from '../../components/ui';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import {
   deleteSelectedItems,
@@ -83,7 +83,7 @@ export function OwnItemsScreen({ navigation, route }: ScreenProps<'OwnItems'>) {
               <Button small variant="ghost" label={t('ownData.clearSelection')} onPress={clearSelection} />
             </Inline>
           ) : (
-            <Inline align="stretch">
+            <ButtonRow>
               <Button
                 {...bulkButtonProps}
                 icon="calendar-outline"
@@ -96,7 +96,7 @@ export function OwnItemsScreen({ navigation, route }: ScreenProps<'OwnItems'>) {
                 label={t('ownData.deleteAll')}
                 onPress={() => bulkDeletion.startDeletion()}
               />
-            </Inline>
+            </ButtonRow>
           )}
         </Toolbar>
       )}

@@ -2,7 +2,7 @@ import { CONNECTION_LISTS, type Connection } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
 import { Byline } from '../../components/cards/Byline';
 import { PagedList, Screen, Toolbar } from '../../components/layout';
-import { Card, Inline, Segments } from '../../components/ui';
+import { ButtonRow, Card, Segments } from '../../components/ui';
 import { useConnections } from '../../hooks/useConnections';
 import { useFindPlayers } from '../../hooks/useFindPlayers';
 import { formatAgo } from '../../utils/format';
@@ -16,9 +16,9 @@ export function ConnectionsScreen({ navigation, route }: ScreenProps<'Connection
     <Card>
       <Byline of={player} note={status === 'pending' ? formatAgo(createdAt) : undefined} />
       {status === 'pending' && (
-        <Inline>
+        <ButtonRow>
           <ConnectionButtons key={player.id} player={player} state={list} />
-        </Inline>
+        </ButtonRow>
       )}
     </Card>
   );

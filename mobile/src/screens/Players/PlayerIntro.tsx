@@ -1,7 +1,7 @@
 import type { PlayerProfile } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Inline, Note, Stack } from '../../components/ui';
+import { Button, ButtonRow, Note, Stack } from '../../components/ui';
 import { useStartConversation } from '../../hooks/useChats';
 import { useBlock } from '../../hooks/usePlayers';
 import { dotted, formatKm } from '../../utils/format';
@@ -34,12 +34,12 @@ export function PlayerIntro({ player, isMe }: { player: PlayerProfile; isMe: boo
       )}
       {connection === 'received' && (
         <Note icon="person-add" text={t('players.connection.asks', { name: displayName })}>
-          <Inline>{connectionButtons}</Inline>
+          <ButtonRow>{connectionButtons}</ButtonRow>
         </Note>
       )}
       {!isMe && (
         <Stack>
-          <Inline align="stretch">
+          <ButtonRow>
             <Button
               small
               grow
@@ -50,8 +50,8 @@ export function PlayerIntro({ player, isMe }: { player: PlayerProfile; isMe: boo
               onPress={() => startConversation.open(player.id)}
             />
             {connection !== 'received' && connectionButtons}
-          </Inline>
-          <Inline align="stretch">
+          </ButtonRow>
+          <ButtonRow>
             <Button
               small
               grow
@@ -70,7 +70,7 @@ export function PlayerIntro({ player, isMe }: { player: PlayerProfile; isMe: boo
               label={t('common.report')}
               onPress={() => navigation.navigate('Report', { targetKind: 'user', targetId: player.id })}
             />
-          </Inline>
+          </ButtonRow>
         </Stack>
       )}
     </>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Loaded, Screen, Scroll } from '../../components/layout';
-import { Button, IconButton, Inline, Note } from '../../components/ui';
+import { Button, ButtonRow, IconButton, Note } from '../../components/ui';
 import { useConnectionCounts } from '../../hooks/useConnections';
 import { useMe } from '../../hooks/useProfile';
 import { dotted } from '../../utils/format';
@@ -30,7 +30,7 @@ export function MyProfileScreen({ navigation }: ScreenProps<'MyProfile'>) {
               player={me}
               summary={dotted(t(`common.skills.${me.skill}`), me.homeLabel, connections)}
             />
-            <Inline align="stretch">
+            <ButtonRow>
               <Button
                 small
                 grow
@@ -45,10 +45,10 @@ export function MyProfileScreen({ navigation }: ScreenProps<'MyProfile'>) {
                 label={t('profile.viewAsOthers')}
                 onPress={() => navigation.navigate('PlayerProfile', { id: me.id })}
               />
-            </Inline>
+            </ButtonRow>
             {!me.emailProven && (
               <Note tone="warning" icon="mail-unread" text={t('profile.unproven.text', { email: me.email })}>
-                <Inline align="stretch">
+                <ButtonRow>
                   <Button
                     small
                     grow
@@ -67,7 +67,7 @@ export function MyProfileScreen({ navigation }: ScreenProps<'MyProfile'>) {
                     label={t('profile.unproven.correct')}
                     onPress={() => navigation.navigate('ChangeEmail', { me })}
                   />
-                </Inline>
+                </ButtonRow>
               </Note>
             )}
             <ProfileRows me={me} />
