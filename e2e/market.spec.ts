@@ -35,7 +35,7 @@ test('a seller corrects the form errors and publishes a listing', async ({ serve
 test("a seller edits a listing's price and photos", async ({ server, openApp }) => {
   const seller = await server.player({ homePoint: newTown() });
   const photoUrls = await uploadPhotos(seller, 2);
-  await sell(seller, { photoUrls });
+  await sell(seller, { photos: photoUrls });
   const phone = await openApp(seller);
 
   await phone.tap('Market', CUE_CARD, 'Edit', 'Remove photo 1');
@@ -83,7 +83,7 @@ test("acceptance check 8: Message seller opens a conversation that shows the lis
   const seller = await server.player({ displayName: LONG_NAME, homePoint: away(homePoint, 3000) });
   await sell(seller, {
     description: 'Rolls straight, with a new tip.',
-    photoUrls: await uploadPhotos(seller, 6),
+    photos: await uploadPhotos(seller, 6),
   });
   const phone = await openApp(await server.player({ homePoint }));
   await phone.tap('Market', CUE_CARD);
@@ -120,7 +120,7 @@ test('acceptance check 9: offline, Market shows its cached listings under the ba
   const position = newTown();
   const seller = await server.player({ homePoint: away(position, 2000) });
   const tableTitle = 'Nine-foot slate tournament table with lights, balls and six house cues 🎱';
-  await sell(seller, { photoUrls: await uploadPhotos(seller, 1) });
+  await sell(seller, { photos: await uploadPhotos(seller, 1) });
   await sell(seller, { title: tableTitle, priceMinor: 9_500_000_000, currency: 'IDR', status: 'reserved' });
   await sell(seller, { title: 'Chalk', priceMinor: 0 });
   const phone = await openApp(await server.player(), { position });

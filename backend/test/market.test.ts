@@ -78,8 +78,10 @@ describe('selling', () => {
     ['priceMinor', 1e15],
     ['currency', 'ZZZ'],
     ['condition', 'mint'],
-    ['photoUrls', [...'1234567']],
-    ['photoUrls', ['https://example.com/cue.jpg']],
+    ['photos', [...'1234567']],
+    ['photos', [null]],
+    ['photos', [{ kind: 'photo' }]],
+    ['photos', ['https://example.com/cue.jpg']],
   ])('a bad %s is refused beside its field, and nothing is saved', async (field, value) => {
     const seller = await server.player();
     await expect(sell(seller, { [field]: value })).rejects.toMatchObject({
@@ -101,15 +103,21 @@ describe('selling', () => {
   test('a retry creates nothing twice, and an edit replaces photos', async () => {
     const seller = await server.player();
     const [one, two, three] = await Promise.all([seller.upload(), seller.upload(), seller.upload()]);
-    const fields = { clientId: randomUUID(), photoUrls: [one.url, two.url] };
+    const fields = { clientId: randomUUID(), photos: [one.url, two.url] };
     const [{ id }] = await Promise.all([sell(seller, fields), sell(seller, fields)]);
     expect(await seller.all('/listings/mine')).toMatchObject([
       { photos: [one, two], thumbnailUrl: one.thumbnailUrl },
     ]);
 
-    await seller.patch(`/listings/${id}`, { photoUrls: [three.url, two.url] });
+    await seller.patch(`/listings/${id}`, { photos: [three.url, two.url] });
     expect(await seller.patch(`/listings/${id}`, {})).toMatchObject({ ...A_CUE, photos: [three, two] });
     expect(await seller.status('GET', one.url)).toBe(404);
+  });
+
+  test('photos accepts the replies of POST /media as well as their URLs', async () => {
+    const seller = await server.player();
+    const photo = await seller.upload();
+    expect((await sell(seller, { photos: [photo] })).photos).toEqual([photo]);
   });
 
   test('only the seller edits, deletes or restores', async () => {
@@ -127,7 +135,7 @@ describe('selling', () => {
   test('a deletion hides it with its photos, can be undone for a while, and is then erased', async () => {
     const [seller, buyer] = await neighbours(2);
     const { url } = await seller.upload();
-    const { id } = await sell(seller, { photoUrls: [url] });
+    const { id } = await sell(seller, { photos: [url] });
     const path = `/listings/${id}`;
     const seen = async () => [
       await browsed(buyer),
@@ -161,7 +169,7 @@ describe('selling', () => {
 
   test("listings are in their seller's archive, and go with the account", async () => {
     const seller = await server.player();
-    await sell(seller, { photoUrls: [(await seller.upload()).url] });
+    await sell(seller, { photos: [(await seller.upload()).url] });
     const data = server.app.get(ListingsData);
     expect(await data.export(seller.id)).toMatchObject({
       listings: [{ ...A_CUE, photos: [expect.stringMatching(/^media\//)] }],
@@ -169,4 +177,12 @@ describe('selling', () => {
     await data.erase(seller.id, 10);
     expect(await seller.all('/listings/mine')).toEqual([]);
   });
+});
+
+test('a listing cannot be reported while its account is being deleted', async () => {
+  const [seller, reporter] = await server.players(2);
+  const { id } = await sell(seller);
+  await seller.delete('/users/me');
+  const report = { targetKind: 'listing', targetId: id, reason: 'scam' };
+  expect(await reporter.status('POST', '/reports', report)).toBe(404);
 });

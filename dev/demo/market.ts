@@ -34,7 +34,7 @@ export async function seedMarket(town: Town): Promise<void> {
       description,
       currency,
       priceMinor: price * 100,
-      photoUrls: [url],
+      photos: [url],
     });
   }
 }

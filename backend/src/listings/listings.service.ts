@@ -29,23 +29,23 @@ export class ListingsService extends AreaFollower {
     super();
   }
 
-  create(seller: Viewer, { clientId, photoUrls, ...fields }: CreateListingDto): Promise<Listing> {
+  create(seller: Viewer, { clientId, photos, ...fields }: CreateListingDto): Promise<Listing> {
     const id = this.secrets.creationId(seller.id, clientId && `listing:${clientId}`);
     return this.db.transaction(async () => {
       const { centre } = await this.profiles.holdArea(seller.id);
       const listing = { ...fields, id, sellerId: seller.id, ...placeColumns(id, centre) };
       const isNew = await this.db.insertOnce(ListingEntity, listing);
-      if (isNew && photoUrls) await this.setPhotos(seller.id, id, photoUrls);
+      if (isNew && photos) await this.setPhotos(seller.id, id, photos);
       return this.market.read(seller, id);
     });
   }
 
-  edit(seller: Viewer, id: string, { photoUrls, ...fields }: EditListingDto): Promise<Listing> {
+  edit(seller: Viewer, id: string, { photos, ...fields }: EditListingDto): Promise<Listing> {
     return this.db.transaction(async () => {
       await this.holdOwn(seller.id, id);
       // Naming the seller keeps the update from being empty, which TypeORM refuses.
       await this.db.orm.update(ListingEntity, id, { ...fields, sellerId: seller.id });
-      if (photoUrls) await this.setPhotos(seller.id, id, photoUrls);
+      if (photos) await this.setPhotos(seller.id, id, photos);
       return this.market.read(seller, id);
     });
   }
@@ -90,7 +90,7 @@ export class ListingsService extends AreaFollower {
   }
 
   private async setPhotos(ownerId: string, id: string, urls: string[]): Promise<void> {
-    const photos = await this.attachments.set({ ownerId, to: id, urls, field: 'photoUrls' });
+    const photos = await this.attachments.set({ ownerId, to: id, urls, field: 'photos' });
     await this.db.orm.update(ListingEntity, id, { photos });
   }
 }

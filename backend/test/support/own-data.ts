@@ -90,7 +90,7 @@ async function createContent(player: Client, point, marker: string, retainedMark
       condition: 'used',
       priceMinor: 12_000,
       currency: 'USD',
-      photoUrls: [await uploadPhoto()],
+      photos: [await uploadPhoto()],
     }),
     practice: await player.post('/practice-sessions', {
       date: '2024-03-05',

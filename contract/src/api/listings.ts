@@ -39,8 +39,15 @@ const Currency = (optional: boolean) =>
 
 const Description = () => Prose(LISTING_LIMITS.description, { optional: true });
 
-/** The `url` of each upload, in order. */
-const Photos = () => ListOf(textRule(MEDIA_LIMITS.url), LISTING_LIMITS.photos, { optional: true });
+const urlRule = textRule(MEDIA_LIMITS.url);
+const getUploadUrl = (upload: unknown) =>
+  typeof upload === 'object' && upload !== null && 'url' in upload ? upload.url : upload;
+
+/** Uploads in display order. Each is a `url`, or a `Media` object, of which only `url` is read. */
+const Photos = () =>
+  ListOf({ ...urlRule, tidy: (upload) => urlRule.tidy?.(getUploadUrl(upload)) }, LISTING_LIMITS.photos, {
+    optional: true,
+  });
 
 export class CreateListingDto extends CreationDto {
   @Title(false) title!: string;
@@ -49,7 +56,7 @@ export class CreateListingDto extends CreationDto {
   @Price(false) priceMinor!: number;
   @Currency(false) currency!: string;
   @Description() description?: string;
-  @Photos() photoUrls?: string[];
+  @Photos() photos?: string[];
   @OneOf(LISTING_STATUSES, { optional: true }) status?: ListingStatus;
 }
 
@@ -60,7 +67,7 @@ export class EditListingDto {
   @Price(true) priceMinor?: number;
   @Currency(true) currency?: string;
   @Description() description?: string;
-  @Photos() photoUrls?: string[];
+  @Photos() photos?: string[];
   @OneOf(LISTING_STATUSES, { optional: true }) status?: ListingStatus;
 }
 

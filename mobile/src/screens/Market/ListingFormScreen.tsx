@@ -56,10 +56,10 @@ export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingFor
     toInput: (values) => ({
       ...values,
       priceMinor: priceIn(values).priceMinor,
-      photoUrls: values.photos.map(addressOf),
+      photos: values.photos.map(addressOf),
     }),
-    shownAt: { priceMinor: 'price', photoUrls: 'photos' },
-    submit: (dto, { photos }) => uploads.sendWith(photos, (photoUrls) => save({ ...dto, photoUrls })),
+    shownAt: { priceMinor: 'price' },
+    submit: (dto, { photos }) => uploads.sendWith(photos, (urls) => save({ ...dto, photos: urls })),
     onSaved({ id }) {
       toast.done(t(listing ? 'common.saved' : 'listings.form.published'));
       if (listing) navigation.goBack();
