@@ -26,6 +26,11 @@ describe('logging a session', () => {
     expect(await player.all(SESSIONS_PATH)).toEqual([session]);
   });
 
+  test("accepts today's date in the easternmost time zone", async () => {
+    const date = DateTime.local({ zone: 'Pacific/Kiritimati' }).toISODate();
+    expect((await createPlayerWithSession({ date })).session.date).toBe(date);
+  });
+
   test('accepts numbers as typed in a form', async () => {
     const { session } = await createPlayerWithSession({ minutes: ' 45 ', attempts: '' });
     expect(session).toMatchObject({ minutes: 45, attempts: null });
@@ -36,6 +41,7 @@ describe('logging a session', () => {
     ['minutes', 601],
     ['minutes', 1.5],
     ['date', '2026-02-30'],
+    ['date', DateTime.utc().plus({ days: 3 }).toISODate()],
     ['date', '2026-03-04T23:30:00Z'],
     ['potted', -1],
   ])('rejects %s = %s with a field error', async (field, value) => {

@@ -1,3 +1,4 @@
+import { DateTime } from 'luxon';
 import { CalendarDate, Id, OneOf, Prose, Whole } from '../rules/fields.js';
 import { GAME_TYPES, PageQuery, type CreationDto, type GameType } from './common.js';
 
@@ -10,6 +11,17 @@ export const PRACTICE_LIMITS = {
 export const pottedFault = (potted: number | null, { attempts }: { attempts?: unknown }): string | false =>
   typeof attempts === 'number' && (potted ?? 0) > attempts && 'Potted cannot be more than attempts';
 
+/** The server does not know the phone's time zone, so a date is in the future only if no zone has reached it. */
+const EASTERNMOST_ZONE = 'UTC+14';
+
+const PracticeDate = (optional: boolean) =>
+  CalendarDate({
+    optional,
+    also: (date) =>
+      DateTime.fromISO(date, { zone: EASTERNMOST_ZONE }).toMillis() > Date.now() &&
+      'Choose today or an earlier date',
+  });
+
 class OptionalPracticeDto {
   @Prose(PRACTICE_LIMITS.drillNote, { optional: true }) drillNote?: string;
   @Whole(PRACTICE_LIMITS.shots, { nullable: true }) attempts?: number | null;
@@ -18,13 +30,13 @@ class OptionalPracticeDto {
 
 export class LogPracticeDto extends OptionalPracticeDto implements CreationDto {
   @Id({ optional: true }) clientId?: string;
-  @CalendarDate() date!: string;
+  @PracticeDate(false) date!: string;
   @OneOf(GAME_TYPES) gameType!: GameType;
   @Whole(PRACTICE_LIMITS.minutes) minutes!: number;
 }
 
 export class EditPracticeDto extends OptionalPracticeDto {
-  @CalendarDate({ optional: true }) date?: string;
+  @PracticeDate(true) date?: string;
   @OneOf(GAME_TYPES, { optional: true }) gameType?: GameType;
   @Whole(PRACTICE_LIMITS.minutes, { optional: true }) minutes?: number;
 }
