@@ -25,6 +25,15 @@ describe('the grid', () => {
     );
   });
 
+  test('all homes in one 200 m cell share a 5 km cell, so knowing both cells reveals no smaller area', () => {
+    fc.assert(
+      fc.property(anywhere, (home) => {
+        expect(areaCentre(home, false)).toEqual(areaCentre(areaCentre(home, true), false));
+      }),
+      { seed: 1, numRuns: 2000 },
+    );
+  });
+
   test.each([
     [2301, 3],
     [3000, 3],

@@ -12,14 +12,23 @@ function middleOfPart(value: number, span: number, parts: number): number {
   return ((part + 0.5) / parts - 0.5) * span;
 }
 
+function getCellCentre(point: GeoPoint, cellMetres: number): GeoPoint {
+  const cellDegrees = cellMetres / METRES_PER_DEGREE;
+  const lat = middleOfPart(point.lat, 180, Math.ceil(180 / cellDegrees));
+  return {
+    lat,
+    lon: middleOfPart(point.lon, 360, Math.ceil((360 * Math.cos(toRadians(lat))) / cellDegrees)),
+  };
+}
+
 /**
  * The centre of the fixed grid cell that holds a home. Rounding a true distance is not enough: whoever moves their own
  * origin until "1 km" turns to "2 km" would find the home itself. Measured to this centre, they find only the cell.
  */
 export function areaCentre(home: GeoPoint, discoverable: boolean): GeoPoint {
-  const cellDegrees = (discoverable ? CELL_M : HIDDEN_CELL_M) / METRES_PER_DEGREE;
-  const lat = middleOfPart(home.lat, 180, Math.ceil(180 / cellDegrees));
-  return { lat, lon: middleOfPart(home.lon, 360, Math.ceil((360 * Math.cos(toRadians(lat))) / cellDegrees)) };
+  const centre = getCellCentre(home, CELL_M);
+  // Computed from `home`, a 5 km cell whose edge crosses the 200 m cell would reveal which side of it `home` is on.
+  return discoverable ? centre : getCellCentre(centre, HIDDEN_CELL_M);
 }
 
 /** The only distance that anyone is told about a player, their post or their listing. */
