@@ -3,6 +3,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { ConnectionsData } from '../dist/connections/connections.data.js';
 import { AccountDeletion } from '../dist/own-data/account-deletion.service.js';
 import { AccountPurge } from '../dist/own-data/account-purge.sweep.js';
+import { talk } from './support/chat.js';
 import { idsOf, newAddress, newTown, serverForFile } from './support/index.js';
 import { backdateDeletion } from './support/own-data.js';
 
@@ -130,6 +131,15 @@ describe('"Keep my account"', () => {
     await user.delete('/users/me');
     const signInReply = await signIn(user);
     await server.signedIn((await keepAccount(signInReply)).body).delete('/users/me');
+    expect((await keepAccount(signInReply)).body.code).toBe('cannot_keep');
+  });
+
+  test('rejects a keepToken issued before a password reset', async () => {
+    const user = await server.player();
+    await user.delete('/users/me');
+    const signInReply = await signIn(user);
+    const reset = { token: await requestSignInToken(user), newPassword: 'a new password' };
+    await server.anonymous.call('POST', '/auth/email-link/verify', reset);
     expect((await keepAccount(signInReply)).body.code).toBe('cannot_keep');
   });
 
@@ -333,5 +343,32 @@ describe('the /delete-account page', () => {
     ]);
     expect((await submitForm(link)).html).toContain('This link has expired');
     expect(await getAccountRow(user)).toMatchObject({ status: 'active' });
+  });
+});
+
+describe('eraseMessages', () => {
+  async function sendUnreadMessage() {
+    const [sender, recipient] = await server.players(2);
+    const chat = await talk(sender, recipient);
+    await chat.say('Good game');
+    chat.socket.close();
+    return { sender, recipient, conversationId: chat.id };
+  }
+
+  test('removes the erased messages from the unread count', async () => {
+    const { sender, recipient } = await sendUnreadMessage();
+    await sender.delete('/users/me', { eraseMessages: true });
+    expect(await recipient.get('/conversations/unread')).toEqual({ count: 0 });
+  });
+
+  test("in a second deletion request invalidates the recipient's cached thread", async () => {
+    const { sender, recipient, conversationId } = await sendUnreadMessage();
+    await sender.delete('/users/me');
+    await server.anonymous.post('/delete-account', { email: sender.email });
+    const { link } = await server.mailbox.take(sender.email, /Confirm deleting/);
+    const { checkedAt } = await recipient.get('/conversations/deletions');
+    await server.anonymous.post(link, { eraseMessages: true });
+    const { conversationIds } = await recipient.get('/conversations/deletions', { since: checkedAt });
+    expect(conversationIds).toEqual([conversationId]);
   });
 });

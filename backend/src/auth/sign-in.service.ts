@@ -1,6 +1,5 @@
 import {
   appLink,
-  PURGE_AFTER_DAYS,
   type EmailLinkDto,
   type KeepAccountDto,
   type PasswordSignInDto,
@@ -9,13 +8,14 @@ import {
 } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
-import { DateTime } from 'luxon';
 import { AccountsService } from '../accounts/accounts.service.js';
 import type { Caller } from '../accounts/caller.js';
 import { Account } from '../accounts/entities/account.entity.js';
+import { getPurgeTime } from '../accounts/purge-time.js';
 import { SessionsService } from '../accounts/sessions.service.js';
 import { Db } from '../common/db.service.js';
 import { invalid, Refusal, refuseField } from '../common/refusal.js';
+import { Secrets } from '../common/secrets.service.js';
 import { Settings } from '../config/settings.js';
 import { MailService, type Letter } from '../mail/mail.service.js';
 import { EmailCodes } from './email-codes.service.js';
@@ -29,16 +29,13 @@ const wrongPassword = () =>
 const cannotKeep = () =>
   new Refusal(403, 'cannot_keep', 'This offer to keep the account has run out. Sign in again.');
 
-/** Ties an offer to keep an account to one deletion, and voids it if the address's owner then turns up. */
-const keepStamp = (account: Account) =>
-  `${account.deletionRequestedAt?.getTime()}:${account.emailProvenAt?.getTime()}`;
-
 @Injectable()
 export class SignInService {
   constructor(
     private readonly db: Db,
     private readonly jwt: JwtService,
     private readonly settings: Settings,
+    private readonly secrets: Secrets,
     private readonly accounts: AccountsService,
     private readonly sessions: SessionsService,
     private readonly codes: EmailCodes,
@@ -93,7 +90,7 @@ export class SignInService {
     if (!offer) throw cannotKeep();
     return this.admit(deviceName, async () => {
       const account = await this.accounts.lock({ id: offer.sub }, cannotKeep);
-      if (!account.statusIfKept || keepStamp(account) !== offer.stamp) throw cannotKeep();
+      if (!account.statusIfKept || this.getKeepStamp(account) !== offer.stamp) throw cannotKeep();
       const kept = {
         status: account.statusIfKept,
         statusIfKept: null,
@@ -125,11 +122,19 @@ export class SignInService {
 
   private offerToKeep(account: Account, requestedAt: Date): Refusal {
     return new Refusal(403, 'account_deleting', 'This account is being deleted', {
-      purgeAt: DateTime.fromJSDate(requestedAt).plus({ days: PURGE_AFTER_DAYS }).toJSDate(),
+      purgeAt: getPurgeTime(requestedAt),
       keepToken:
         account.statusIfKept &&
-        this.jwt.sign({ stamp: keepStamp(account) }, { subject: account.id, audience, expiresIn: '15m' }),
+        this.jwt.sign(
+          { stamp: this.getKeepStamp(account) },
+          { subject: account.id, audience, expiresIn: '15m' },
+        ),
     });
+  }
+
+  /** Binds a `keepToken` to one deletion request, and invalidates it when the address is proven or the password changes. */
+  private getKeepStamp({ deletionRequestedAt, emailProvenAt, passwordHash }: Account): string {
+    return this.secrets.digest(audience, JSON.stringify([deletionRequestedAt, emailProvenAt, passwordHash]));
   }
 
   private async spend({ token, email, code }: VerifyEmailDto): Promise<string> {

@@ -33,6 +33,9 @@ export class ChatData extends PersonalData {
 
   /** Their photos, and their text if they asked, leave the other members' phones now. */
   override async onLeaving(userId: string): Promise<void> {
+    await this.db.rows(sql`
+      UPDATE messages SET unread_by = NULL
+      WHERE sender_id = ${userId} AND unread_by IS NOT NULL AND ${erasesMessages('sender_id')}`);
     const begun = await this.db.rows<{ id: string }>(
       sql`SELECT id FROM ${conversationsOf(userId)} c WHERE last_message_at IS NOT NULL`,
     );

@@ -2,13 +2,13 @@ import type { AccountDeletionReply } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
 import { AccountsService } from '../accounts/accounts.service.js';
 import { Account } from '../accounts/entities/account.entity.js';
+import { getPurgeTime } from '../accounts/purge-time.js';
 import { SessionsService } from '../accounts/sessions.service.js';
 import { EmailCodes } from '../auth/email-codes.service.js';
 import { Contributions } from '../common/contributions/contributions.service.js';
 import { PersonalData } from '../common/contributions/personal-data.js';
 import { Db } from '../common/db.service.js';
 import { MailService } from '../mail/mail.service.js';
-import { getPurgeTime } from './account-purge.sweep.js';
 import { buildDeletionEmail } from './deletion-emails.js';
 
 interface Request {
@@ -47,7 +47,8 @@ export class AccountDeletion {
         deletionRequestedAt,
         eraseMessages: eraseMessages || account.eraseMessages,
       });
-      if (isFirstRequest) await this.leave(account);
+      // A repeated request can add `eraseMessages`, so it runs the hooks again.
+      await this.leave(account);
 
       const reply = { purgeAt: getPurgeTime(deletionRequestedAt), canBeKept: statusIfKept !== null };
       if (isFirstRequest || statusIfKept !== account.statusIfKept)

@@ -1,7 +1,7 @@
-import { PURGE_AFTER_DAYS } from '@cuetown/contract';
 import { Injectable, Logger } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Account } from '../accounts/entities/account.entity.js';
+import { GRACE_PERIOD_HOURS } from '../accounts/purge-time.js';
 import { Contributions } from '../common/contributions/contributions.service.js';
 import { PersonalData } from '../common/contributions/personal-data.js';
 import { Sweep } from '../common/contributions/sweep.js';
@@ -10,12 +10,7 @@ import { inBatches } from '../common/deletion.js';
 
 /** Bounds one run, so that a backlog does not delay the other sweeps. */
 const MAX_ACCOUNTS_PER_RUN = 100;
-const GRACE_PERIOD_HOURS = PURGE_AFTER_DAYS * 24;
-
 const IS_DUE = sql`status = 'deleting' AND deletion_requested_at <= now() - make_interval(hours => ${GRACE_PERIOD_HOURS})`;
-
-export const getPurgeTime = (requestedAt: Date): string =>
-  new Date(requestedAt.getTime() + GRACE_PERIOD_HOURS * 3_600_000).toISOString();
 
 /** Erases accounts whose grace period has ended. The `accounts` row is deleted last, so an interrupted purge resumes. */
 @Injectable()

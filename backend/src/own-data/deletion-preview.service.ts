@@ -1,10 +1,10 @@
 import type { DeletionPreview, HostedEvent } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { getPurgeTime } from '../accounts/purge-time.js';
 import { Db } from '../common/db.service.js';
 import { UPCOMING } from '../events/events.sql.js';
 import { Succession } from '../teams/succession.service.js';
-import { getPurgeTime } from './account-purge.sweep.js';
 
 const MAX_LISTED_EVENTS = 5;
 

@@ -6,7 +6,7 @@ export abstract class PersonalData {
   /** Readable JSON by file name (without `.json`), holding nobody else's private data. */
   abstract export(userId: string): Promise<Record<string, unknown>>;
 
-  /** What cannot wait for the purge. It runs in the transaction that marks the account as being deleted. */
+  /** What cannot wait for the purge. It runs in the transaction of each deletion request, so it must be idempotent. */
   onLeaving?(userId: string): Promise<void>;
 
   /**
