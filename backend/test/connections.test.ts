@@ -104,3 +104,11 @@ describe('notices', () => {
     expect(await kindsOfNotices(ben)).toEqual([]);
   });
 });
+
+test('blocking back does not reveal a name chosen after the first block', async () => {
+  const blocker = await server.player({ displayName: 'Old Name' });
+  const blocked = await server.player();
+  await blocker.post('/blocks', { userId: blocked.id });
+  await blocker.patch('/users/me', { displayName: 'New Name' });
+  expect(await blocked.post('/blocks', { userId: blocker.id })).toMatchObject({ displayName: 'Old Name' });
+});

@@ -5,8 +5,10 @@ import { strFromU8, unzipSync } from 'fflate';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { MediaFiles } from '../dist/media/media-files.service.js';
 import { Archives } from '../dist/own-data/archive.service.js';
+import { hostedEvent } from './support/events.js';
 import { serverForFile } from './support/index.js';
 import { createFullAccount } from './support/own-data.js';
+import { addTeam } from './support/teams.js';
 import { geotaggedVideo } from './support/video.js';
 
 const server = serverForFile();
@@ -154,4 +156,32 @@ test('streaming stops when the client disconnects in the middle of a file', asyn
   });
   await archives.write(await archives.gather(user.id), client);
   expect(receivedBytes).toBeLessThan(video.length);
+});
+
+describe('the visibility rule applies to the archive', () => {
+  const getArchiveText = async (user) => JSON.stringify((await downloadArchive(user)).json);
+
+  test('a removed and blocked participant cannot read the event', async () => {
+    const { host, players, event, path } = await hostedEvent(server, 1);
+    const [participant] = players;
+    await participant.post(`${path}/join`);
+    await host.delete(`${path}/participants/${participant.id}`);
+    await host.post('/blocks', { userId: participant.id });
+    expect(await getArchiveText(participant)).not.toContain(event.title);
+  });
+
+  test('a removed and blocked member cannot read the team', async () => {
+    const [captain, member] = await server.players(2);
+    const team = await addTeam(captain, [member]);
+    await captain.delete(`${team.path}/members/${member.id}`);
+    await captain.post('/blocks', { userId: member.id });
+    expect(await getArchiveText(member)).not.toContain(team.name);
+  });
+
+  test('a blocked account that is being deleted is not named', async () => {
+    const [blocker, blocked] = await server.players(2);
+    await blocker.post('/blocks', { userId: blocked.id });
+    await blocked.delete('/users/me');
+    expect((await downloadArchive(blocker)).json['blocked-players.json']).toEqual([]);
+  });
 });

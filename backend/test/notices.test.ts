@@ -1,12 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { NOTICE_GROUP_OF, NOTICE_GROUPS } from '@cuetown/contract';
 import { describe, expect, test } from 'vitest';
-import { eveningAt, hostedEvent, lasting } from './support/events.js';
+import { eveningAt, hostedEvent, lasting, noticeKindsOf } from './support/events.js';
 import { serverForFile } from './support/index.js';
+import { findTablesContaining, waitForMailQueue } from './support/own-data.js';
+import { addTeam } from './support/teams.js';
 
 const server = serverForFile();
-
-const createTeam = (captain) => captain.post('/teams', { name: `Team ${randomUUID().slice(0, 8)}` });
 
 async function joinNewEvent(player) {
   const fixture = await hostedEvent(server, 0);
@@ -53,17 +52,17 @@ const TRIGGERS = {
     return event.id;
   },
   async teamRequested(recipient, actor) {
-    const team = await createTeam(recipient);
+    const team = await addTeam(recipient);
     await actor.post(`/teams/${team.id}/requests`);
     return team.id;
   },
   async teamInvited(recipient, actor) {
-    const team = await createTeam(actor);
+    const team = await addTeam(actor);
     await actor.post(`/teams/${team.id}/invitations`, { userId: recipient.id });
     return team.id;
   },
   async teamApproved(recipient, actor) {
-    const team = await createTeam(actor);
+    const team = await addTeam(actor);
     await recipient.post(`/teams/${team.id}/requests`);
     await actor.post(`/teams/${team.id}/requests/${recipient.id}/approve`);
     return team.id;
@@ -86,5 +85,85 @@ describe.each(Object.entries(NOTICE_GROUP_OF))('%s', (kind, group) => {
     const recipient = await server.player({ mutedNotices: [group] });
     await TRIGGERS[kind](recipient, await server.player());
     expect(await recipient.all('/notices')).toEqual([]);
+  });
+});
+
+describe('a notice about an event', () => {
+  async function createChangeNotice() {
+    const recipient = await server.player();
+    const fixture = await joinNewEvent(recipient);
+    await fixture.host.patch(fixture.path, lasting(eveningAt(fixture.venue, 5)));
+    return { recipient, ...fixture };
+  }
+
+  test('shows the new title after a rename', async () => {
+    const { recipient, host, path } = await createChangeNotice();
+    await host.patch(path, { title: 'Friday open' });
+    expect(await recipient.all('/notices')).toMatchObject([{ title: 'Friday open' }]);
+  });
+
+  test('is hidden by a block with the organiser', async () => {
+    const { recipient, host } = await createChangeNotice();
+    await host.post('/blocks', { userId: recipient.id });
+    expect(await recipient.all('/notices')).toEqual([]);
+    expect(await recipient.get('/notices/unread')).toEqual({ count: 0 });
+  });
+
+  test("is hidden with the organiser's account, unless it is the cancellation", async () => {
+    const { recipient, host } = await createChangeNotice();
+    await host.delete('/users/me');
+    expect(await noticeKindsOf(recipient)).toEqual(['eventCancelled']);
+  });
+
+  test('is deleted with an already cancelled event, unless it is the cancellation', async () => {
+    const { recipient, host, path } = await createChangeNotice();
+    await host.post(`${path}/cancel`);
+    await host.delete(path);
+    expect(await noticeKindsOf(recipient)).toEqual(['eventCancelled']);
+  });
+
+  test('still has its title just after the event is deleted', async () => {
+    const { recipient, host, event, path } = await createChangeNotice();
+    await host.delete(path);
+    await server.sweep();
+    expect(await recipient.all('/notices')).toMatchObject([{ kind: 'eventCancelled', title: event.title }]);
+  });
+
+  test('loses its title within an hour of the deletion', async () => {
+    const { recipient, host, path } = await createChangeNotice();
+    await host.patch(path, { title: 'secret123' });
+    await host.delete(path);
+    await waitForMailQueue(server);
+    await server.sql(`UPDATE events SET deleted_at = deleted_at - interval '1 hour'`);
+    await server.sql(`UPDATE notices SET subject_deleted_at = subject_deleted_at - interval '1 hour'`);
+    await server.sweep();
+    expect(await recipient.all('/notices')).toMatchObject([{ kind: 'eventCancelled', title: null }]);
+    expect(await findTablesContaining(server, 'secret123')).toEqual([]);
+  });
+});
+
+describe('a notice about a team', () => {
+  test('shows the new name after a rename', async () => {
+    const [captain, member] = await server.players(2);
+    const team = await addTeam(captain, [member]);
+    await captain.patch(team.path, { name: 'Renamed Rackers' });
+    expect(await member.all('/notices')).toMatchObject([{ title: 'Renamed Rackers' }]);
+  });
+
+  test('of captaincy is deleted when its recipient leaves the team', async () => {
+    const [founder, member] = await server.players(2);
+    const team = await addTeam(founder, [member]);
+    await founder.put(`${team.path}/captain`, { userId: member.id });
+    await member.put(`${team.path}/captain`, { userId: founder.id });
+    await member.post(`${team.path}/leave`);
+    expect(await member.all('/notices')).toEqual([]);
+  });
+
+  test('of a request is deleted when its recipient transfers captaincy', async () => {
+    const [founder, member, applicant] = await server.players(3);
+    const team = await addTeam(founder, [member]);
+    await applicant.post(`${team.path}/requests`);
+    await founder.put(`${team.path}/captain`, { userId: member.id });
+    expect(await founder.all('/notices')).toEqual([]);
   });
 });

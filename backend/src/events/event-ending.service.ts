@@ -23,6 +23,9 @@ export class EventEnding extends BusinessContent {
   /** Cancelling again tells nobody twice. */
   cancel(organiserId: string, id: string, { scope }: CancelEventDto): Promise<EventDetail> {
     return this.db.transaction(async () => {
+      // One statement locks the series in id order. Locking `id` before the later dates could deadlock.
+      if (scope === 'fromThisDate')
+        await this.events.lockWhere(sql`e.series_id = (SELECT series_id FROM events WHERE id = ${id})`);
       const event = await this.events.holdOwn(organiserId, id);
       if (event.status !== 'cancelled') assertScheduled(event);
       const later = sql`e.series_id = ${event.seriesId} AND e.starts_at > ${event.startsAt}`;
@@ -55,10 +58,8 @@ export class EventEnding extends BusinessContent {
   /** Hides the matching events for the sweep to erase. Of their notices only a cancellation stays. Runs in a transaction. */
   async deleteWhere(which: Sql, by: ChangedBy): Promise<void> {
     const ids = await this.events.lockWhere(sql`${which} AND e.deleted_at IS NULL`);
-    const deleted = await this.db.rows<Pick<EventDetail, 'id' | 'status'>>(
-      sql`UPDATE events SET deleted_at = now() WHERE id = ANY(${ids}) RETURNING id, status`,
-    );
-    await this.notices.withdraw(deleted.filter(({ status }) => status !== 'cancelled').map(({ id }) => id));
+    await this.db.rows(sql`UPDATE events SET deleted_at = now() WHERE id = ANY(${ids})`);
     await this.cancelWhere(sql`e.id = ANY(${ids})`, by);
+    await this.notices.withdrawExceptKind(ids, 'eventCancelled');
   }
 }

@@ -10,6 +10,7 @@ import { BusinessesService } from '../businesses/businesses.service.js';
 import { Db } from '../common/db.service.js';
 import { notFound, refuseField } from '../common/refusal.js';
 import { Secrets } from '../common/secrets.service.js';
+import { NoticesService } from '../notifications/notices.service.js';
 import { Visibility } from '../users/visibility.service.js';
 import { VenueEntity } from '../venues/entities/venue.entity.js';
 import { holdLinkedVenue } from '../venues/linked-venue.js';
@@ -40,6 +41,7 @@ export class EventPlanning {
     private readonly db: Db,
     private readonly secrets: Secrets,
     private readonly visibility: Visibility,
+    private readonly notices: NoticesService,
     private readonly businesses: BusinessesService,
     private readonly events: EventsService,
     private readonly seats: SeatsService,
@@ -84,6 +86,7 @@ export class EventPlanning {
       assertFits(before, times, changes.capacity);
       const venue = newVenue || { ...before.venue, ...before.venue.point };
       await this.db.orm.update(EventEntity, id, { ...changes, ...placed(times, venue) });
+      if (changes.title) await this.notices.renameSubject(id, changes.title);
       await this.seats.fill([id]);
 
       const after = await this.events.read(organiserId, id);

@@ -5,7 +5,7 @@ import { Db } from '../common/db.service.js';
 import { NoticesService } from '../notifications/notices.service.js';
 import { EventEnding } from './event-ending.service.js';
 import { EventsService } from './events.service.js';
-import { attendedBy } from './events.sql.js';
+import { attendedBy, CURRENT_STATUS, shownTo } from './events.sql.js';
 import { SeatsService } from './seats.service.js';
 
 @Injectable()
@@ -24,7 +24,7 @@ export class EventsData extends PersonalData {
 
   async export(userId: string) {
     const basics = sql`e.title, e.game_type AS "gameType", e.starts_at AS "startsAt", e.ends_at AS "endsAt",
-      (SELECT name FROM venues WHERE id = e.venue_id) AS venue, e.status`;
+      (SELECT name FROM venues WHERE id = e.venue_id) AS venue, ${CURRENT_STATUS} AS status`;
     return {
       events: await this.db.rows(sql`
         SELECT ${basics}, (SELECT name FROM businesses WHERE id = e.business_id) AS business, e.capacity,
@@ -33,7 +33,7 @@ export class EventsData extends PersonalData {
       'joined-events': await this.db.rows(sql`
         SELECT ${basics}, p.attendance, p.joined_at AS "joinedAt"
         FROM event_participants p JOIN events e ON e.id = p.event_id
-        WHERE p.user_id = ${userId} AND e.deleted_at IS NULL ORDER BY e.starts_at`),
+        WHERE p.user_id = ${userId} AND ${shownTo(userId)} ORDER BY e.starts_at`),
     };
   }
 

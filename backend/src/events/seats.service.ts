@@ -94,6 +94,8 @@ export class SeatsService extends BlockEffect {
   }
 
   async onBlock(userId: string, otherId: string): Promise<void> {
+    // One statement locks both users' events in id order. Locking them one direction at a time could deadlock.
+    await this.events.lockWhere(sql`e.organizer_user_id IN (${userId}, ${otherId}) AND e.ends_at > now()`);
     await this.release(userId, sql`e.organizer_user_id = ${otherId} AND e.ends_at > now()`);
   }
 

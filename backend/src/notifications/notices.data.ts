@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { PersonalData } from '../common/contributions/personal-data.js';
 import { Db } from '../common/db.service.js';
+import { selectVisibleNotices } from './notices.sql.js';
 
 @Injectable()
 export class NoticesData extends PersonalData {
@@ -14,7 +15,7 @@ export class NoticesData extends PersonalData {
   async export(userId: string) {
     return {
       notices: await this.db.rows(sql`
-        SELECT kind, title, read, created_at AS "createdAt" FROM notices WHERE user_id = ${userId} ORDER BY created_at`),
+        SELECT kind, title, read, created_at AS "createdAt" FROM ${selectVisibleNotices(userId)} ORDER BY created_at`),
     };
   }
 

@@ -7,14 +7,14 @@ import {
   type UnreadCount,
 } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
-import sql, { type Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { Db } from '../common/db.service.js';
 import { Paging } from '../common/paging.service.js';
 import { MailService, type Letter } from '../mail/mail.service.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 import { PlayerMapper, playerOf, type PlayerRow } from '../users/player.mapper.js';
-import { visibleTo } from '../users/visibility.js';
 import { NoticeEntity } from './entities/notice.entity.js';
+import { selectVisibleNotices } from './notices.sql.js';
 
 export interface News {
   kind: NoticeKind;
@@ -32,9 +32,6 @@ type NoticeRow = Omit<NoticeEntity, 'actorId' | 'causeId'> & { actor: PlayerRow 
 const COLUMNS = sql`
   n.id, n.user_id AS "userId", n.kind, n.subject_id AS "subjectId", n.title, n.read, n.created_at AS "createdAt",
   ${playerOf('n.actor_id')} AS actor`;
-
-const shownTo = (viewerId: string): Sql =>
-  sql`notices n WHERE n.user_id = ${viewerId} AND ${visibleTo(viewerId, 'n.actor_id')}`;
 
 @Injectable()
 export class NoticesService {
@@ -65,8 +62,24 @@ export class NoticesService {
     await this.db.rows(sql`DELETE FROM notices WHERE subject_id = ANY(${ids}) OR cause_id = ANY(${ids})`);
   }
 
+  /** Removes the notices about deleted subjects, except those of `keptKind`, which later lose only their title. */
+  async withdrawExceptKind(subjectIds: string[], keptKind: NoticeKind): Promise<void> {
+    await this.db.rows(
+      sql`DELETE FROM notices WHERE subject_id = ANY(${subjectIds}) AND kind <> ${keptKind}`,
+    );
+    await this.db.rows(
+      sql`UPDATE notices SET subject_deleted_at = now() WHERE subject_id = ANY(${subjectIds})`,
+    );
+  }
+
+  async renameSubject(subjectId: string, title: string): Promise<void> {
+    await this.db.rows(
+      sql`UPDATE notices SET title = ${title} WHERE subject_id = ${subjectId} AND title <> ${title}`,
+    );
+  }
+
   list(viewerId: string, query: PageQuery): Promise<Page<Notice>> {
-    const rows = sql`SELECT ${COLUMNS} FROM ${shownTo(viewerId)}`;
+    const rows = sql`SELECT ${COLUMNS} FROM ${selectVisibleNotices(viewerId)}`;
     return this.paging.newestFirst({
       list: 'notices',
       query,
@@ -76,7 +89,7 @@ export class NoticesService {
   }
 
   async countUnread(viewerId: string): Promise<UnreadCount> {
-    return { count: await this.db.count(sql`SELECT FROM ${shownTo(viewerId)} AND NOT n.read`) };
+    return { count: await this.db.count(sql`SELECT FROM ${selectVisibleNotices(viewerId)} AND NOT n.read`) };
   }
 
   async markRead(viewerId: string): Promise<void> {

@@ -5,11 +5,12 @@ import { UsersModule } from '../users/users.module.js';
 import { NoticesController } from './notices.controller.js';
 import { NoticesData } from './notices.data.js';
 import { NoticesService } from './notices.service.js';
+import { NoticesSweep } from './notices.sweep.js';
 
 @Module({
   imports: [MailModule, RealtimeModule, UsersModule],
   controllers: [NoticesController],
-  providers: [NoticesData, NoticesService],
+  providers: [NoticesData, NoticesService, NoticesSweep],
   exports: [NoticesService],
 })
 export class NotificationsModule {}

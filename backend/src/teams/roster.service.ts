@@ -82,7 +82,16 @@ export class Roster {
     await this.strikeWhere(
       sql`team_id = ${id} AND status <> 'removed' AND NOT ${notBlockedWith(captainId, 'user_id')}`,
     );
-    await this.notices.send([captainId], { kind: 'teamCaptaincy', subjectId: id, title: name });
+    // The notices of open requests went to the previous captain, who can no longer answer them.
+    const requests = await this.db.orm.findBy(TeamMemberEntity, { teamId: id, status: 'requested' });
+    await this.notices.withdraw(requests.map((request) => request.id));
+    const entry = await this.db.orm.findOneByOrFail(TeamMemberEntity, { teamId: id, userId: captainId });
+    await this.notices.send([captainId], {
+      kind: 'teamCaptaincy',
+      subjectId: id,
+      causeId: entry.id,
+      title: name,
+    });
   }
 
   /** Someone whose account is being deleted keeps their place only until it is needed. */

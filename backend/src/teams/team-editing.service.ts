@@ -46,6 +46,7 @@ export class TeamEditing extends VenueUser {
       await holdLinkedVenue(this.db, 'homeVenueId', changes.homeVenueId);
       const nameKey = foldText(changes.name ?? team.name);
       await this.db.orm.update(TeamEntity, id, { ...changes, nameKey }).catch(ifTaken(nameTaken));
+      if (changes.name) await this.notices.renameSubject(id, changes.name);
       return this.teams.read(captainId, id);
     });
   }

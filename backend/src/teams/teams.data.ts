@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { PersonalData } from '../common/contributions/personal-data.js';
 import { Db } from '../common/db.service.js';
+import { notBlockedWith } from '../users/visibility.js';
 import { Succession } from './succession.service.js';
 
 @Injectable()
@@ -21,7 +22,7 @@ export class TeamsData extends PersonalData {
         SELECT t.name, t.game_types AS "gameTypes", t.description, v.name AS "homeVenue",
           t.captain_id = m.user_id AS "isCaptain", m.status, m.since
         FROM team_members m JOIN teams t ON t.id = m.team_id LEFT JOIN venues v ON v.id = t.home_venue_id
-        WHERE m.user_id = ${userId} ORDER BY m.since`),
+        WHERE m.user_id = ${userId} AND ${notBlockedWith(userId, 't.captain_id')} ORDER BY m.since`),
     };
   }
 

@@ -49,7 +49,18 @@ export class BlocksService {
       const visible = await this.visibility.hold(blockerId, blockedId);
       const blocked = await this.db.orm.findOneBy(User, { id: blockedId, status: Not('deleting') });
       if (!blocked) throw notFound('player');
-      await this.db.insertOnce(BlockEntity, { blockerId, blockedId, blockedName: blocked.displayName });
+      const blocker = await this.db.orm.findOneByOrFail(User, { id: blockerId });
+      // An opposite block already hides both current names, so the names that it stored are reused.
+      const opposite = await this.db.orm.findOneBy(BlockEntity, {
+        blockerId: blockedId,
+        blockedId: blockerId,
+      });
+      await this.db.insertOnce(BlockEntity, {
+        blockerId,
+        blockedId,
+        blockerName: opposite?.blockedName ?? blocker.displayName,
+        blockedName: opposite?.blockerName ?? blocked.displayName,
+      });
       for (const effect of visible ? this.contributions.of(BlockEffect) : []) {
         await effect.onBlock(blockerId, blockedId);
         await effect.onBlock(blockedId, blockerId);

@@ -4,6 +4,7 @@ import { PersonalData } from '../common/contributions/personal-data.js';
 import { Db } from '../common/db.service.js';
 import { archivePath } from '../media/media.data.js';
 import type { User } from './entities/user.entity.js';
+import { notLeaving } from './visibility.js';
 
 @Injectable()
 export class UsersData extends PersonalData {
@@ -23,7 +24,7 @@ export class UsersData extends PersonalData {
       profile: profile ? { ...profile, photo: profile.photo && archivePath(profile.photo) } : null,
       'blocked-players': await this.db.rows(sql`
         SELECT blocked_name AS "displayName", created_at AS "blockedAt" FROM blocks
-        WHERE blocker_id = ${userId} ORDER BY created_at`),
+        WHERE blocker_id = ${userId} AND ${notLeaving('blocked_id')} ORDER BY created_at`),
     };
   }
 

@@ -35,7 +35,7 @@ const DOCUMENTS: Record<LegalDocumentName, { title: string; sections: Record<str
       Messages:
         'Messages are not end-to-end encrypted. A moderator sees a message, with the few before it, only when someone in the chat reports it.',
       'Deleting content':
-        'What you delete is hidden at once and erased within the hour. A chat about a listing keeps its title, and so does the notice that an event was cancelled. A venue that an event, team or business uses stays, without your name. If something was reported, moderators alone keep a copy until the report is closed, and for at most 30 days after you deleted it.',
+        'What you delete is hidden at once and erased within the hour. A chat about a listing keeps its title. A venue that an event, team or business uses stays, without your name. If something was reported, moderators alone keep a copy until the report is closed, and for at most 30 days after you deleted it.',
       'Deleting your account': `You can delete your account in the app, or without it on our "Delete an account" web page. It is hidden at once and erased after ${PURGE_AFTER_DAYS} days; until then you can sign in and keep it. Your chat partners keep your messages' text under "Deleted user", unless you choose to erase those too. Your past events and venues stay, without your name, and a team with other members gets a new captain.`,
       'Your rights':
         'In the app you can correct your profile, download all your data, and delete any of it. For anything else, write to us.',

@@ -23,7 +23,7 @@ export interface Notice {
   actor: PlayerSummary | null;
   /** The player, post, event or team that the notice opens, by its group. */
   subjectId: string;
-  /** The event's title or the team's name. */
+  /** The event's title or the team's name. An event's is `null` once the deleted event is erased. */
   title: string | null;
   read: boolean;
   createdAt: string;

@@ -11,4 +11,6 @@ export class BlockEntity extends Created {
   @Reference(() => User) blockedId!: string;
   /** As it was at the time: a later name is part of the profile that the block hides. */
   @Column('text') blockedName!: string;
+  /** Becomes the `blockedName` of a block in the opposite direction. */
+  @Column('text', { default: '' }) blockerName!: string;
 }

@@ -2,6 +2,7 @@ export const notices = {
   title: 'Notices',
   unread: 'New',
   someone: 'Someone',
+  deletedEvent: 'One of your events',
   emptyTitle: 'Nothing new',
   emptyText: 'Requests, invitations, comments and changes to your events will show here.',
   kinds: {
