@@ -7,6 +7,7 @@ import {
   type ThrottlerLimitDetail,
   type ThrottlerModuleOptions,
 } from '@nestjs/throttler';
+import type { Response } from 'express';
 import { Refusal } from '../common/refusal.js';
 import type { CallerRequest } from './caller.js';
 
@@ -47,9 +48,10 @@ export class RateLimitGuard extends ThrottlerGuard {
   }
 
   protected override throwThrottlingException(
-    _: ExecutionContext,
+    context: ExecutionContext,
     { limit, ttl, timeToBlockExpire }: ThrottlerLimitDetail,
   ): Promise<void> {
+    context.switchToHttp().getResponse<Response>().setHeader('Retry-After', timeToBlockExpire);
     const rule = `${limit} in ${spellMinutes(ttl / minutes(1))}`;
     const wait = spellMinutes(Math.ceil(timeToBlockExpire / 60));
     throw new Refusal(

@@ -92,7 +92,7 @@ export const ListOf = (item: FieldRule, { min = 0, max }: Range, options?: Refin
       fault(value, input) {
         if (!Array.isArray(value)) return 'Send a list';
         if (value.length < min) return options?.missing ?? `Choose at least ${min}`;
-        if (value.length > max) return `Choose at most ${max}`;
+        if (value.length > max) return `Choose at most ${spell(max)}`;
         return value.map((each) => item.fault(each, input)).find(Boolean);
       },
     },
