@@ -28,7 +28,7 @@ test.each(Object.keys(ROUTES))('%s gives no 5xx for bad input', async (routeName
   for (const { label, apply } of listMutations(apiDocs, routeName, request)) {
     let reply = await sendRequest(serverProcess.url, actor, routeName, apply(request));
     // An earlier mutation may have been valid and ended the session, or have used up the rate limit.
-    if (reply.status === 401 || reply.status === 429) {
+    if (reply.outcome === 'unauthorized' || reply.status === 429) {
       ({ actor, request } = await prepareValidRequest(server, ROUTES[routeName]));
       reply = await sendRequest(serverProcess.url, actor, routeName, apply(request));
     }

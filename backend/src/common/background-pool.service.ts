@@ -1,5 +1,6 @@
 import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { Pool } from 'pg';
+import { TCP_KEEPALIVE } from '../config/database.js';
 import { Settings } from '../config/settings.js';
 
 /** Connections for listeners and job locks, which are held too long to come from the pool that serves requests. */
@@ -10,6 +11,7 @@ export class BackgroundPool extends Pool implements OnApplicationShutdown {
       connectionString: settings.DATABASE_URL,
       max: 6,
       connectionTimeoutMillis: 10_000,
+      ...TCP_KEEPALIVE,
       application_name: 'cuetown',
     });
     const warn = (error: Error) =>

@@ -10,6 +10,9 @@ class SnakeCaseColumns extends DefaultNamingStrategy {
 
 const built = (pattern: string) => fileURLToPath(new URL(`../${pattern}`, import.meta.url));
 
+/** Detects an idle connection whose peer went away without closing it, as after a failover. */
+export const TCP_KEEPALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
+
 export function databaseOptions(url: string, poolSize?: number) {
   return {
     type: 'postgres',
@@ -18,7 +21,7 @@ export function databaseOptions(url: string, poolSize?: number) {
     applicationName: 'cuetown',
     connectTimeoutMS: 10_000,
     // Every query here is short, so compiling one costs more than running it.
-    extra: { options: '-c jit=off -c random_page_cost=1.1', idleTimeoutMillis: 300_000 },
+    extra: { options: '-c jit=off -c random_page_cost=1.1', idleTimeoutMillis: 300_000, ...TCP_KEEPALIVE },
     namingStrategy: new SnakeCaseColumns(),
     uuidExtension: 'pgcrypto',
     installExtensions: false,

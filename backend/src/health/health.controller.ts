@@ -1,6 +1,7 @@
 import { Controller, Get, HttpCode } from '@nestjs/common';
 import { ApiOperation, ApiTags } from '@nestjs/swagger';
 import { SkipThrottle } from '@nestjs/throttler';
+import { firstValueFrom, from, timeout } from 'rxjs';
 import sql from 'sql-template-tag';
 import { OpenTo } from '../accounts/access.guard.js';
 import { Db } from '../common/db.service.js';
@@ -8,8 +9,10 @@ import { Refusal } from '../common/refusal.js';
 import { MailService } from '../mail/mail.service.js';
 import { MediaFiles } from '../media/media-files.service.js';
 
-const stateOf = (check: Promise<unknown>) =>
-  check.then(
+const CHECK_TIMEOUT_MS = 5000;
+
+const getState = (check: Promise<unknown>) =>
+  firstValueFrom(from(check).pipe(timeout(CHECK_TIMEOUT_MS))).then(
     () => 'up',
     () => 'down',
   );
@@ -31,7 +34,7 @@ export class HealthController {
   })
   async check() {
     const [database, mail, media] = await Promise.all(
-      [this.db.rows(sql`SELECT`), this.mail.check(), this.files.check()].map(stateOf),
+      [this.db.rows(sql`SELECT`), this.mail.check(), this.files.check()].map(getState),
     );
     const parts = { database, mail, media };
     if (database === 'down')

@@ -4,6 +4,7 @@ import {
   type BeforeApplicationShutdown,
   type OnApplicationBootstrap,
 } from '@nestjs/common';
+import { Interval } from '@nestjs/schedule';
 import { Logger as WorkerLogger, run, type Runner } from 'graphile-worker';
 import { createTransport } from 'nodemailer';
 import sql from 'sql-template-tag';
@@ -25,12 +26,14 @@ export interface Letter {
 const TIMEOUT_MS = 8000;
 /** With the queue's growing pauses, the last try comes about three days after the first. */
 const TRIES = 20;
+const WORKER_CHECK_INTERVAL_MS = 2000;
 
 @Injectable()
 export class MailService extends Sweep implements OnApplicationBootstrap, BeforeApplicationShutdown {
   private readonly logger = new Logger(MailService.name);
   private readonly transport;
-  private worker?: Runner;
+  private worker?: Promise<Runner | undefined>;
+  private isShuttingDown = false;
 
   constructor(
     private readonly settings: Settings,
@@ -81,26 +84,51 @@ export class MailService extends Sweep implements OnApplicationBootstrap, Before
     await this.transport.verify();
   }
 
-  /** Drops the letters that were given up on, and the addresses in them. */
+  /** Unlocks the jobs of killed instances, which the queue does only after four hours, and deletes exhausted jobs. */
   async run(): Promise<void> {
+    await this.db.rows(sql`
+      SELECT graphile_worker.force_unlock_workers(
+        ARRAY(SELECT locked_by FROM graphile_worker.jobs WHERE locked_at < now() - interval '5 minutes'))`);
     await this.db.rows(sql`
       SELECT FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs WHERE attempts >= max_attempts))`);
   }
 
-  async onApplicationBootstrap(): Promise<void> {
-    this.worker = await run({
+  onApplicationBootstrap(): Promise<void> {
+    return this.ensureWorker();
+  }
+
+  /** Replaces a worker that stopped because a database outage kept it from recording a job's result. */
+  @Interval(WORKER_CHECK_INTERVAL_MS)
+  async ensureWorker(): Promise<void> {
+    if (this.isShuttingDown) return;
+    this.worker ??= this.startWorker().catch((error: Error) => {
+      this.logger.warn(`The mail worker could not start: ${error.message}`);
+      this.worker = undefined;
+      return undefined;
+    });
+    await this.worker;
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    this.isShuttingDown = true;
+    const runner = await this.worker;
+    await runner?.stop();
+  }
+
+  private async startWorker(): Promise<Runner> {
+    const runner = await run({
       pgPool: this.pool,
       concurrency: 3,
       noHandleSignals: true,
       parsedCronItems: [],
+      // Without batching, a failure to record a job's result is an unhandled rejection, which ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       logger: new WorkerLogger(() => (level: string, message) => {
         if (level === 'error') this.logger.warn(message);
       }),
       taskList: { mail: (letter) => this.send(letter as Letter) },
     });
-  }
-
-  async beforeApplicationShutdown(): Promise<void> {
-    await this.worker?.stop();
+    runner.events.once('stop', () => (this.worker = undefined));
+    return runner;
   }
 }

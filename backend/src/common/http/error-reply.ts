@@ -4,7 +4,8 @@ import { Refusal } from '../refusal.js';
 
 export const BODY_LIMIT_KB = 100;
 
-const DATABASE_AWAY = /^(08...|53...|55000|57P0.|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND)$/;
+const DATABASE_AWAY =
+  /^(08...|53...|55000|57P0.|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH)$/;
 const CONNECTION_LOST = /connection terminated|not queryable|trying to connect|already released/i;
 /** A row that the request relied on went away under it, or two requests crossed. */
 const OVERTAKEN = /^(23503|40001|40P01)$/;

@@ -1,5 +1,5 @@
 /*
- * A policy maps each role to its expected outcome: `ok`, or the `code` of the error reply.
+ * A policy maps each role to its expected `RouteReply.outcome`.
  * `blocked` is blocked by the owner; `deleting` sends the token that it had before its deletion request.
  */
 
@@ -40,10 +40,9 @@ export const PRIVATE_READ = {
 };
 export const PRIVATE_WRITE = { ...PRIVATE_READ, suspended: 'account_suspended' };
 
-export const MODERATOR_ONLY = {
-  ...Object.fromEntries(ROLES.map((role) => [role, 'unauthorized'])),
-  moderator: 'ok',
-} as AccessPolicy;
+export const allowOnlyModerator = (refusal: string) =>
+  Object.fromEntries(ROLES.map((role) => [role, role === 'moderator' ? 'ok' : refusal])) as AccessPolicy;
+export const MODERATOR_ONLY = allowOnlyModerator('unauthorized');
 
 /** Restoring deleted content, which only its author may do. */
 export const UNDO = {

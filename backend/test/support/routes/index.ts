@@ -4,10 +4,21 @@ import type { TestServer } from '../test-server.js';
 import { ACCOUNT_ROUTES } from './account-routes.js';
 import { COMMUNITY_ROUTES } from './community-routes.js';
 import type { RouteTable } from './route.js';
+import { Scenario } from './scenario.js';
 import { WEB_ROUTES } from './web-routes.js';
 
 /** Every route and socket event. The access, bad-input and limit tests all iterate over it. */
 export const ROUTES: RouteTable = { ...ACCOUNT_ROUTES, ...COMMUNITY_ROUTES, ...WEB_ROUTES };
+
+export const READ_ROUTE_NAMES = Object.keys(ROUTES).filter((name) => name.startsWith('GET '));
+
+/** A scenario in which every list has an item of the owner's. */
+export async function createPopulatedScenario(server: TestServer): Promise<Scenario> {
+  const scenario = await Scenario.create(server);
+  const fixtureNames = READ_ROUTE_NAMES.flatMap((name) => ROUTES[name].params ?? []);
+  for (const fixtureName of [...fixtureNames, 'commentId']) await scenario.get(fixtureName);
+  return scenario;
+}
 
 /** Omits Swagger UI's static files. */
 function listHttpRoutes({ app }: TestServer): string[] {

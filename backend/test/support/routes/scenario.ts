@@ -151,6 +151,14 @@ export class Scenario {
     return new Scenario(server, await playerWithPassword(server, profile));
   }
 
+  /** A scenario with a new owner, which reuses this one's other actors, except the one who is blocked. */
+  async replaceOwner(): Promise<Scenario> {
+    const scenario = await Scenario.create(this.server);
+    for (const role of ['noProfile', 'stranger', 'moderator', 'suspended', 'deleting'])
+      scenario.fixtures.set(role, await this.get(role));
+    return scenario;
+  }
+
   async get(fixtureName: string) {
     if (SINGLE_USE_FIXTURES.includes(fixtureName)) return FIXTURES[fixtureName](this);
     if (!this.fixtures.has(fixtureName)) this.fixtures.set(fixtureName, FIXTURES[fixtureName](this));

@@ -6,7 +6,7 @@ import type { RouteRequest } from './route.js';
 
 export interface RouteReply {
   status: number;
-  /** `ok`, or the `code` of the error reply. */
+  /** `ok`, the `code` of an error reply, or `status N` for an error page. */
   outcome: string;
   text: string;
 }
@@ -42,7 +42,7 @@ async function sendConsoleRequest(tab: ConsoleTab, method: string, path: string,
   const form = method === 'POST' ? encodeFields({ csrf: tab.csrf, ...body }) : undefined;
   const { status, location, setCookies, html } = await tab.call(method, path, form);
   // A sign-out also redirects to the sign-in page, but clears the cookie.
-  const isUnauthorized = status === 401 || (location === '/moderation/sign-in' && setCookies.length === 0);
+  const isUnauthorized = location === '/moderation/sign-in' && setCookies.length === 0;
   if (isUnauthorized) return { status, outcome: 'unauthorized', text: html };
   return { status, outcome: status < 400 ? 'ok' : `status ${status}`, text: html };
 }

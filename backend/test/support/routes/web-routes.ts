@@ -1,6 +1,6 @@
 import { PASSWORD } from '../console.js';
 import { venueAt } from '../venues.js';
-import { ANYONE, MODERATOR_ONLY } from './access-policies.js';
+import { allowOnlyModerator, ANYONE, MODERATOR_ONLY } from './access-policies.js';
 import type { RouteTable } from './route.js';
 import { VENUE_POINT } from './scenario.js';
 
@@ -29,7 +29,7 @@ export const WEB_ROUTES: RouteTable = {
 
   'GET /moderation/sign-in': { access: ANYONE },
   'POST /moderation/sign-in': {
-    access: MODERATOR_ONLY,
+    access: allowOnlyModerator('status 401'),
     body: (_, { email }) => ({ email, password: PASSWORD }),
   },
   'POST /moderation/sign-out': { access: MODERATOR_ONLY },
