@@ -8,6 +8,7 @@ import { AppModule } from './app.module.js';
 import { serveApiDocs } from './common/http/api-docs.js';
 import { BODY_LIMIT_KB } from './common/http/error-reply.js';
 import { ErrorFilter } from './common/http/error.filter.js';
+import { FixedPrototypeAdapter } from './common/http/fixed-prototype.adapter.js';
 import { nestLogger, requestLog } from './common/http/logging.js';
 import { validationPipe } from './common/http/validation.js';
 import type { Settings } from './config/settings.js';
@@ -24,6 +25,7 @@ export async function startServer(settings: Settings): Promise<NestExpressApplic
   const log = pino({ level: settings.LOG_LEVEL, base: null });
   const app = await NestFactory.create<NestExpressApplication>(
     { module: AppModule, imports: [SettingsModule.of(settings)] },
+    new FixedPrototypeAdapter(),
     { logger: nestLogger(log), abortOnError: false, bodyParser: false },
   );
   app.set('trust proxy', settings.TRUST_PROXY).set('etag', false);

@@ -69,7 +69,7 @@ export class Nearest {
       ) nearest ORDER BY chord, id`;
     const found = await this.db.rows<Row & { chord: number }>(statement, { replan });
     return found
-      .map((row) => ({ ...row, metres: metresBetween(origin, row) }))
+      .map((row) => ({ metres: metresBetween(origin, row), ...row }))
       .filter((row) => row.metres <= metres);
   }
 }

@@ -50,7 +50,7 @@ export class PlayersService {
       origin: originOf(viewer, query),
       slackMetres: CELL_SLACK_M,
       rows: sql`SELECT ${PLAYER_CARD_COLUMNS}, u.spot FROM users u WHERE ${matching(viewer.id, query)}`,
-      toItem: (row) => ({ ...this.players.toCard(row), distanceKm: toDistanceKm(row.metres) }),
+      toItem: (row) => ({ distanceKm: toDistanceKm(row.metres), ...this.players.toCard(row) }),
     });
   }
 

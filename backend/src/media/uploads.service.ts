@@ -5,6 +5,7 @@ import { MEDIA_LIMITS, type Media } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
+import pLimit from 'p-limit';
 import sql from 'sql-template-tag';
 import { Db } from '../common/db.service.js';
 import { notFound, refuseField } from '../common/refusal.js';
@@ -20,10 +21,16 @@ import {
 } from './media-files.service.js';
 import { MediaLinks, uploadIdIn } from './media-links.service.js';
 
+/** Bounds the memory that photo decoding and video copying use. Other uploads wait on disk. */
+const MAX_CONCURRENT_CONVERSIONS = 2;
+
 const noFile = () => refuseField(400, 'invalid_input', 'file', 'Send one photo or video in the field "file"');
 
 @Injectable()
 export class UploadsService {
+  private readonly limitPhotos = pLimit(MAX_CONCURRENT_CONVERSIONS);
+  private readonly limitVideos = pLimit(MAX_CONCURRENT_CONVERSIONS);
+
   constructor(
     private readonly db: Db,
     private readonly files: MediaFiles,
@@ -73,7 +80,7 @@ export class UploadsService {
   }
 
   private async storePhoto(ownerId: string, path: string): Promise<StoredMedia> {
-    const { photo, thumbnail, width, height } = await cleanPhoto(path);
+    const { photo, thumbnail, width, height } = await this.limitPhotos(() => cleanPhoto(path));
     const stored = await this.record(ownerId, { kind: 'photo', width, height, durationSec: null });
     await this.files.save(fileName(stored), (target) => writeFile(target, photo));
     await this.files.save(thumbnailName(stored.id), (target) => writeFile(target, thumbnail));
@@ -82,7 +89,7 @@ export class UploadsService {
 
   private async storeVideo(ownerId: string, path: string): Promise<StoredMedia> {
     const stored = await this.record(ownerId, { kind: 'video', ...(await measureVideo(path)) });
-    await this.files.save(fileName(stored), (target) => cleanVideo(path, target));
+    await this.files.save(fileName(stored), (target) => this.limitVideos(() => cleanVideo(path, target)));
     return stored;
   }
 

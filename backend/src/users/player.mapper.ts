@@ -32,6 +32,6 @@ export class PlayerMapper {
   toCard(row: PlayerCardRow): Omit<PlayerCard, 'distanceKm'> {
     const { gameTypes, skill, rating, playDays, upUntil, upNote } = row;
     const upForGame = upUntil && upUntil > new Date() ? { until: upUntil.toISOString(), note: upNote } : null;
-    return { ...this.toSummary(row), gameTypes, skill, rating, playDays, upForGame };
+    return { gameTypes, skill, rating, playDays, upForGame, ...this.toSummary(row) };
   }
 }

@@ -45,7 +45,7 @@ export class VenuesService {
       replan: !!query.q,
       origin: originOf(viewer, query),
       rows: sql`SELECT ${VENUE_COLUMNS}, v.spot FROM venues v WHERE ${wanted}`,
-      toItem: (row) => ({ ...toVenue(row), distanceMetres: Math.round(row.metres) }),
+      toItem: (row) => ({ distanceMetres: Math.round(row.metres), ...toVenue(row) }),
     });
   }
 
