@@ -58,8 +58,12 @@ export class EventEnding extends BusinessContent {
   /** Hides the matching events for the sweep to erase. Of their notices only a cancellation stays. Runs in a transaction. */
   async deleteWhere(which: Sql, by: ChangedBy): Promise<void> {
     const ids = await this.events.lockWhere(sql`${which} AND e.deleted_at IS NULL`);
-    await this.db.rows(sql`UPDATE events SET deleted_at = now() WHERE id = ANY(${ids})`);
-    await this.cancelWhere(sql`e.id = ANY(${ids})`, by);
+    const upcomingIds = await this.events.lockWhere(sql`e.id = ANY(${ids}) AND ${UPCOMING}`);
+    // A second UPDATE of a row would recheck its foreign keys, and so lock the venue after the event.
+    await this.db.rows(sql`
+      UPDATE events SET deleted_at = now(), status = CASE WHEN id = ANY(${upcomingIds}) THEN 'cancelled' ELSE status END
+      WHERE id = ANY(${ids})`);
+    await this.news.cancelled(upcomingIds, by);
     await this.notices.withdrawExceptKind(ids, 'eventCancelled');
   }
 }

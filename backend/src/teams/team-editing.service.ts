@@ -42,12 +42,15 @@ export class TeamEditing extends VenueUser {
   }
 
   edit(captainId: string, id: string, changes: EditTeamDto): Promise<Team> {
-    return this.turns.asCaptain(captainId, id, async (team) => {
+    return this.db.transaction(async () => {
+      // The venue is locked before the team, in the same order as in a venue's removal.
       await holdLinkedVenue(this.db, 'homeVenueId', changes.homeVenueId);
-      const nameKey = foldText(changes.name ?? team.name);
-      await this.db.orm.update(TeamEntity, id, { ...changes, nameKey }).catch(ifTaken(nameTaken));
-      if (changes.name) await this.notices.renameSubject(id, changes.name);
-      return this.teams.read(captainId, id);
+      return this.turns.asCaptain(captainId, id, async (team) => {
+        const nameKey = foldText(changes.name ?? team.name);
+        await this.db.orm.update(TeamEntity, id, { ...changes, nameKey }).catch(ifTaken(nameTaken));
+        if (changes.name) await this.notices.renameSubject(id, changes.name);
+        return this.teams.read(captainId, id);
+      });
     });
   }
 
