@@ -3,13 +3,13 @@ import { basename } from 'node:path';
 import { PassThrough } from 'node:stream';
 import { strFromU8, unzipSync } from 'fflate';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { fillerVideo } from '../../dev/filler-video.js';
 import { MediaFiles } from '../dist/media/media-files.service.js';
 import { Archives } from '../dist/own-data/archive.service.js';
 import { hostedEvent } from './support/events.js';
 import { serverForFile } from './support/index.js';
 import { createFullAccount } from './support/own-data.js';
 import { addTeam } from './support/teams.js';
-import { geotaggedVideo } from './support/video.js';
 
 const server = serverForFile();
 
@@ -146,7 +146,7 @@ test('a media file that is missing from the disk is skipped', async () => {
 
 test('streaming stops when the client disconnects in the middle of a file', async () => {
   const user = await server.player();
-  const video = await geotaggedVideo(2, 1_000_000);
+  const video = await fillerVideo(2, 1_000_000);
   for (const name of ['one.mov', 'two.mov']) await user.upload(video, name);
   const archives = server.app.get(Archives);
   let receivedBytes = 0;

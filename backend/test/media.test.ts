@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { fillerVideo, VIDEO_LOCATION } from '../../dev/filler-video.js';
 import { plainPhoto, serverForFile } from './support/index.js';
-import { geotaggedVideo, VIDEO_LOCATION } from './support/video.js';
 
 const server = serverForFile();
 
@@ -30,7 +30,7 @@ test('4032 × 3024 with orientation 6 and GPS comes back upright, at 1536 × 204
 });
 
 test('a geotagged video is served upright, in ranges, with no location', async () => {
-  const original = await geotaggedVideo(3);
+  const original = await fillerVideo(3);
   expect(original.includes(VIDEO_LOCATION)).toBe(true);
   const media = await upload(original);
   expect(media).toMatchObject({ kind: 'video', width: 16, height: 32, durationSec: 3 });
@@ -40,11 +40,11 @@ test('a geotagged video is served upright, in ranges, with no location', async (
 });
 
 test('a clip recorded as 60 s is accepted', async () => {
-  expect(await upload(geotaggedVideo(60.15))).toMatchObject({ kind: 'video' });
+  expect(await upload(fillerVideo(60.15))).toMatchObject({ kind: 'video' });
 });
 
 test.each([
-  ['a video of 61 s', () => geotaggedVideo(61), 400, '60 seconds'],
+  ['a video of 61 s', () => fillerVideo(61), 400, '60 seconds'],
   ['a file over 50 MB', () => Buffer.alloc(50 * 2 ** 20 + 1), 413, '50 MB'],
   [
     'an enormous picture',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { fillerVideo } from '../../dev/filler-video.js';
 import { idsOf, newTown, serverForFile } from './support/index.js';
-import { geotaggedVideo } from './support/video.js';
 
 const server = serverForFile();
 
@@ -27,14 +27,14 @@ test('a post takes 2,000 characters, four photos in their order, or one video', 
     likeCount: 0,
     commentCount: 0,
   });
-  const video = await author.upload(await geotaggedVideo(2));
+  const video = await author.upload(await fillerVideo(2));
   expect(await author.post('/posts', { mediaUrls: [video.url] })).toMatchObject({ text: '', media: [video] });
 });
 
 test('anything else is refused beside its field, and neither saves a post nor uses up an upload', async () => {
   const [author, other] = await neighbours(2);
   const five = urlsOf(await photos(author, 5));
-  const video = await author.upload(await geotaggedVideo(2));
+  const video = await author.upload(await fillerVideo(2));
   for (const [input, field, reason] of [
     [{}, 'text', 'Write something'],
     [{ text: ' \n\u200b', mediaUrls: [] }, 'text', 'Write something'],

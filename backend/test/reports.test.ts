@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { REPORT_TARGET_KINDS } from '@cuetown/contract';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { fillerVideo } from '../../dev/filler-video.js';
 import { ConsoleTab, openConsole, report } from './support/console.js';
 import { newTown, serverForFile } from './support/index.js';
-import { geotaggedVideo } from './support/video.js';
 
 const server = serverForFile();
 let moderator;
@@ -185,7 +185,7 @@ describe("a report's copy", () => {
     'keeps a deleted %s for moderators alone, until the report is closed',
     async (kind) => {
       const { author, words, url, post, filed, keptAt } = await reportedPost(
-        kind === 'video' ? await geotaggedVideo(2) : undefined,
+        kind === 'video' ? await fillerVideo(2) : undefined,
       );
       const original = await author.get(url);
       await deleteAndErase(author, post);

@@ -8,7 +8,7 @@ import { formatLocalDateTime } from '../events/schedule.js';
 import { VenueEntity } from '../venues/entities/venue.entity.js';
 import { venueOf } from '../venues/venue-summary.sql.js';
 
-export interface LinkPreview {
+interface LinkPreview {
   title: string;
   details: string[];
 }

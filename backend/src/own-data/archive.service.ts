@@ -10,7 +10,7 @@ import type { StoredMedia } from '../media/entities/upload.entity.js';
 import { explainStorageFailure, fileName, MediaFiles } from '../media/media-files.service.js';
 import { archivePath, MediaData } from '../media/media.data.js';
 
-export interface ArchiveContents {
+interface ArchiveContents {
   /** Each text file, by its name. */
   texts: Record<string, string>;
   media: StoredMedia[];

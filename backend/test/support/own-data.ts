@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
+import { fillerVideo } from '../../../dev/filler-video.js';
 import type { Client } from './client.js';
 import { away, newTown } from './places.js';
 import type { TestServer } from './test-server.js';
-import { geotaggedVideo } from './video.js';
 
 const addHoursToNow = (hours: number) => new Date(Date.now() + hours * 3_600_000).toISOString();
 const createMarker = () => `zq${randomUUID().slice(0, 8)}`;
@@ -70,7 +70,7 @@ async function createContent(player: Client, point, marker: string, retainedMark
     contactNote: marker,
     venueId,
   });
-  const video = await player.upload(await geotaggedVideo(2), 'break.mov');
+  const video = await player.upload(await fillerVideo(2), 'break.mov');
   return {
     venue,
     business,

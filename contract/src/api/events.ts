@@ -71,7 +71,7 @@ export class EditEventDto extends OptionalEventDto {
   @VenueId(true) venueId?: string;
 }
 
-export const CANCEL_SCOPES = ['thisDate', 'fromThisDate'] as const;
+const CANCEL_SCOPES = ['thisDate', 'fromThisDate'] as const;
 export type CancelScope = (typeof CANCEL_SCOPES)[number];
 
 export class CancelEventDto {

@@ -3,7 +3,7 @@ import { GAME_TYPES, PageQuery, SEARCH_TEXT, type CreationDto, type GameType } f
 import type { PlayerSummary } from './users.js';
 import type { VenueSummary } from './venues.js';
 
-export type TeamRole = 'captain' | 'member';
+type TeamRole = 'captain' | 'member';
 
 /** A player whom the captain has `removed` comes back only by invitation. */
 export type TeamMemberStatus = 'requested' | 'invited' | 'active' | 'removed';

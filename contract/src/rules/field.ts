@@ -16,7 +16,7 @@ export interface FieldRule {
   fault: (value: unknown, input: Record<string, unknown>) => string | false | undefined;
 }
 
-export interface DeclaredField extends Required<FieldRule> {
+interface DeclaredField extends Required<FieldRule> {
   /** The prototype of the class that declares it. */
   target: object;
   name: string;

@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 import { Field, type FieldRule, type Presence } from './field.js';
 import { countCharacters, tidyText, toAsciiDigits } from './text.js';
 
-export interface Range {
+interface Range {
   min?: number;
   max: number;
 }

@@ -56,8 +56,7 @@ function figureIn(typed: string, currency: string): string {
 /** Whole units, plain or grouped (in threes, or the Indian way), then decimals after a mark that did not group. */
 const FIGURE = /^(\d*|[1-9]\d{0,2}([., ])(?:(?:\d{3}\2)*|(?:\d\d\2)*)\d{3})(?:([.,])(\d*))?$/;
 
-export type PriceReading =
-  { priceMinor: number; fault?: undefined } | { priceMinor?: undefined; fault: string };
+type PriceReading = { priceMinor: number; fault?: undefined } | { priceMinor?: undefined; fault: string };
 
 /**
  * Reads a price as people type it, with either decimal mark. "1,299" could be thousands or decimals, so it is read
