@@ -55,11 +55,13 @@ test('a listing marked as sold leaves Browse and stays in Mine', async ({ server
 
   await phone.tap('Market', CUE_CARD, 'Mark as sold');
   await phone.sees('Sold');
+  await phone.checkScreen('listing-sold');
   await phone.tap('Back');
 
   await phone.sees('Nothing for sale nearby');
   await phone.tap('Mine');
   await phone.sees(A_CUE.title, 'Sold');
+  await phone.checkScreen('market-mine');
 });
 
 test('Undo restores a deleted listing', async ({ server, openApp }) => {

@@ -75,7 +75,7 @@ test('a player corrects a mistyped address, changes their password and signs ano
   await phone.sees(new RegExp(`Confirm ${typo}`));
   await phone.checkScreen('unproven-address');
 
-  await phone.tap('Correct it');
+  await phone.tap('Change address');
   await phone.fill({ 'New e-mail address': email, 'Current password': 'a guess' });
   await phone.tap('Send code to new address');
   await phone.sees('This is not your current password');
@@ -131,7 +131,7 @@ test('two players connect through a notice; one silences requests, blocks the ot
   await bens.tap('Accept', 'Connected');
   await bens.sees('Ann Archer');
   await anns.tap('Disconnect');
-  await anns.confirm('Remove');
+  await anns.confirm('Disconnect');
 
   await bens.tap('Back', 'Settings', 'Connection requests');
   await expect.poll(async () => (await ben.get('/users/me')).mutedNotices).toEqual(['connections']);

@@ -56,3 +56,19 @@ test('a suspension shows its banner and disables writing until the account is re
   await phone.lacks('Account suspended');
   await expect(phone.control('Send')).toBeEnabled();
 });
+
+test('My content lets a suspended user navigate but not delete', async ({ server, openApp }) => {
+  const player = await server.player();
+  await player.post('/posts', { text: 'Buy my cues' });
+  await server.setStatus(player, 'suspended');
+  const phone = await openApp(player);
+
+  await phone.tap('Profile', /^My content/, 'Posts, 1');
+  await expect(phone.control('Delete older')).toBeDisabled();
+  await expect(phone.control('Delete all')).toBeDisabled();
+  await phone.tap('Select: Buy my cues');
+  await expect(phone.control('Delete 1 post')).toBeDisabled();
+
+  await phone.tap('Back', 'Likes, 0');
+  await expect(phone.control('Open Feed')).toBeEnabled();
+});

@@ -98,7 +98,7 @@ test("after A signs out and B signs in and goes offline, nothing of A's is shown
   await expect.poll(phone.stored).toContain('Ben Baker');
   await phone.setOffline(true);
   await phone.tap('Map', 'Players');
-  await phone.sees('Offline', 'Nothing saved here yet');
+  await phone.sees('Offline', 'Not available offline');
   expect(await phone.stored()).not.toMatch(new RegExp(`Ann Archer|Of Ann|${ann.id}|${ann.email}`));
   expect(await ann.status('GET', '/users/me')).toBe(401);
 });

@@ -34,7 +34,9 @@ export function useStartConversation() {
     onSuccess: (conversation) => queryClient.setQueryData(['conversations', conversation.id], conversation),
   });
   const open = (userId: string, listingId?: string) =>
-    run({ userId, listingId }, ({ id }) => navigation.navigate('Conversation', { id }));
+    run({ userId, listingId }, ({ id }) => {
+      if (navigation.isFocused()) navigation.navigate('Conversation', { id });
+    });
   return { open, isPending };
 }
 

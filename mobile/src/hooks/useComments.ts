@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { i18n } from '../i18n';
 import { commentsService } from '../services/posts.service';
+import { toast } from '../utils/toast';
 import { deleteContent } from './deleteContent';
 import { useDtoForm } from './useDtoForm';
 import { FLEETING, useList } from './useList';
@@ -28,6 +29,8 @@ export function useCommentForm(postId: string) {
       // Whatever was typed while it was on its way stays.
       form.reset({ text: form.getValues('text').replace(typed.text, '') }, { keepDefaultValues: true });
     },
+    // The keyboard or the post can hide the new comment.
+    onSaved: () => toast.done(i18n.t('posts.comments.added')),
   });
   return form;
 }

@@ -1,5 +1,4 @@
 import { CreatePostDto, type Post } from '@cuetown/contract';
-import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { OWN_DRAFT, useDraftStore, useSendingStore } from '../store/draftStore';
 import { Failure, isGone } from '../utils/failure';
 import { toast } from '../utils/toast';
 import { useClientId } from './useClientId';
+import { useCloseScreen } from './useCloseScreen';
 import { useDtoForm } from './useDtoForm';
 import { useMe } from './useProfile';
 import { addressOf, useUploads } from './useUploads';
@@ -46,7 +46,7 @@ const matches = (post: Post, sent: CreatePostDto) =>
 /** The composer's form. Every change is kept as a draft until it is posted or discarded. */
 export function useDraftForm(start: Draft, businessId?: string) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const name = businessId ?? OWN_DRAFT;
   const uploads = useUploads();
   const create = useWrite({ send: postsService.create, refreshes: ['posts'] });
@@ -102,9 +102,6 @@ export function useDraftForm(start: Draft, businessId?: string) {
       await uploads.sendWith(media, (mediaUrls) => postOnce({ ...dto, mediaUrls }));
       toast.done(t('posts.composer.done'));
       close();
-    } catch (error) {
-      if (!navigation.isFocused()) toast.failed(error);
-      throw error;
     } finally {
       useSendingStore.setState({ [name]: false });
     }
@@ -112,7 +109,7 @@ export function useDraftForm(start: Draft, businessId?: string) {
 
   function close(): void {
     draftsService.discard(name).catch(toast.failed);
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   async function discard(): Promise<void> {

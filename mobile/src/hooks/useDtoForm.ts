@@ -1,5 +1,5 @@
 import { checkInput } from '@cuetown/contract';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -9,6 +9,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { messageOf, replyOf } from '../utils/failure';
+import { toast } from '../utils/toast';
 
 type Faults = Record<string, string | false | undefined>;
 
@@ -23,6 +24,7 @@ interface FormPlan<Values, Dto, Result> {
   /** The field under which a request field's fault appears, where their names differ. */
   shownAt?: { [Name in keyof Dto]?: keyof Values & string };
   submit: (dto: Dto, values: Values) => Promise<Result>;
+  /** Not called if the form has unmounted, since it would then navigate from another screen. */
   onSaved?: (result: Result, dto: Dto) => unknown;
 }
 
@@ -45,6 +47,13 @@ export function useDtoForm<Values extends FieldValues, Dto extends object, Resul
 ): DtoForm<Values> {
   const stage = useRef<'editing' | 'saving' | 'saved'>('editing');
   const [last, setLast] = useState<{ failure?: unknown; generalFault?: string }>({});
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   const parse = (values: Values) => checkInput(plan.dto, plan.toInput?.(values) ?? values);
   const placeFaults = (faults: Faults) =>
@@ -75,8 +84,9 @@ export function useDtoForm<Values extends FieldValues, Dto extends object, Resul
       const { dto } = parse(values);
       const result = await plan.submit(dto, values);
       stage.current = 'saved';
-      await plan.onSaved?.(result, dto);
+      if (isMounted.current) await plan.onSaved?.(result, dto);
     } catch (failure) {
+      if (!isMounted.current) return toast.failed(failure);
       const faults = placeFaults(replyOf(failure)?.fields ?? { [GENERAL]: messageOf(failure) });
       for (const [field, fault] of faults)
         if (field !== GENERAL) form.setError(field as Path<Values>, fault, { shouldFocus: true });

@@ -16,7 +16,7 @@ import { FLEETING, useList } from './useList';
 import { useOrigin } from './useOrigin';
 import { useWrite } from './useWrite';
 
-export interface PlayerFilters {
+interface PlayerFilters {
   radiusKm: RadiusKm;
   gameType?: GameType;
   skill?: Skill;
@@ -49,7 +49,16 @@ export function usePlayer(id: string) {
 
 export const useBlocks = () => useList(['blocks'], usersService.blocks);
 
-export const useUnblock = () => useWrite({ send: usersService.unblock, refreshes: 'all' });
+type NamedPlayer = Pick<PlayerSummary, 'id' | 'displayName'>;
+
+export function useUnblock() {
+  const { t } = useTranslation();
+  return useWrite({
+    send: ({ id }: NamedPlayer) => usersService.unblock(id),
+    refreshes: 'all',
+    onSuccess: (_, { displayName }) => toast.done(t('players.blocked.done', { name: displayName })),
+  });
+}
 
 /** Asks, blocks, and clears the player from everything cached. */
 export function useBlock() {
@@ -59,15 +68,13 @@ export function useBlock() {
     refreshes: 'all',
     onSuccess: () => forgetUnshown('all'),
   });
-  return async (
-    { id, displayName: name }: Pick<PlayerSummary, 'id' | 'displayName'>,
-    onDone?: () => void,
-  ) => {
+  async function confirmBlock({ id, displayName: name }: NamedPlayer, onDone?: () => void) {
     const question = { title: t('players.block.title', { name }), message: t('players.block.message') };
     if (!(await confirm({ ...question, confirmLabel: t('players.block.action'), destructive: true }))) return;
     block.run(id, () => {
       toast.done(t('players.block.done', { name }));
       onDone?.();
     });
-  };
+  }
+  return { confirmBlock, isBlocking: block.isPending };
 }

@@ -22,7 +22,7 @@ export function FormScreen<Values extends FieldValues>({
   ...frame
 }: Props<Values>) {
   const { t } = useTranslation();
-  useDiscardGuard(form.hasChanges && !leavesFreely, form.wasSaved);
+  useDiscardGuard(form.hasChanges && !leavesFreely, form.wasSaved, form.isSaving);
   const hasFaults = Object.keys(form.formState.errors).length > 0;
   return (
     <Screen

@@ -88,6 +88,7 @@ export function Overlays() {
               label={item.label}
               icon={item.icon}
               writes={item.writes}
+              hasChevron={false}
               tone={item.destructive ? 'danger' : 'accent'}
               onPress={() => closeMenu(item)}
               style={styles.menuItem}

@@ -17,6 +17,7 @@ import {
   SectionLabel,
   Skeleton,
   Stack,
+  useIsLargeText,
   type EmptyStateProps,
 } from '../ui';
 import { ListCell } from './ListCell';
@@ -33,6 +34,7 @@ interface Props<Item> {
   header?: ReactNode;
   /** Puts a label above each run of rows that share one. */
   sectionOf?: (item: Item) => string;
+  /** Large text always gets one column. */
   columns?: number;
   /** Lets an empty search by distance offer the next radius that has results. */
   onWiden?: (radiusKm: RadiusKm) => void;
@@ -52,6 +54,7 @@ export function PagedList<Item extends { id: string }>({
   const { items, query, widerRadiusKm: km } = list;
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
+  const isLargeText = useIsLargeText();
   const [isReloading, setIsReloading] = useState(false);
   useRefetchOnFocus(query);
 
@@ -103,7 +106,7 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={({ id }) => id}
       renderItem={renderRow}
       CellRendererComponent={ListCell}
-      numColumns={columns}
+      numColumns={isLargeText ? 1 : columns}
       // A hidden list can measure as zero high, and would then load page after page.
       onEndReached={isFocused ? loadMore : undefined}
       onEndReachedThreshold={1.5}

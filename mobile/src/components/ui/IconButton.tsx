@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { glass, radius, TOUCH_TARGET, type Tone } from '../../theme';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, glass, radius, TOUCH_TARGET, type Tone } from '../../theme';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type ActionProps } from './Touchable';
@@ -11,17 +11,30 @@ interface Props extends ActionProps {
   /** Without the glass square. */
   plain?: boolean;
   unread?: number;
+  busy?: boolean;
 }
 
-export function IconButton({ icon, tone, plain, unread = 0, label, style, ...action }: Props) {
+export function IconButton({
+  icon,
+  tone = 'text',
+  plain,
+  unread = 0,
+  busy,
+  disabled,
+  label,
+  style,
+  ...action
+}: Props) {
   const { t } = useTranslation();
   return (
     <Touchable
       {...action}
+      aria-busy={busy}
+      disabled={disabled || busy}
       label={unread ? t('common.withUnread', { label, count: unread }) : label}
       style={[styles.button, !plain && glass, style]}
     >
-      <Icon name={icon} tone={tone} />
+      {busy ? <ActivityIndicator aria-hidden color={colors[tone]} /> : <Icon name={icon} tone={tone} />}
       <CountBadge count={unread} style={styles.badge} />
     </Touchable>
   );

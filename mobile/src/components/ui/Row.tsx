@@ -85,9 +85,10 @@ export function Row({
   tone,
   note,
   value,
+  hasChevron = true,
   style,
   ...action
-}: RowLook & ActionProps & { value?: string }) {
+}: RowLook & ActionProps & { value?: string; hasChevron?: boolean }) {
   return (
     <Touchable
       {...action}
@@ -95,7 +96,7 @@ export function Row({
       style={[styles.row, style]}
     >
       <RowContent label={label} icon={icon} tone={tone} note={note} value={value} />
-      <Icon name="chevron-forward" size={16} tone="muted" />
+      {hasChevron && <Icon name="chevron-forward" size={16} tone="muted" />}
     </Touchable>
   );
 }
@@ -109,7 +110,7 @@ export function InfoRow(props: RowLook) {
   );
 }
 
-export interface SwitchRowProps extends RowLook, Pick<ActionProps, 'writes' | 'disabled'> {
+interface SwitchRowProps extends RowLook, Pick<ActionProps, 'writes' | 'disabled'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

@@ -19,6 +19,7 @@ export * from './ProgressBar';
 export * from './Row';
 export * from './SearchBox';
 export * from './Segments';
+export * from './SendBox';
 export * from './Sheet';
 export * from './Skeleton';
 export * from './Stack';

@@ -28,6 +28,7 @@ export const account = {
     label: 'New e-mail address',
     send: 'Send code to new address',
     confirmLead: 'Type the code that we sent to {{email}}.',
+    confirmHint: 'No code? Check your spam folder, or go back and ask for a new one.',
     done: 'Your address is now {{email}}',
   },
   devices: {

@@ -29,6 +29,7 @@ export const chat = {
   discard: 'Discard',
   removePhoto: 'Remove photo {{number}}',
   tooLong: 'A message holds at most {{limit}} characters. This one has {{length}}.',
+  blocked: 'You blocked this player. Neither of you can message the other.',
   closed: 'This account was deleted, so you cannot reply.',
   delete: {
     title: 'Delete this message?',

@@ -25,7 +25,6 @@ export const common = {
   choose: 'Choose',
   clearSearch: 'Clear search',
   clearFilters: 'Clear filters',
-  on: 'On',
   off: 'Off',
   today: 'Today',
   tomorrow: 'Tomorrow',
@@ -55,7 +54,7 @@ export const common = {
   offline: {
     title: 'Offline',
     note: 'Showing what was saved',
-    emptyTitle: 'Nothing saved here yet',
+    emptyTitle: 'Not available offline',
     emptyText: 'This will load when you are back online.',
   },
   suspended: { title: 'Account suspended', note: 'You can only read' },
@@ -65,6 +64,12 @@ export const common = {
     network: 'Cannot reach Cuetown. Check your connection and try again.',
     timeout: 'Cuetown took too long to answer. Try again.',
     unknown: 'Something went wrong. Try again.',
+  },
+  stillSaving: {
+    title: 'Still saving',
+    message: 'Saving carries on if you leave. If it then fails, you will have to enter this again.',
+    confirm: 'Leave',
+    cancel: 'Wait',
   },
   discard: {
     title: 'Discard your changes?',

@@ -13,7 +13,9 @@ export const listings = {
   seller: 'Seller',
   messageSeller: 'Message seller',
   markSold: 'Mark as sold',
+  markedSold: 'Marked as sold',
   relist: 'List again',
+  relisted: 'Back on the market',
   payment: 'Arrange payment with the seller, and see the item before you pay. Cuetown handles no money.',
   offMarket: 'Sold and removed listings do not show in Browse.',
   empty: {
@@ -22,7 +24,7 @@ export const listings = {
     filteredTitle: 'Nothing in this category',
     filteredText: 'Try all categories or a wider distance.',
     mineTitle: 'You have no listings',
-    mineText: 'What you list stays here, also once it is sold.',
+    mineText: 'What you list stays here, even after it is sold.',
     action: 'Sell something',
   },
   form: {

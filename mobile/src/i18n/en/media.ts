@@ -8,6 +8,8 @@ export const media = {
   unreadable: 'This photo could not be prepared, so it was not uploaded. Try another.',
   openPhoto: 'Open photo {{number}} of {{total}}',
   photoOf: 'Photo {{number}} of {{total}}',
+  failedTitle: 'This photo did not load',
+  failedText: 'Check your connection. The photo may also have been deleted.',
   previous: 'Previous photo',
   next: 'Next photo',
 } as const;

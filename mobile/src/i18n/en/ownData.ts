@@ -166,7 +166,7 @@ export const ownData = {
       media: { label: 'Photos and videos', note: 'At the size that Cuetown stores them' },
     },
     private:
-      'It holds your e-mail address and exact home point, so keep it private. What other people wrote is left out.',
+      'It holds your e-mail address and exact home location, so keep it private. What other people wrote is left out.',
     action: 'Download',
     progress: 'Downloading… {{megabytes}} MB',
     done: 'Downloaded {{fileName}}. Check that it is in your files: the app keeps no copy.',

@@ -22,9 +22,9 @@ export const players = {
   },
   asOthers: {
     title: 'As others see you',
-    note: 'This is all that a stranger gets. Your e-mail address and home point are never sent.',
+    note: 'This is all that a stranger sees. Your e-mail address and exact home location stay private.',
     hiddenNote:
-      'This is all that a stranger gets. You are not discoverable, so searches leave you out and no distance shows.',
+      'This is all that a stranger sees. You are not discoverable, so searches leave you out and no distance shows.',
   },
   block: {
     action: 'Block',
@@ -49,7 +49,7 @@ export const players = {
     connected: 'Connected',
     remove: 'Disconnect',
     asks: '{{name}} asked to connect with you.',
-    removeTitle: 'Remove {{name}} from your connections?',
+    removeTitle: 'Disconnect from {{name}}?',
     removeMessage:
       "You will stop seeing each other's posts in the feed, unless they are shown to players nearby. They are not told.",
   },

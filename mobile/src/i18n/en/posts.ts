@@ -56,6 +56,7 @@ export const posts = {
     count_other: '{{count}} comments',
     add: 'Add a comment',
     send: 'Send comment',
+    added: 'Comment added',
     options: 'Options for the comment by {{name}}',
     menu: 'Comment by {{name}}',
     emptyTitle: 'No comments yet',

@@ -9,20 +9,21 @@ export const profile = {
   practiceWeek: '{{count}} min this week',
   business: 'My business',
   yourData: 'Your data',
-  content: 'My content',
-  download: 'Download my data',
   posts: 'Posts',
   noPosts: { title: 'No posts yet', text: 'What {{name}} posts will show here.' },
   discoverable: {
     label: 'Discoverable',
     on: 'Players nearby can find you',
     off: 'You are hidden from searches',
+    suspended: 'You are hidden while suspended',
   },
   homeArea: 'Home area',
+  suspended:
+    'A moderator suspended your account. You can still download your data or delete your account. To ask about it, use Contact us in Settings.',
   unproven: {
     text: 'Confirm {{email}}, so that you can always get back into your account.',
     enterCode: 'Enter code',
-    correct: 'Correct it',
+    correct: 'Change address',
   },
   fields: {
     name: 'Display name',
@@ -37,7 +38,7 @@ export const profile = {
   saved: 'Profile saved',
   savedAtOnce: 'Privacy · saved at once',
   offer: {
-    lead: 'Players nearby see this on your card until the time that you choose. Then it goes by itself.',
+    lead: 'Players nearby see this on your card until the time that you choose. Then it switches off.',
     hidden: 'You are not discoverable, so nobody will find you in Players.',
     howLong: 'For how long',
     hours_one: '{{count}} hour',

@@ -28,6 +28,7 @@ export const reports = {
     text: 'A moderator will review it, and can remove content or suspend the account. Nobody is told that you reported them.',
     venueText:
       'A moderator will review it, and can correct or remove the venue. Thank you for keeping the map right.',
-    danger: 'If anyone is in danger, call your local emergency number.',
+    danger:
+      'To stop someone from contacting you, block them from their profile or your chat. If anyone is in danger, call your local emergency number.',
   },
 } as const;

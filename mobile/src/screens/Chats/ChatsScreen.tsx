@@ -3,7 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PagedList, TabScreen } from '../../components/layout';
-import { Avatar, CardButton, CountBadge, Icon, Inline, Stack, Text } from '../../components/ui';
+import {
+  Avatar,
+  CardButton,
+  CountBadge,
+  Icon,
+  Inline,
+  Stack,
+  Text,
+  useIsLargeText,
+} from '../../components/ui';
 import { useConversations } from '../../hooks/useChats';
 import { useFindPlayers } from '../../hooks/useFindPlayers';
 import { useMyId } from '../../hooks/useSession';
@@ -32,6 +41,7 @@ function ConversationCard({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const myId = useMyId();
+  const NameAndTime = useIsLargeText() ? Stack : Inline;
   const { id, player, lastMessage: last, unreadCount: count } = conversation;
   const name = otherNameIn(conversation);
   const subject = subjectOf(conversation);
@@ -46,14 +56,14 @@ function ConversationCard({ conversation }: { conversation: Conversation }) {
       <Inline gap={12}>
         <Avatar name={player ? name : '?'} url={player?.thumbnailUrl} size={48} />
         <Stack gap={2} grow>
-          <Inline justify="space-between">
+          <NameAndTime gap="xs" justify="space-between">
             <Text variant="strong" numberOfLines={1}>
               {name}
             </Text>
             <Text variant="caption" tone={count ? 'accent' : 'muted'} style={styles.time}>
               {time}
             </Text>
-          </Inline>
+          </NameAndTime>
           {!!subject && (
             <Inline gap="xs">
               <Icon name="pricetag" size={12} tone="accent" />

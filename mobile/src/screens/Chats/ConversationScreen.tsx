@@ -9,7 +9,6 @@ import { useBlock, useUnblock } from '../../hooks/usePlayers';
 import type { LocalMedia } from '../../platform/files';
 import { showMenu } from '../../store/dialogStore';
 import type { ScreenProps } from '../../utils/routes';
-import { toast } from '../../utils/toast';
 import { otherNameIn } from './chatText';
 import { ListingBanner } from './ListingBanner';
 import { MessageBox } from './MessageBox';
@@ -23,7 +22,7 @@ export function ConversationScreen({ navigation, route }: ScreenProps<'Conversat
   const player = conversation?.player;
   const thread = useThread(id);
   const threadView = useRef<ThreadView>(null);
-  const block = useBlock();
+  const { confirmBlock, isBlocking } = useBlock();
   const unblock = useUnblock();
 
   function send(text: string, photos: LocalMedia[]) {
@@ -53,14 +52,13 @@ export function ConversationScreen({ navigation, route }: ScreenProps<'Conversat
         icon: 'ban',
         writes: true,
         destructive: true,
-        onPress: () => block(other),
+        onPress: () => confirmBlock(other),
       },
       isBlocked && {
         label: t('players.blocked.unblock'),
         icon: 'lock-open',
         writes: true,
-        onPress: () =>
-          unblock.run(other.id, () => toast.done(t('players.blocked.done', { name: other.displayName }))),
+        onPress: () => unblock.run(other),
       },
     ]);
 
@@ -72,12 +70,20 @@ export function ConversationScreen({ navigation, route }: ScreenProps<'Conversat
           <IconButton
             icon="ellipsis-horizontal"
             label={t('chat.options')}
+            busy={isBlocking || unblock.isPending}
             onPress={() => offerOptions(player, conversation.blockedByMe)}
           />
         )
       }
       footer={
-        conversation && (player ? <MessageBox key={id} onSend={send} /> : <Note text={t('chat.closed')} />)
+        conversation && (
+          <>
+            {conversation.blockedByMe && player && (
+              <Note tone="warning" icon="ban" text={t('chat.blocked')} />
+            )}
+            {player ? <MessageBox key={id} onSend={send} /> : <Note text={t('chat.closed')} />}
+          </>
+        )
       }
     >
       <Loaded query={query}>

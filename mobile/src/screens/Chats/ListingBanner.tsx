@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListingPicture } from '../../components/cards/ListingCard';
-import { Card, CardButton, Icon, Stack, Text } from '../../components/ui';
+import { Card, CardButton, Icon, PinnedFontScale, Stack, Text } from '../../components/ui';
 import { radius, spacing, TOUCH_TARGET } from '../../theme';
 import { dotted } from '../../utils/format';
 import { formatPrice } from '../../utils/prices';
@@ -20,7 +20,7 @@ export function ListingBanner({ conversation }: { conversation: Conversation }) 
     ? dotted(formatPrice(listing), listing.status !== 'active' && t(`listings.statuses.${listing.status}`))
     : t('chat.listingGone');
   const content = (
-    <>
+    <PinnedFontScale>
       <ListingPicture url={listing?.thumbnailUrl} style={styles.picture} />
       <Stack gap={0} grow>
         <Text variant="smallStrong" numberOfLines={2}>
@@ -30,7 +30,7 @@ export function ListingBanner({ conversation }: { conversation: Conversation }) 
           {note}
         </Text>
       </Stack>
-    </>
+    </PinnedFontScale>
   );
   if (!listing) return <Card style={styles.banner}>{content}</Card>;
   return (

@@ -2,20 +2,17 @@ import { countCharacters, MESSAGE_LIMITS, tidyText } from '@cuetown/contract';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { Icon, IconButton, Inline, Text, Touchable, useMaxFontScale } from '../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Icon, IconButton, Inline, SendBox, Touchable } from '../../components/ui';
 import { photoChoices } from '../../hooks/photoChoices';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useCanWrite } from '../../hooks/useSession';
 import type { LocalMedia } from '../../platform/files';
 import { showMenu } from '../../store/dialogStore';
-import { colors, glass, radius, textStyles, TOUCH_TARGET } from '../../theme';
+import { colors, radius } from '../../theme';
 import { toast } from '../../utils/toast';
 
 export function MessageBox({ onSend }: { onSend: (text: string, photos: LocalMedia[]) => void }) {
   const { t } = useTranslation();
-  const canWrite = useCanWrite();
-  const maxFontScale = useMaxFontScale();
   const [typed, setTyped] = useState('');
   const [photos, setPhotos] = useState<LocalMedia[]>([]);
   const text = tidyText(typed, true);
@@ -54,48 +51,29 @@ export function MessageBox({ onSend }: { onSend: (text: string, photos: LocalMed
           ))}
         </Inline>
       )}
-      {isTooLong && (
-        <Text role="alert" variant="small" tone="danger">
-          {t('chat.tooLong', {
-            limit: MESSAGE_LIMITS.text.max.toLocaleString(),
-            length: length.toLocaleString(),
-          })}
-        </Text>
-      )}
-      <Inline align="flex-end">
-        <IconButton
-          writes
-          icon="image-outline"
-          label={t('media.addPhoto')}
-          disabled={room === 0}
-          onPress={addPhotos}
-        />
-        <View style={styles.box}>
-          {/* An unseen copy of the text gives the box its height. */}
-          <Text aria-hidden style={[styles.padded, styles.unseen]}>{`${typed}\u200b`}</Text>
-          <TextInput
-            multiline
-            aria-label={t('chat.write')}
-            placeholder={t('chat.write')}
-            placeholderTextColor={colors.muted}
-            maxFontSizeMultiplier={maxFontScale}
-            readOnly={!canWrite}
-            value={typed}
-            onChangeText={setTyped}
-            style={[StyleSheet.absoluteFill, textStyles.body, styles.padded, styles.input]}
+      <SendBox
+        label={t('chat.write')}
+        value={typed}
+        onChangeText={setTyped}
+        errorMessage={
+          isTooLong
+            ? t('chat.tooLong', {
+                limit: MESSAGE_LIMITS.text.max.toLocaleString(),
+                length: length.toLocaleString(),
+              })
+            : undefined
+        }
+        leadingButton={
+          <IconButton
+            writes
+            icon="image-outline"
+            label={t('media.addPhoto')}
+            disabled={room === 0}
+            onPress={addPhotos}
           />
-        </View>
-        <IconButton
-          writes
-          plain
-          icon="send"
-          tone="onAccent"
-          label={t('chat.send')}
-          disabled={!hasContent || isTooLong}
-          onPress={send}
-          style={styles.send}
-        />
-      </Inline>
+        }
+        sendAction={{ label: t('chat.send'), disabled: !hasContent || isTooLong, onPress: send }}
+      />
     </>
   );
 }
@@ -110,16 +88,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   cross: { padding: 3, borderRadius: radius.pill, backgroundColor: colors.scrim },
-  box: {
-    ...glass,
-    flex: 1,
-    minHeight: TOUCH_TARGET,
-    maxHeight: 136,
-    borderRadius: radius.button,
-    overflow: 'hidden',
-  },
-  padded: { paddingHorizontal: 14, paddingTop: 10, paddingBottom: 9 },
-  unseen: { opacity: 0 },
-  input: { color: colors.text, textAlignVertical: 'top', outlineWidth: 0, outlineStyle: 'solid' },
-  send: { backgroundColor: colors.accent },
 });

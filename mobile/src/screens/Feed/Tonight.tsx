@@ -1,7 +1,16 @@
 import { TONIGHT_COUNT_LIMIT, type Tonight as TonightCounts } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CardButton, Icon, Inline, SectionLabel, Stack, Text, type IconName } from '../../components/ui';
+import {
+  CardButton,
+  Icon,
+  Inline,
+  SectionLabel,
+  Stack,
+  Text,
+  useIsLargeText,
+  type IconName,
+} from '../../components/ui';
 import { refresh } from '../../hooks/cache';
 import { eventFilters } from '../../hooks/useEvents';
 import { useOpenTab } from '../../hooks/useOpenTab';
@@ -22,10 +31,15 @@ const formatCount = (count: number) =>
 
 function Tile({ name, icon, counts, onPress }: TileProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const countText = counts && formatCount(counts[name]);
   const caption = t(`tonight.${name}`, { count: counts?.[name] ?? 0 });
   return (
-    <CardButton label={countText ? `${countText} ${caption}` : caption} onPress={onPress} style={styles.tile}>
+    <CardButton
+      label={countText ? `${countText} ${caption}` : caption}
+      onPress={onPress}
+      style={isLargeText ? styles.row : styles.tile}
+    >
       <Icon name={icon} size={18} tone="accent" />
       <Text variant="heading">{countText ?? '–'}</Text>
       <Text variant="caption" tone="muted">
@@ -39,6 +53,7 @@ function Tile({ name, icon, counts, onPress }: TileProps) {
 export function Tonight() {
   const { t } = useTranslation();
   const counts = useTonight();
+  const TileGroup = useIsLargeText() ? Stack : Inline;
   const openTab = useOpenTab();
 
   function openPlayers() {
@@ -64,13 +79,16 @@ export function Tonight() {
   return (
     <Stack>
       <SectionLabel>{t('tonight.title')}</SectionLabel>
-      <Inline align="stretch">
+      <TileGroup align="stretch">
         <Tile name="playersUpForGame" icon="flash" counts={counts} onPress={openPlayers} />
         <Tile name="eventsToday" icon="trophy" counts={counts} onPress={openEvents} />
         <Tile name="placesOpen" icon="location" counts={counts} onPress={openVenues} />
-      </Inline>
+      </TileGroup>
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, gap: 2 } });
+const styles = StyleSheet.create({
+  tile: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+});

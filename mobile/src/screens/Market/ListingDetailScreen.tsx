@@ -22,6 +22,7 @@ import { useMyId } from '../../hooks/useSession';
 import { dotted, formatDate, formatKm } from '../../utils/format';
 import { formatPrice } from '../../utils/prices';
 import type { ScreenProps } from '../../utils/routes';
+import { toast } from '../../utils/toast';
 import { ListingPhotos } from './ListingPhotos';
 
 const isOffMarket = ({ status }: Listing) => status === 'sold' || status === 'removed';
@@ -128,8 +129,12 @@ function SellerButtons({ listing }: { listing: Listing }) {
         writes
         variant="outline"
         label={t(relists ? 'listings.relist' : 'listings.markSold')}
-        disabled={edit.isPending}
-        onPress={() => edit.run({ id: listing.id, status: relists ? 'active' : 'sold' })}
+        busy={edit.isPending}
+        onPress={() =>
+          edit.run({ id: listing.id, status: relists ? 'active' : 'sold' }, () =>
+            toast.done(t(relists ? 'listings.relisted' : 'listings.markedSold')),
+          )
+        }
       />
     </ButtonRow>
   );

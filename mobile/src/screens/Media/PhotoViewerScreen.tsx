@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,13 +5,12 @@ import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handl
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Screen } from '../../components/layout';
 import { IconButton, Inline } from '../../components/ui';
-import { useAuthHeaders } from '../../hooks/useSession';
 import type { ScreenProps } from '../../utils/routes';
+import { FullSizePhoto } from './FullSizePhoto';
 
 export function PhotoViewerScreen({ route: { params } }: ScreenProps<'PhotoViewer'>) {
   const { t } = useTranslation();
   const { urls, isPrivate } = params;
-  const headers = useAuthHeaders();
   const [index, setIndex] = useState(params.index ?? 0);
   const turn = (step: number) => setIndex(Math.max(0, Math.min(urls.length - 1, index + step)));
 
@@ -53,12 +51,7 @@ export function PhotoViewerScreen({ route: { params } }: ScreenProps<'PhotoViewe
       <GestureDetector gesture={Gesture.Race(pinch, fling(Directions.LEFT, 1), fling(Directions.RIGHT, -1))}>
         <View collapsable={false} style={styles.fill}>
           <Animated.View style={[styles.fill, zoomed]}>
-            <Image
-              source={{ uri: urls[index], headers: isPrivate ? headers : undefined }}
-              contentFit="contain"
-              accessibilityLabel={title}
-              style={styles.fill}
-            />
+            <FullSizePhoto key={index} url={urls[index]} label={title} isPrivate={isPrivate} />
           </Animated.View>
         </View>
       </GestureDetector>

@@ -38,13 +38,15 @@ export function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
           ) : (
             <IconTile name={icon} size={44} />
           )}
-          <Stack grow gap={0}>
+          <Stack grow gap={2}>
             <Text variant="smallStrong">{text}</Text>
-            <Text variant="small" tone="muted">
-              {when}
-            </Text>
+            <Inline wrap>
+              <Text variant="small" tone="muted">
+                {when}
+              </Text>
+              {!notice.read && <Tag label={t('notices.unread')} tone="accent" />}
+            </Inline>
           </Stack>
-          {!notice.read && <Tag label={t('notices.unread')} tone="accent" />}
         </Inline>
       </CardButton>
     );

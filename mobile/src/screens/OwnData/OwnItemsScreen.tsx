@@ -23,6 +23,7 @@ const formatMonth = ({ createdAt }: OwnItem) =>
 export function OwnItemsScreen({ navigation, route }: ScreenProps<'OwnItems'>) {
   const { t } = useTranslation();
   const { kind } = route.params;
+  const creationRoute = CREATION_ROUTES[kind];
   const list = useOwnItems(kind);
   const itemCount = useOwnContentCounts().data?.[kind];
   const bulkDeletion = useBulkDeletion(kind, list.items);
@@ -43,7 +44,6 @@ export function OwnItemsScreen({ navigation, route }: ScreenProps<'OwnItems'>) {
   }
 
   function openCreationRoute() {
-    const creationRoute = CREATION_ROUTES[kind];
     if ('tab' in creationRoute) openTab(creationRoute.tab);
     else navigation.navigate(creationRoute.screen);
   }
@@ -127,7 +127,11 @@ export function OwnItemsScreen({ navigation, route }: ScreenProps<'OwnItems'>) {
             title: t('ownData.emptyTitle'),
             text: t(`ownData.kinds.${kind}.empty`),
             actions: [
-              { label: t(`ownData.kinds.${kind}.emptyAction`), writes: true, onPress: openCreationRoute },
+              {
+                label: t(`ownData.kinds.${kind}.emptyAction`),
+                writes: 'writes' in creationRoute,
+                onPress: openCreationRoute,
+              },
             ],
           }}
         />

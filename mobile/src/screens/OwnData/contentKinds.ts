@@ -29,14 +29,14 @@ export const DETAIL_SCREENS = {
   business: 'BusinessProfile',
 } as const;
 
-/** The route that each kind's empty state opens. */
+/** The route that each kind's empty state opens. `writes` marks a form. */
 export const CREATION_ROUTES = {
-  post: { screen: 'Composer' },
+  post: { screen: 'Composer', writes: true },
   comment: { tab: 'Feed' },
   like: { tab: 'Feed' },
   listing: { tab: 'Market' },
   message: { tab: 'Chats' },
-  event: { screen: 'EventForm' },
+  event: { screen: 'EventForm', writes: true },
   venue: { tab: 'Map' },
   regular: { tab: 'Map' },
   team: { screen: 'MyTeams' },

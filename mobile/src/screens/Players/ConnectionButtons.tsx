@@ -23,7 +23,7 @@ export function ConnectionButtons({ player, state }: { player: PlayerSummary; st
       await confirm({
         title,
         message: t('players.connection.removeMessage'),
-        confirmLabel: t('common.remove'),
+        confirmLabel: t('players.connection.remove'),
         destructive: true,
       })
     )

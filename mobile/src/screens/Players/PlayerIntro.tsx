@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Note, Stack } from '../../components/ui';
 import { useStartConversation } from '../../hooks/useChats';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useBlock } from '../../hooks/usePlayers';
 import { dotted, formatKm } from '../../utils/format';
 import { describeLevel, describeOffer } from '../../utils/playerText';
@@ -13,7 +14,8 @@ import { ConnectionButtons } from './ConnectionButtons';
 export function PlayerIntro({ player, isMe }: { player: PlayerProfile; isMe: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const block = useBlock();
+  const closeScreen = useCloseScreen();
+  const { confirmBlock, isBlocking } = useBlock();
   const startConversation = useStartConversation();
   const { displayName, distanceKm, upForGame, connection } = player;
   const away = distanceKm !== null && t('players.away', { distance: formatKm(distanceKm) });
@@ -59,7 +61,8 @@ export function PlayerIntro({ player, isMe }: { player: PlayerProfile; isMe: boo
               variant="glass"
               icon="ban"
               label={t('players.block.action')}
-              onPress={() => block(player, () => navigation.goBack())}
+              busy={isBlocking}
+              onPress={() => confirmBlock(player, closeScreen)}
             />
             <Button
               small

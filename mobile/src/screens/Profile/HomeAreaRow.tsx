@@ -12,7 +12,7 @@ export function HomeAreaRow({ me }: { me: MyProfile }) {
       icon="home"
       tone="info"
       label={t('profile.homeArea')}
-      value={me.homeLabel}
+      note={me.homeLabel}
       onPress={() => navigation.navigate('HomeArea')}
     />
   );

@@ -46,6 +46,7 @@ export function MyProfileScreen({ navigation }: ScreenProps<'MyProfile'>) {
                 onPress={() => navigation.navigate('PlayerProfile', { id: me.id })}
               />
             </ButtonRow>
+            {me.readOnly && <Note tone="warning" icon="lock-closed" text={t('profile.suspended')} />}
             {!me.emailProven && (
               <Note tone="warning" icon="mail-unread" text={t('profile.unproven.text', { email: me.email })}>
                 <ButtonRow>

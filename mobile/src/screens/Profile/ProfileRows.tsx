@@ -62,7 +62,7 @@ export function ProfileRows({ me }: { me: MyProfile }) {
         <Row
           icon="albums"
           tone="info"
-          label={t('profile.content')}
+          label={t('ownData.title')}
           value={contentCount ? t('ownData.total', { count: contentCount }) : undefined}
           onPress={() => navigation.navigate('MyContent')}
         />
@@ -70,7 +70,7 @@ export function ProfileRows({ me }: { me: MyProfile }) {
         <Row
           icon="download"
           tone="info"
-          label={t('profile.download')}
+          label={t('ownData.download.title')}
           onPress={() => navigation.navigate('DownloadData')}
         />
       </RowGroup>

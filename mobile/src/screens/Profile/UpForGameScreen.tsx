@@ -4,9 +4,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipsField, FormScreen, TextField, TimeField } from '../../components/form';
 import { Button, Note, RowGroup, Text } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useMe, useOfferGame, useWithdrawGame } from '../../hooks/useProfile';
-import type { ScreenProps } from '../../utils/routes';
 import { DiscoverableRow } from './DiscoverableRow';
 
 const HOURS = [1, 2, 4, 8];
@@ -18,12 +18,12 @@ function nextAt(time: string): DateTime {
   return today > DateTime.now() ? today : today.plus({ days: 1 });
 }
 
-export function UpForGameScreen({ navigation }: ScreenProps<'UpForGame'>) {
+export function UpForGameScreen() {
   const { t } = useTranslation();
   const { data: me } = useMe();
   const offer = me?.upForGame;
   const withdraw = useWithdrawGame();
-  const leave = () => navigation.goBack();
+  const closeScreen = useCloseScreen();
   const form = useDtoForm({
     dto: UpForGameDto,
     defaults: offer
@@ -39,7 +39,7 @@ export function UpForGameScreen({ navigation }: ScreenProps<'UpForGame'>) {
     }),
     check: ({ hours, time }) => ({ time: hours === SET_TIME && !time && t('profile.offer.chooseTime') }),
     submit: useOfferGame().submit,
-    onSaved: leave,
+    onSaved: closeScreen,
   });
   const { control } = form;
   const durations = HOURS.map((count) => ({ value: count, label: t('profile.offer.hours', { count }) }));
@@ -56,7 +56,7 @@ export function UpForGameScreen({ navigation }: ScreenProps<'UpForGame'>) {
             variant="glass"
             label={t('profile.offer.stop')}
             busy={withdraw.isPending}
-            onPress={() => withdraw.run(undefined, leave)}
+            onPress={() => withdraw.run(undefined, closeScreen)}
           />
         )
       }

@@ -35,8 +35,8 @@ export function useSetUpForm() {
       // Before saving, because Home opens and loads its lists as soon as the profile exists.
       browse({ kind: usePositionStore.getState().position ? 'position' : 'home' });
       await setUp.submit({ ...dto, photoUrl: await photoUrlFor(photo) });
+      draftStore.setState(NO_DRAFT);
     },
-    onSaved: () => draftStore.setState(NO_DRAFT),
   });
 
   const { subscribe, clearErrors } = form;

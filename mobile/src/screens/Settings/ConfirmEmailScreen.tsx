@@ -35,6 +35,7 @@ export function ConfirmEmailScreen({ navigation, route }: ScreenProps<'ConfirmEm
         name="code"
         kind="code"
         label={t('auth.code.label')}
+        hint={t('account.email.confirmHint')}
         autoFocus
         onSubmitEditing={canWrite ? form.save : undefined}
       />

@@ -1,18 +1,19 @@
 import type { Device } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
 import { PagedList, Screen } from '../../components/layout';
-import { Card, IconButton, IconTile, Inline, Stack, Text } from '../../components/ui';
+import { Card, IconButton, IconTile, Inline, Stack, Text, useIsLargeText } from '../../components/ui';
 import { signOut, signOutDevice, useDevices } from '../../hooks/useAuth';
 import { formatAgo, formatDate } from '../../utils/format';
 
 export function DevicesScreen() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   function renderDevice({ id, name: given, isThisOne, createdAt, lastSeenAt }: Device) {
     const name = given || t('account.devices.unnamed');
     return (
       <Card>
         <Inline gap={12}>
-          <IconTile name="phone-portrait" size={44} tone={isThisOne ? 'accent' : 'muted'} />
+          {!isLargeText && <IconTile name="phone-portrait" size={44} tone={isThisOne ? 'accent' : 'muted'} />}
           <Stack grow gap={0}>
             <Text variant="strong">{name}</Text>
             <Text variant="small" tone={isThisOne ? 'accent' : 'muted'}>

@@ -1,0 +1,44 @@
+import { expect, newTown, test } from './support/index.js';
+
+/** Submits a new listing, and leaves its form while the returned `route` is still pending. */
+async function leaveFormDuringSave(server, openApp) {
+  const phone = await openApp(await server.player({ homePoint: newTown() }));
+  await phone.tap('Market', 'Sell something');
+  await phone.fill({ Title: 'Carbon break cue', Price: '120' });
+  await phone.field('Category').selectOption('Cues');
+  const pendingRoute = new Promise((resolve) => phone.page.route(`${server.url}/listings`, resolve));
+  await phone.tap('Used', 'Publish');
+  const route = await pendingRoute;
+  await phone.tap('Back');
+  await phone.confirm('Leave');
+  await phone.sees('Nothing for sale nearby');
+  return { phone, route };
+}
+
+test('a save that succeeds after its form was left does not navigate', async ({ server, openApp }) => {
+  const { phone, route } = await leaveFormDuringSave(server, openApp);
+  await route.continue();
+  await phone.sees('Carbon break cue');
+  await expect(phone.control('Create listing')).toBeVisible();
+});
+
+test('a save that fails after its form was left shows the error', async ({ server, openApp }) => {
+  const { phone, route } = await leaveFormDuringSave(server, openApp);
+  await route.abort();
+  await phone.sees(/^Cannot reach Cuetown/);
+});
+
+test('Retry loads a full-size photo that failed to load', async ({ server, openApp }) => {
+  const player = await server.player({ homePoint: newTown() });
+  const { url } = await player.upload();
+  await player.post('/posts', { mediaUrls: [url] });
+  const phone = await openApp(player);
+  await phone.page.route(url, (route) => route.abort());
+  await phone.tap('Open photo 1 of 1');
+  await phone.sees('This photo did not load');
+
+  await phone.page.unroute(url);
+  await phone.tap('Retry');
+  await expect(phone.page.getByAltText('Photo 1 of 1')).not.toHaveJSProperty('naturalWidth', 0);
+  await phone.lacks('This photo did not load');
+});
