@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumOptions } from './dev/chromium.js';
+import { getChromiumOptions } from './dev/chromium.js';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -10,5 +10,5 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: !!process.env.CI,
-  use: { launchOptions: chromiumOptions(), actionTimeout: 20_000 },
+  use: { launchOptions: getChromiumOptions(), actionTimeout: 20_000 },
 });
