@@ -1,10 +1,10 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- The entry reads EXPO_PUBLIC_API_URL when it loads. */
 import { act, cleanup, configure, render, screen, waitFor } from '@testing-library/react-native';
-import * as SecureStore from 'expo-secure-store';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
 import { AppRegistry } from 'react-native';
+import { phoneTokens } from '../../src/platform/native/tokens';
 import { queryClient } from '../../src/services/queryCache';
 import { sessionService } from '../../src/services/session.service';
 
@@ -35,7 +35,7 @@ const waitForQueries = () => waitFor(() => expect(queryClient.isFetching()).toBe
 
 /** Renders the component that the production entry registered, with `session` in the secure store. */
 export async function launchApp(session?: object) {
-  if (session) await SecureStore.setItemAsync('cuetown.session', JSON.stringify(session));
+  if (session) await phoneTokens.write(JSON.stringify(session));
   const [, getRootComponent] = AppRegistry.registerComponent.mock.lastCall;
   const App = getRootComponent();
   render(<App />);
@@ -52,5 +52,12 @@ export async function closeApp() {
 export async function openRoute(name: string, params?: object) {
   const { navigation } = findScreens()[0].props;
   await act(async () => navigation.reset({ routes: [{ name, params }] }));
+  await waitForQueries();
+}
+
+/** Opens a route on top of the current one, and waits for its data. */
+export async function pushRoute(name: string, params?: object) {
+  const { navigation } = findScreens()[0].props;
+  await act(async () => navigation.push(name, params));
   await waitForQueries();
 }
