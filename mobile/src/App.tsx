@@ -8,6 +8,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from './components/layout/Overlays';
 import { paperSettings } from './components/ui/paperSettings';
+import { SheetBackground } from './components/ui/SheetBackground';
 import { useStartUp } from './hooks/useStartUp';
 import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -24,7 +25,9 @@ function App() {
           <QueryClientProvider client={queryClient}>
             <PaperProvider theme={paperTheme} settings={paperSettings}>
               <StatusBar style="light" />
-              <RootNavigator />
+              <SheetBackground>
+                <RootNavigator />
+              </SheetBackground>
               <Overlays />
             </PaperProvider>
           </QueryClientProvider>

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { authHeaders } from '../services/api';
+import { queryClient } from '../services/queryCache';
 import { useSessionStore } from '../store/sessionStore';
 
 const onNetworkChange = (listener: () => void) => onlineManager.subscribe(listener);
@@ -15,6 +16,14 @@ export const useIsReadOnly = (): boolean => useSessionStore(({ session }) => ses
 
 /** For an image that opens only with a token. */
 export const useAuthHeaders = (): Record<string, string> => useSessionStore(useShallow(authHeaders));
+
+/**
+ * The `onError` of an image that uses `useAuthHeaders`. Image requests bypass `api`, so this sends a request that renews
+ * an expired token. The new headers then reload the image.
+ */
+export function renewExpiredToken(): void {
+  void queryClient.refetchQueries({ queryKey: ['me'] }, { cancelRefetch: false });
+}
 
 export function useCanWrite(): boolean {
   const isReadOnly = useIsReadOnly();

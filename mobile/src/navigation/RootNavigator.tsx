@@ -36,7 +36,14 @@ export function RootNavigator() {
       onReady={openWaitingLinks}
       onStateChange={openWaitingLinks}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation,
+          // From iOS 26, a swipe anywhere goes back by default, which competes with maps and the photo viewer.
+          fullScreenGestureEnabled: false,
+        }}
+      >
         <Stack.Group navigationKey={`${stage}:${userId}`}>
           {Object.entries({ ...STAGES[stage], ...commonScreens }).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component as ComponentType} />

@@ -30,7 +30,9 @@ export function describeOpening({ hours, timeZone }: Venue): { isOpen: boolean; 
   const now = DateTime.now().setZone(resolveTimeZone(timeZone));
   const { isOpen, changesAt } = openState(hours, now);
   if (!changesAt) return isOpen ? { isOpen, text: i18n.t('venues.opening.always') } : undefined;
-  const weekday = changesAt < now.plus({ days: 1 }) ? '' : `${changesAt.weekdayShort} `;
+  // `weekdayShort` needs `formatToParts`, in which Hermes on iOS does not recognise a stand-alone weekday.
+  const weekday =
+    changesAt < now.plus({ days: 1 }) ? '' : `${changesAt.toLocaleString({ weekday: 'short' })} `;
   const time = weekday + formatTime(changesAt);
   return { isOpen, text: i18n.t(isOpen ? 'venues.opening.until' : 'venues.opening.closed', { time }) };
 }

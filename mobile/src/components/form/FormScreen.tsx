@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { DtoForm } from '../../hooks/useDtoForm';
 import { Screen, Scroll, type ScreenFrameProps } from '../layout';
@@ -24,6 +26,18 @@ export function FormScreen<Values extends FieldValues>({
   const { t } = useTranslation();
   useDiscardGuard(form.hasChanges && !leavesFreely, form.wasSaved, form.isSaving);
   const hasFaults = Object.keys(form.formState.errors).length > 0;
+  const errorSummary = hasFaults ? t('common.checkFields') : form.generalFault;
+  // VoiceOver and TalkBack do not announce `role="alert"`.
+  useEffect(() => {
+    if (errorSummary) AccessibilityInfo.announceForAccessibility(errorSummary);
+  }, [errorSummary]);
+
+  function submitForm() {
+    // On Android, a screen that mounts while the keyboard is open receives no keyboard event and cannot avoid it.
+    Keyboard.dismiss();
+    form.save();
+  }
+
   return (
     <Screen
       {...frame}
@@ -36,7 +50,7 @@ export function FormScreen<Values extends FieldValues>({
             </Text>
           )}
           {footer}
-          <Button writes {...submit} busy={form.isSaving} onPress={form.save} />
+          <Button writes {...submit} busy={form.isSaving} onPress={submitForm} />
         </>
       }
     >

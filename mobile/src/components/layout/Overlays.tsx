@@ -6,6 +6,7 @@ import { useDialogStore, type MenuItem, type Question } from '../../store/dialog
 import { colors, glass, radius, spacing } from '../../theme';
 import type { ToastAction } from '../../utils/toast';
 import { Button, FAB_CLEARANCE, Icon, Inline, PinnedFontScale, Row, Sheet, Stack, Text } from '../ui';
+import { useKeyboardHeight } from './keyboard';
 
 const TAB_BAR_HEIGHT = 60;
 
@@ -73,6 +74,7 @@ function QuestionSheet({
 /** Draws what `confirm`, `showMenu` and `toast` ask for. */
 export function Overlays() {
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const { question, menu } = useDialogStore();
   const closeMenu = (chosen?: MenuItem) => {
     useDialogStore.setState({ menu: undefined });
@@ -100,7 +102,8 @@ export function Overlays() {
       <Toast
         config={{ success: renderToast, error: renderToast }}
         position="bottom"
-        bottomOffset={bottom + TAB_BAR_HEIGHT + FAB_CLEARANCE}
+        // The library's own keyboard avoidance works only on iOS.
+        bottomOffset={bottom + Math.max(keyboardHeight, TAB_BAR_HEIGHT) + FAB_CLEARANCE}
       />
     </>
   );

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, TOUCH_TARGET } from '../../theme';
 import { IconButton, Inline, PinnedFontScale, Stack, Text } from '../ui';
 import { Backdrop } from './Backdrop';
+import { useScrollToFocusedInput } from './keyboard';
 import { StatusBanner } from './StatusBanner';
 
 export interface ScreenFrameProps {
@@ -59,6 +60,7 @@ export const ScrollToViewContext = createContext<((view: View | null) => void) |
 export function Scroll({ children }: { children: ReactNode }) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const viewportProps = useScrollToFocusedInput(scrollViewRef, contentRef);
   const scrollToView = useCallback((view: View | null) => {
     if (!contentRef.current) return;
     view?.measureLayout(contentRef.current, (_, top) =>
@@ -67,6 +69,7 @@ export function Scroll({ children }: { children: ReactNode }) {
   }, []);
   return (
     <ScrollView
+      {...viewportProps}
       ref={scrollViewRef}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

@@ -1,11 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, spacing } from '../../theme';
 import { PinnedFontScale } from './fontScale';
 import { IconButton } from './IconButton';
+import { useHideSheetBackground } from './SheetBackground';
 import { Inline } from './Stack';
 import { Text } from './Text';
 
@@ -24,6 +25,8 @@ export function Sheet({ title, onClose, scrollable = true, footer, children }: P
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useHideSheetBackground();
   return (
     <Portal>
       <Modal
@@ -55,9 +58,10 @@ export function Sheet({ title, onClose, scrollable = true, footer, children }: P
 }
 
 const styles = StyleSheet.create({
-  frame: { justifyContent: 'flex-end', marginBottom: 0 },
+  frame: { top: '12%', justifyContent: 'flex-end', marginBottom: 0 },
   panel: {
-    maxHeight: '88%',
+    // On iOS, Paper applies this to an inner view, where a lower percentage would clip the panel's own content.
+    maxHeight: '100%',
     backgroundColor: colors.surface,
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,

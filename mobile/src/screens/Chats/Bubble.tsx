@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Inline, Text, Touchable } from '../../components/ui';
-import { useAuthHeaders } from '../../hooks/useSession';
+import { renewExpiredToken, useAuthHeaders } from '../../hooks/useSession';
 import { showMenu, type MenuItem } from '../../store/dialogStore';
 import { colors, glass, radius, spacing, tint, TOUCH_TARGET } from '../../theme';
 import { dotted } from '../../utils/format';
@@ -28,7 +28,15 @@ interface Props {
 const Photo = memo(function Photo({ uri, isPrivate }: { uri: string; isPrivate?: boolean }) {
   const headers = useAuthHeaders();
   const source = { uri, headers: isPrivate ? headers : undefined };
-  return <Image source={source} alt="" accessibilityLabel="" style={StyleSheet.absoluteFill} />;
+  return (
+    <Image
+      source={source}
+      onError={renewExpiredToken}
+      alt=""
+      accessibilityLabel=""
+      style={StyleSheet.absoluteFill}
+    />
+  );
 });
 
 export function Bubble({ from, isPrivate, note, hasFailed, options, ...message }: Props) {

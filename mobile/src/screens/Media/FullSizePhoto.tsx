@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/ui';
-import { useAuthHeaders } from '../../hooks/useSession';
+import { renewExpiredToken, useAuthHeaders } from '../../hooks/useSession';
 import { colors } from '../../theme';
 
 export function FullSizePhoto({
@@ -22,6 +22,7 @@ export function FullSizePhoto({
 
   function handleError() {
     setStatus('failed');
+    renewExpiredToken();
   }
 
   function retryLoading() {

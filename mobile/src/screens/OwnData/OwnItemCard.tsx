@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, Stack, Text, Touchable } from '../../components/ui';
-import { useAuthHeaders } from '../../hooks/useSession';
+import { renewExpiredToken, useAuthHeaders } from '../../hooks/useSession';
 import { colors, radius, tint } from '../../theme';
 import { dotted, formatAgo, formatDate } from '../../utils/format';
 
@@ -61,6 +61,7 @@ export function OwnItemCard({ kind, item, selected, onToggle, onOpen }: Props) {
         {!!item.thumbnailUrl && (
           <Image
             source={{ uri: item.thumbnailUrl, headers: kind === 'message' ? headers : undefined }}
+            onError={renewExpiredToken}
             recyclingKey={item.id}
             accessibilityLabel=""
             style={styles.photo}
