@@ -9,6 +9,7 @@ import { sumCounts, useOwnContentCounts } from '../../hooks/useOwnContent';
 import { useMe } from '../../hooks/useProfile';
 import type { ScreenProps } from '../../utils/routes';
 import { CONTENT_ICONS } from './contentKinds';
+import { DeleteAccountRow } from './DeleteAccountRow';
 
 const KIND_GROUPS = [
   { name: 'shared', tone: 'accent', kinds: ['post', 'comment', 'like', 'listing', 'regular'] },
@@ -51,12 +52,7 @@ export function MyContentScreen({ navigation }: ScreenProps<'MyContent'>) {
                 label={t('ownData.download.title')}
                 onPress={() => navigation.navigate('DownloadData')}
               />
-              <Row
-                icon="trash"
-                tone="danger"
-                label={t('account.requestDeletion')}
-                onPress={() => navigation.navigate('DeleteAccount')}
-              />
+              <DeleteAccountRow />
             </RowGroup>
           </Scroll>
         )}

@@ -5,6 +5,7 @@ import { Row, RowGroup } from '../../components/ui';
 import { signOut, useLegalDocument } from '../../hooks/useAuth';
 import { useMe } from '../../hooks/useProfile';
 import type { ScreenProps } from '../../utils/routes';
+import { DeleteAccountRow } from '../OwnData/DeleteAccountRow';
 import { DiscoverableRow } from '../Profile/DiscoverableRow';
 import { HomeAreaRow } from '../Profile/HomeAreaRow';
 import { NotificationToggles } from './NotificationToggles';
@@ -68,12 +69,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         </RowGroup>
         <RowGroup>
           <Row icon="log-out" tone="warning" label={t('auth.signOut.action')} onPress={signOut} />
-          <Row
-            icon="trash"
-            tone="danger"
-            label={t('account.requestDeletion')}
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
+          <DeleteAccountRow />
         </RowGroup>
       </Scroll>
     </Screen>
