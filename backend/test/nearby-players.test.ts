@@ -125,6 +125,21 @@ test('players who are hidden, suspended, leaving or blocked either way are absen
     expect(await viewer.status('GET', `/users/${id}`)).toBe(404);
 });
 
+test.each([
+  ['li', ['Ann Lister', 'Li Wen']],
+  ['liv', ['Olivia']],
+  ['小明', ['王小明']],
+])('a name search for "%s" finds %j', async (q, expectedNames) => {
+  const homePoint = newTown();
+  for (const displayName of ['Ann Lister', 'Li Wen', 'Olivia', '王小明'])
+    await server.player({ homePoint, displayName });
+  const viewer = await server.player({ homePoint });
+
+  const players = await viewer.all('/users/nearby', { q });
+
+  expect(players.map(({ displayName }) => displayName).sort()).toEqual(expectedNames);
+});
+
 test('filters by skill, by name without case or accents, and by who is up for a game', async () => {
   const homePoint = newTown();
   const [viewer, keen] = await server.players(2, { homePoint });

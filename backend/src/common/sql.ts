@@ -5,7 +5,12 @@ export function allOf(...conditions: (Sql | false | '' | null | undefined)[]): S
   return join([sql`TRUE`, ...conditions.filter(Boolean).map((condition) => sql`(${condition})`)], ' AND ');
 }
 
-/** Whether a column of folded text holds the folded words, with LIKE's own signs taken literally. */
-export function contains(column: Sql, folded: string): Sql {
-  return sql`${column} LIKE ${`%${folded.replace(/[\\%_]/g, '\\$&')}%`}`;
+/**
+ * Whether `column` contains `foldedText`, with LIKE's wildcards taken literally. One or two Latin letters match only the
+ * start of a word: they are inside most names, and a trigram index cannot find them there.
+ */
+export function matchesName(column: Sql, foldedText: string): Sql {
+  if (/^[a-z]{1,2}$/.test(foldedText))
+    return sql`(${column} LIKE ${`${foldedText}%`} OR ${column} LIKE ${`% ${foldedText}%`})`;
+  return sql`${column} LIKE ${`%${foldedText.replace(/[\\%_]/g, '\\$&')}%`}`;
 }

@@ -16,7 +16,7 @@ import { countNearby } from '../common/count-nearby.js';
 import { Db } from '../common/db.service.js';
 import { Nearest } from '../common/nearest.service.js';
 import { notFound } from '../common/refusal.js';
-import { allOf, contains } from '../common/sql.js';
+import { allOf, matchesName } from '../common/sql.js';
 import { connectionState } from '../connections/connections.sql.js';
 import { CELL_SLACK_M, toDistanceKm } from '../users/home-area.js';
 import { PLAYER_CARD_COLUMNS, PlayerMapper, type PlayerCardRow } from '../users/player.mapper.js';
@@ -31,7 +31,7 @@ const matching = (viewerId: string, { gameType, skill, upForGame, q }: NearbyPla
     gameType && sql`${gameType} = ANY(u.game_types)`,
     skill && sql`u.skill = ${skill}`,
     upForGame && sql`u.up_until > now()`,
-    q && contains(sql`u.name_key`, foldText(q)),
+    q && matchesName(sql`u.name_key`, foldText(q)),
   );
 
 @Injectable()

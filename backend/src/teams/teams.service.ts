@@ -13,7 +13,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { Db } from '../common/db.service.js';
 import { Paging } from '../common/paging.service.js';
 import { notFound } from '../common/refusal.js';
-import { allOf, contains } from '../common/sql.js';
+import { allOf, matchesName } from '../common/sql.js';
 import { PlayerMapper, type PlayerRow } from '../users/player.mapper.js';
 import { notBlockedWith, notLeaving } from '../users/visibility.js';
 import { Visibility } from '../users/visibility.service.js';
@@ -55,7 +55,7 @@ export class TeamsService {
   }
 
   search(viewerId: string, query: TeamsQuery): Promise<Page<TeamSummary>> {
-    return this.page(viewerId, allOf(query.q && contains(sql`t.name_key`, foldText(query.q))), query);
+    return this.page(viewerId, allOf(query.q && matchesName(sql`t.name_key`, foldText(query.q))), query);
   }
 
   async find(viewerId: string, id: string): Promise<TeamRow> {

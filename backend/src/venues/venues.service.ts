@@ -20,7 +20,7 @@ import { countNearby } from '../common/count-nearby.js';
 import { Db } from '../common/db.service.js';
 import { Nearest } from '../common/nearest.service.js';
 import { notFound } from '../common/refusal.js';
-import { allOf, contains } from '../common/sql.js';
+import { allOf, matchesName } from '../common/sql.js';
 import type { VenueEntity } from './entities/venue.entity.js';
 import { VenueUser } from './venue-user.js';
 import { matching, regularsOf, toVenue, VENUE_COLUMNS, type VenueRow } from './venues.sql.js';
@@ -38,7 +38,7 @@ export class VenuesService {
   ) {}
 
   nearby(viewer: Viewer, query: NearbyVenuesQuery): Promise<NearbyPage<NearbyVenue>> {
-    const wanted = allOf(query.q && contains(sql`v.name_key`, foldText(query.q)), matching(query));
+    const wanted = allOf(query.q && matchesName(sql`v.name_key`, foldText(query.q)), matching(query));
     return this.nearest.page<VenueRow, NearbyVenue>({
       list: 'nearby-venues',
       query,
