@@ -20,8 +20,9 @@ const server = serverForFile({
 const routeNames = Object.keys(ROUTES);
 const writeRouteNames = routeNames.filter((name) => !READ_ROUTE_NAMES.includes(name));
 
-/** Matches `OWNER_HOME` and the centre of its grid cell. */
+// Each pattern matches a home point and the centre of its grid cell.
 const OWNER_COORDINATE = /61\.21\d|149\.(89|90)\d/;
+const NEIGHBOUR_COORDINATE = /61\.19\d|149\.86\d/;
 
 async function requestAs(role: string, routeName: string, scenario: Scenario) {
   const actor = await scenario.get(role);
@@ -63,6 +64,12 @@ function describeRoute(routeName: string, getScenario: () => Scenario | Promise<
         expect(text, role).not.toMatch(OWNER_COORDINATE);
         for (const secret of secrets) expect(text, role).not.toContain(secret);
       }
+    });
+
+    test("sends the owner no other player's coordinates or e-mail address", () => {
+      const { text } = replies.find(({ role }) => role === 'owner');
+      expect(text).not.toMatch(NEIGHBOUR_COORDINATE);
+      expect(text.replaceAll(owner.email, '')).not.toContain('@example.com');
     });
   });
 }

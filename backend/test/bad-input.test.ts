@@ -111,7 +111,7 @@ test('no log line contains a coordinate, an e-mail address or a token', async ()
   await serverProcess.kill('SIGTERM');
 
   const coordinate = /\d\.\d{3}/;
-  const emailAddress = /(@|%40)example\.com/;
+  const emailAddress = /(@|%40)example\./;
   const token = /[\w-]{43}/;
   const { logLines } = serverProcess;
   expect(logLines).toContainEqual(expect.stringContaining('"route":"/users/nearby"'));

@@ -12,7 +12,7 @@ import {
   UNDO,
 } from './access-policies.js';
 import type { RouteTable } from './route.js';
-import { NEIGHBOUR_HOME } from './scenario.js';
+import { VENUE_POINT } from './scenario.js';
 
 /** Sign-in, the profile, media and a user's own data. */
 export const ACCOUNT_ROUTES: RouteTable = {
@@ -76,7 +76,7 @@ export const ACCOUNT_ROUTES: RouteTable = {
   'GET /users/me': { access: ANY_PLAYER },
   'PUT /users/me': {
     access: ACCOUNT_WRITE,
-    body: () => ({ displayName: 'Ann', gameTypes: ['snooker'], skill: 'pro', homePoint: NEIGHBOUR_HOME }),
+    body: () => ({ displayName: 'Ann', gameTypes: ['snooker'], skill: 'pro', homePoint: VENUE_POINT }),
   },
   'PATCH /users/me': { access: PLAYER_WRITE, body: () => ({ bio: 'Left-handed' }) },
   'PUT /users/me/up-for-game': {

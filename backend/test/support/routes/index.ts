@@ -16,7 +16,9 @@ export const READ_ROUTE_NAMES = Object.keys(ROUTES).filter((name) => name.starts
 export async function createPopulatedScenario(server: TestServer): Promise<Scenario> {
   const scenario = await Scenario.create(server);
   const fixtureNames = READ_ROUTE_NAMES.flatMap((name) => ROUTES[name].params ?? []);
-  for (const fixtureName of [...fixtureNames, 'commentId']) await scenario.get(fixtureName);
+  const relatedPlayers = ['connectedPlayerId', 'participantId', 'teamMemberId', 'teamInviteeId'];
+  for (const fixtureName of [...fixtureNames, ...relatedPlayers, 'commentId'])
+    await scenario.get(fixtureName);
   return scenario;
 }
 

@@ -10,7 +10,7 @@ import { addVenue } from '../venues.js';
 
 /** Latitudes above 60 and longitudes above 100 cannot be confused with the seconds of a timestamp. */
 export const OWNER_HOME = { lat: 61.218374, lon: -149.900629 };
-export const NEIGHBOUR_HOME = { lat: 61.193512, lon: -149.867743 };
+const NEIGHBOUR_HOME = { lat: 61.193512, lon: -149.867743 };
 export const VENUE_POINT = { lat: 61.205546, lon: -149.883418 };
 
 /** In every text that the owner publishes, and that a block or the owner's deletion must hide. */
@@ -57,7 +57,8 @@ const FIXTURES: Record<string, (scenario: Scenario) => unknown> = {
   connectionRequesterId: (scenario) =>
     scenario.postAsNeighbour('/connections', { userId: scenario.owner.id }),
   async deletionToken(scenario) {
-    const { email } = await scenario.createNeighbour();
+    // The token's holder may read this address, so its domain differs from that of the other players.
+    const { email } = await scenario.server.account(`${randomUUID()}@example.org`);
     return (await scenario.issueCode('deleteAccount', email)).token;
   },
   async connectedPlayerId(scenario) {
