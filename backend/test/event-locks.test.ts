@@ -1,12 +1,15 @@
 import { DataSource } from 'typeorm';
 import { expect, test } from 'vitest';
-import { addEvent, hostedEvent } from './support/events.js';
+import { addEvent, hostedEvent, noticeKindsOf } from './support/events.js';
 import { serverForFile } from './support/index.js';
 
 const server = serverForFile();
 
 const LOCK_EVENT = 'SELECT FROM events WHERE id = $1 FOR NO KEY UPDATE';
 const LOCK_WAITERS = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+
+const waitForBlockedQuery = () =>
+  expect.poll(() => server.sql(LOCK_WAITERS), { timeout: 20_000 }).not.toEqual([]);
 
 /**
  * Locks two events in id order, as an account deletion does, and calls `sendRequest` between the two locks.
@@ -17,7 +20,7 @@ async function sendBetweenLocks([firstEvent, secondEvent], sendRequest): Promise
   await server.app.get(DataSource).transaction(async (transaction) => {
     await transaction.query(LOCK_EVENT, [firstEvent.id]);
     status = sendRequest();
-    await expect.poll(() => server.sql(LOCK_WAITERS), { timeout: 20_000 }).not.toEqual([]);
+    await waitForBlockedQuery();
     await transaction.query(`${LOCK_EVENT} NOWAIT`, [secondEvent.id]);
   });
   return status;
@@ -44,4 +47,18 @@ test('cancelling a series locks its dates in id order', async () => {
   const sendCancel = () =>
     host.status('POST', `/events/${dates[index].id}/cancel`, { scope: 'fromThisDate' });
   expect(await sendBetweenLocks([dates[index + 1], dates[index]], sendCancel)).toBe(200);
+});
+
+test('a transaction that fails with deadlock_detected is retried, and takes effect once', async () => {
+  const { host, players, path } = await hostedEvent(server, 1);
+  const [participant] = players;
+  await participant.post(`${path}/join`);
+  // A rollback does not reset a sequence, so only the first attempt fails.
+  await server.sql(`
+    CREATE SEQUENCE attempts;
+    CREATE FUNCTION fail_first_attempt() RETURNS trigger LANGUAGE plpgsql
+      AS $$ BEGIN IF nextval('attempts') = 1 THEN RAISE deadlock_detected; END IF; RETURN NEW; END $$;
+    CREATE TRIGGER fail_first_attempt AFTER INSERT ON notices FOR EACH ROW EXECUTE FUNCTION fail_first_attempt()`);
+  await host.post(`${path}/cancel`);
+  expect(await noticeKindsOf(participant)).toEqual(['eventCancelled']);
 });

@@ -10,6 +10,9 @@ import {
   type QueryDeepPartialEntity,
 } from 'typeorm';
 
+const DEADLOCK_DETECTED = '40P01';
+const MAX_TRANSACTION_ATTEMPTS = 3;
+
 interface Transaction {
   manager: EntityManager;
   afterCommit: (() => void)[];
@@ -73,14 +76,17 @@ export class Db {
       .length;
   }
 
+  /** Runs `work` again if PostgreSQL rolls it back to resolve a deadlock. Put effects that must not repeat in `afterCommit`. */
   async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
     if (this.current.getStore()) return work();
-    const afterCommit: Transaction['afterCommit'] = [];
-    const result = await this.source.transaction((manager) =>
-      this.current.run({ manager, afterCommit }, work),
-    );
-    for (const effect of afterCommit) effect();
-    return result;
+    for (let attempt = 1; ; attempt++) {
+      try {
+        return await this.runTransaction(work);
+      } catch (error) {
+        const isDeadlock = (error as { code?: string }).code === DEADLOCK_DETECTED;
+        if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+      }
+    }
   }
 
   /** Holds an effect back until the surrounding transaction, if there is one, has committed. */
@@ -93,6 +99,15 @@ export class Db {
   /** Makes transactions that name the same key take turns, on every server. */
   async lock(key: string): Promise<void> {
     await this.rows(sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+  }
+
+  private async runTransaction<Result>(work: () => Promise<Result>): Promise<Result> {
+    const afterCommit: Transaction['afterCommit'] = [];
+    const result = await this.source.transaction((manager) =>
+      this.current.run({ manager, afterCommit }, work),
+    );
+    for (const effect of afterCommit) effect();
+    return result;
   }
 
   private getStatementName(text: string): string {
