@@ -19,7 +19,7 @@ const CHATS = {
   ],
 };
 
-async function say(sender: ApiClient, conversationId: string, text: string): Promise<void> {
+async function sendMessage(sender: ApiClient, conversationId: string, text: string): Promise<void> {
   const socket = io(sender.url, { auth: { token: sender.accessToken }, transports: ['websocket'] });
   const sent = socket
     .timeout(15_000)
@@ -31,6 +31,10 @@ async function say(sender: ApiClient, conversationId: string, text: string): Pro
 export async function seedChats(town: Town): Promise<void> {
   for (const [name, lines] of Object.entries(CHATS)) {
     const { id } = await town.as(name).post<{ id: string }>('/conversations', { userId: town.as('Maya').id });
-    for (const [turn, line] of lines.entries()) await say(town.as(turn % 2 ? 'Maya' : name), id, line);
+    for (const [index, line] of lines.entries()) {
+      const sender = town.as(index % 2 ? 'Maya' : name);
+      await sender.post(`/conversations/${id}/read`, {});
+      await sendMessage(sender, id, line);
+    }
   }
 }
