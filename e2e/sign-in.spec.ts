@@ -30,6 +30,24 @@ test('the terms are readable before sign-up, and bad input gets a message beside
   await phone.fill({ 'E-mail address': ` ${email.toUpperCase()}`, Password: 'long enough' });
   await phone.tap('Create account');
   await phone.sees('This address already has an account. Sign in instead.');
+
+  await phone.tap('Sign in instead');
+  await phone.sees('Forgot your password?');
+  await expect(phone.field('Password')).toHaveValue('long enough');
+  await phone.checkScreen('sign-in');
+});
+
+test('a used sign-in link offers a new e-mail', async ({ server, openApp }) => {
+  const { email } = await server.player();
+  await server.anonymous.post('/auth/email-link', { email });
+  const { link, code } = await server.mailbox.take(email);
+  await server.anonymous.post('/auth/email-link/verify', { email, code });
+  const phone = await openApp(undefined, { path: link });
+
+  await phone.tap('Open Cuetown');
+  await phone.sees(/^This link has expired or was already used/);
+  await phone.tap('Send a new e-mail');
+  await phone.sees('Continue by e-mail');
 });
 
 test('the mailed link opens the app signed in, and resets a forgotten password', async ({

@@ -12,7 +12,7 @@ export const auth = {
     signUp: 'Join players, halls and tournaments near you.',
     signIn: 'Welcome back. The table is racked.',
   },
-  consent: 'For ages 18 and up. By continuing you accept the',
+  consent: 'Ages 18 and up. By continuing you accept the',
   and: 'and',
   legal: { terms: 'Terms', privacy: 'Privacy notice' },
   contact: 'Contact us',
@@ -22,6 +22,7 @@ export const auth = {
   newPassword: 'New password',
   passwordHint: 'At least {{count}} characters',
   useLink: 'E-mail me a link instead',
+  signInInstead: 'Sign in instead',
   forgot: 'Forgot your password?',
   link: {
     title: 'Continue by e-mail',
@@ -38,6 +39,7 @@ export const auth = {
     sent: 'A new e-mail is on its way',
   },
   opened: {
+    expired: 'Link no longer valid',
     lead: 'You opened a sign-in link from your e-mail.',
     signedInLead:
       'You are already signed in. A link for this account confirms its address; a link for another account switches to that one.',

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Inline, Text, Touchable } from '../../components/ui';
-import { TOUCH_TARGET } from '../../theme';
+import { spacing, TOUCH_TARGET } from '../../theme';
 
 export function Consent() {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function Consent() {
       <Text variant="caption" tone="muted" centred>
         {t('auth.consent')}
       </Text>
-      <Inline justify="center" gap="xs" style={styles.links}>
+      <Inline wrap justify="center" gap={0} style={styles.links}>
         {linkTo('terms')}
         <Text variant="caption" tone="muted">
           {t('auth.and')}
@@ -38,5 +38,5 @@ export function Consent() {
 
 const styles = StyleSheet.create({
   links: { marginVertical: -12 },
-  link: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  link: { minWidth: TOUCH_TARGET, paddingHorizontal: spacing.xs, paddingVertical: 14 },
 });

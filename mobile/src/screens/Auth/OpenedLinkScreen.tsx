@@ -2,14 +2,21 @@ import { VerifyEmailDto } from '@cuetown/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, NewPasswordField } from '../../components/form';
-import { Text } from '../../components/ui';
+import { Screen, Scroll } from '../../components/layout';
+import { EmptyState, Text } from '../../components/ui';
 import { useVerifyEmail } from '../../hooks/useAuth';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useMyId } from '../../hooks/useSession';
+import { refusalWith } from '../../utils/failure';
 import type { ScreenProps } from '../../utils/routes';
 import { useLeaveIfConfirmed } from './useLeaveIfConfirmed';
 
-export function OpenedLinkScreen({ route }: ScreenProps<'OpenedLink'>) {
+/** Opening another link only changes `route.params`, so the key resets the form and its error. */
+export function OpenedLinkScreen(props: ScreenProps<'OpenedLink'>) {
+  return <LinkForm key={props.route.params.token} {...props} />;
+}
+
+function LinkForm({ navigation, route }: ScreenProps<'OpenedLink'>) {
   const { t } = useTranslation();
   const { token, resetPassword } = route.params;
   const isSignedIn = !!useMyId();
@@ -22,11 +29,35 @@ export function OpenedLinkScreen({ route }: ScreenProps<'OpenedLink'>) {
   });
   // Someone else's link must not swap a signed-in user's account unasked.
   const spendUnlessAsking = useEffectEvent(() => !resetPassword && !isSignedIn && form.save());
-  useEffect(() => void spendUnlessAsking(), [token]);
+  useEffect(() => void spendUnlessAsking(), []);
+
+  const title = t(resetPassword ? 'auth.link.resetTitle' : 'auth.signIn');
+  const expiredError = refusalWith('link_expired', form.failure);
+  if (expiredError) {
+    const action = isSignedIn
+      ? { label: t('common.close'), onPress: () => navigation.goBack() }
+      : {
+          label: t('auth.code.resend'),
+          onPress: () => navigation.replace('EmailLink', { email: '', resetPassword }),
+        };
+    return (
+      <Screen title={title}>
+        <Scroll>
+          <EmptyState
+            icon="time"
+            tone="warning"
+            title={t('auth.opened.expired')}
+            text={expiredError.message}
+            actions={[action]}
+          />
+        </Scroll>
+      </Screen>
+    );
+  }
 
   return (
     <FormScreen
-      title={t(resetPassword ? 'auth.link.resetTitle' : 'auth.signIn')}
+      title={title}
       form={form}
       submit={{ label: t('common.continue'), writes: false }}
       leavesFreely

@@ -4,6 +4,7 @@ import { FormScreen, TextField } from '../../components/form';
 import { Button, Stack, Text } from '../../components/ui';
 import { usePasswordSignIn } from '../../hooks/useAuth';
 import { useDtoForm } from '../../hooks/useDtoForm';
+import { refusalWith } from '../../utils/failure';
 import type { ScreenProps } from '../../utils/routes';
 import { Consent } from './Consent';
 
@@ -19,6 +20,10 @@ export function PasswordScreen({ navigation, route }: ScreenProps<'Password'>) {
   });
   const goByMail = (resetPassword: boolean) =>
     navigation.navigate('EmailLink', { email: form.getValues('email'), resetPassword });
+  const switchToSignIn = () => {
+    form.clearErrors();
+    navigation.setParams({ mode: 'signIn' });
+  };
 
   return (
     <FormScreen title={t(`auth.${mode}`)} form={form} submit={{ label: t(`auth.${mode}`) }} leavesFreely>
@@ -39,6 +44,9 @@ export function PasswordScreen({ navigation, route }: ScreenProps<'Password'>) {
         onSubmitEditing={form.save}
       />
       <Stack>
+        {isNew && refusalWith('email_taken', form.failure) && (
+          <Button small variant="outline" label={t('auth.signInInstead')} onPress={switchToSignIn} />
+        )}
         <Button
           small
           variant="glass"

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { StatusBanner } from '../../components/layout';
-import { Ball, Button, Card, IconTile, Inline, Stack, Text } from '../../components/ui';
+import { Ball, Button, Card, IconTile, Inline, PinnedFontScale, Stack, Text } from '../../components/ui';
 import { colors, spacing } from '../../theme';
 import type { ScreenProps } from '../../utils/routes';
 import { Consent } from './Consent';
@@ -26,35 +26,35 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </Svg>
       </View>
       <StatusBanner />
-      <ScrollView contentContainerStyle={styles.content}>
-        <Stack gap="lg" justify="center" style={styles.pitch}>
-          <Stack gap="md">
-            <Inline gap="xs" justify="center" align="flex-end">
-              <Ball game="snooker" size={64} />
-              <Ball game="eightBall" size={108} />
-              <Ball game="nineBall" size={64} />
-            </Inline>
-            <Text variant="heading" centred>
-              {t('common.appName')}
-            </Text>
-          </Stack>
-          <Text role="heading" variant="title" centred>
-            {t('auth.headline')}
-            {'\n'}
-            <Text variant="title" tone="accent">
-              {t('auth.headlineEnd')}
-            </Text>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <Stack gap="md">
+          <Inline gap="xs" justify="center" align="flex-end">
+            <Ball game="snooker" size={64} />
+            <Ball game="eightBall" size={108} />
+            <Ball game="nineBall" size={64} />
+          </Inline>
+          <Text variant="heading" centred>
+            {t('common.appName')}
           </Text>
-          <Card style={styles.promises}>
-            {PROMISES.map((icon) => (
-              <Inline key={icon} gap={12}>
-                <IconTile name={icon} />
-                <Text>{t(`auth.promises.${icon}`)}</Text>
-              </Inline>
-            ))}
-          </Card>
         </Stack>
-        <Stack gap={14}>
+        <Text role="heading" variant="title" centred>
+          {t('auth.headline')}
+          {'\n'}
+          <Text variant="title" tone="accent">
+            {t('auth.headlineEnd')}
+          </Text>
+        </Text>
+        <Card style={styles.promises}>
+          {PROMISES.map((icon) => (
+            <Inline key={icon} gap={12}>
+              <IconTile name={icon} />
+              <Text>{t(`auth.promises.${icon}`)}</Text>
+            </Inline>
+          ))}
+        </Card>
+      </ScrollView>
+      <Stack gap={14} style={styles.footer}>
+        <PinnedFontScale>
           <Button
             label={t('auth.signUp')}
             onPress={() => navigation.navigate('Password', { mode: 'signUp' })}
@@ -65,15 +65,21 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             onPress={() => navigation.navigate('Password', { mode: 'signIn' })}
           />
           <Consent />
-        </Stack>
-      </ScrollView>
+        </PinnedFontScale>
+      </Stack>
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
   ground: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
-  pitch: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 20,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+  footer: { paddingHorizontal: spacing.lg, paddingVertical: 12 },
   promises: { gap: 14 },
 });
