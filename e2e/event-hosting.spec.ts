@@ -11,10 +11,9 @@ const CHICAGO = { lat: 41.85, lon: -87.65 };
 
 /** Sets the hour of the time field named `label`, without changing AM or PM. */
 async function selectHour(phone: Phone, label: string, hour: string) {
-  await phone.tap(new RegExp(`^${label}:`), 'toggle keyboard');
-  const hourInput = phone.page.getByRole('dialog').getByRole('textbox').first();
-  await hourInput.click();
-  await hourInput.fill(hour);
+  await phone.tap(new RegExp(`^${label}:`));
+  // The clock face handles the tap, so the numeral itself receives no pointer events.
+  await phone.page.getByRole('dialog').getByText(hour, { exact: true }).click({ force: true });
   await phone.tap('Done');
   await expect(phone.control(new RegExp(`^${label}: ${hour}:`))).toBeVisible();
 }
@@ -36,6 +35,8 @@ test('acceptance check 6: an end before the start shows an error, and nothing is
   await phone.sees('The end must be after the start');
   await phone.lacks('The start must be in the future');
   await phone.checkScreen('event-form-error');
+  await phone.tap(/^End time:/);
+  await phone.checkScreen('time-sheet');
   expect(await player.all('/events/hosting')).toEqual([]);
 });
 
@@ -90,6 +91,7 @@ test('a start time in the daylight saving gap is rejected until the organiser co
   await selectHour(phone, 'Start time', '2');
   await phone.tap('Save');
   await phone.sees(/^The clocks skip this time/);
+  await phone.checkScreen('event-edit');
 
   await selectHour(phone, 'Start time', '9');
   await phone.tap('Save');

@@ -52,7 +52,9 @@ test('a newcomer finds an open hall with snooker tables, in the list and on the 
   await phone.tap('Map', 'Show as a list');
   await phone.sees(LONG_NAME, 'Nine Lives', 'Long Rest');
   await phone.checkScreen('places-list');
-  await phone.tap('Open now', 'Tables', 'Snooker', 'Type', 'Hall');
+  await phone.tap('Open now', 'Tables and games');
+  await phone.checkScreen('places-filter-sheet');
+  await phone.tap('Tables · Snooker', 'Type', 'Hall');
   await phone.sees('Corner Pocket Hall');
   await phone.lacks(LONG_NAME, 'Nine Lives', 'Long Rest');
 

@@ -39,6 +39,7 @@ test('a player creates a team with a home venue', async ({ server, openApp }) =>
 
   await phone.tap('Profile', /^My teams/);
   await phone.sees('No teams yet');
+  await phone.checkScreen('my-teams');
   await phone.tap('Create a team', 'League', /^Home venue/, /^The Rail Bar/);
   await phone.fill({ 'Team name': 'Franklin Street Five', Description: 'Tuesday league nights.' });
   await phone.tap('Create team');
@@ -74,7 +75,7 @@ test('a player finds a team by name, requests to join, and can withdraw', async 
   const phone = await openApp(player);
 
   await phone.tap('Map', 'Teams');
-  await phone.fill({ 'Search teams by name': 'CAFE ' });
+  await phone.fill({ 'Search teams': 'CAFE ' });
   await phone.tap(/Cushion Botherers/, 'Request to join');
   await phone.sees('You asked to join. The captain has not answered yet.');
   await phone.tap('Back');
@@ -109,7 +110,7 @@ test('a captain invites a nearby player, and can withdraw', async ({ server, ope
   const phone = await openTeam(openApp, captain, await addTeam(captain));
 
   await phone.tap('Invite players');
-  await phone.fill({ 'Search nearby players by name': 'tomas' });
+  await phone.fill({ 'Search nearby players': 'tomas' });
   await phone.tap('Invite Tomás Silva');
   await phone.sees('Invited');
   await phone.checkScreen('team-invite');

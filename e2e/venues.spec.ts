@@ -90,6 +90,7 @@ test('the author edits a venue', async ({ server, openApp }) => {
 
   await phone.tap('Edit venue');
   await phone.fill({ Name: name, Snooker: '' });
+  await phone.checkScreen('venue-edit');
   await phone.tap('Mon', 'Save');
   await phone.sees(name, /^Hall · 6 tables/, 'Closed', '$14 an hour', '118 Chalk Street');
   await phone.checkScreen('venue');

@@ -10,7 +10,7 @@ import { useWrite } from './useWrite';
 
 /** `leave` also withdraws a request, and refuses an invitation. */
 export type MemberStep = 'request' | 'accept' | 'leave';
-export type CaptainStep = 'invite' | 'uninvite' | 'approve' | 'decline' | 'remove' | 'transfer';
+type CaptainStep = 'invite' | 'uninvite' | 'approve' | 'decline' | 'remove' | 'transfer';
 
 /** The teams that I play in, am invited to, or have asked to join: `myStatus` says which. */
 export const useMyTeams = () => useList(['teams', 'mine'], teamsService.mine);

@@ -12,16 +12,34 @@ import {
   timesOf,
 } from '../../utils/eventText';
 import { dotted, formatDay, formatMetres, formatTime } from '../../utils/format';
-import { CardButton, Icon, Inline, Stack, Text } from '../ui';
+import { CardButton, Icon, Inline, Stack, Text, useIsLargeText } from '../ui';
+import { CardBody } from './CardLayout';
 import { EventTags, marksOf, SeatsBar } from './EventTags';
 
 interface Props {
   event: EventSummary;
   /** The list has a heading for each day, which the card need not repeat. */
   grouped?: boolean;
+  /** Omits the venue's name, on that venue's own screen. */
+  hideVenue?: boolean;
 }
 
-export function EventCard({ event, grouped }: Props) {
+function TimeTile({ time, tone }: { time: string; tone: 'accent' | 'muted' }) {
+  const isLargeText = useIsLargeText();
+  return (
+    <View
+      style={[styles.time, isLargeText && styles.inlineTime, { backgroundColor: tint(colors[tone], 0.12) }]}
+    >
+      {time.split(/\s+/).map((part) => (
+        <Text key={part} variant={/\d/.test(part) ? 'strong' : 'caption'} tone={tone}>
+          {part}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export function EventCard({ event, grouped, hideVenue }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, title, business, venue, distanceMetres } = event;
@@ -32,7 +50,7 @@ export function EventCard({ event, grouped }: Props) {
   const seats = isOn && (isFull(event) ? t('events.seats.full') : describeSeats(event));
   const details = dotted(
     grouped ? day !== describeListDay(event) && t('events.from', { day }) : day,
-    venue.name,
+    !hideVenue && venue.name,
     distanceMetres !== undefined && formatMetres(distanceMetres),
     event.seriesId && t('events.weekly'),
     describeZone(start),
@@ -51,41 +69,33 @@ export function EventCard({ event, grouped }: Props) {
       )}
       onPress={() => navigation.navigate('EventDetail', { id })}
     >
-      <Inline gap={12} align="flex-start">
-        <View style={[styles.time, { backgroundColor: tint(colors[tone], 0.12) }]}>
-          {time.split(/\s+/).map((part) => (
-            <Text key={part} variant={/\d/.test(part) ? 'strong' : 'caption'} tone={tone}>
-              {part}
+      <CardBody picture={<TimeTile time={time} tone={tone} />}>
+        <Stack gap={0}>
+          <Inline gap={6}>
+            <Text variant="strong" numberOfLines={3}>
+              {title}
             </Text>
-          ))}
-        </View>
-        <Stack grow>
-          <Stack gap={0}>
-            <Inline gap={6}>
-              <Text variant="strong" numberOfLines={2} style={styles.title}>
-                {title}
-              </Text>
-              {business && <Icon name="storefront" size={15} tone="business" />}
-            </Inline>
-            <Text variant="small" tone="muted">
-              {details}
-            </Text>
-          </Stack>
-          <Inline>
-            <EventTags grow event={event} />
-            <Text variant="small" tone="muted">
+            {business && <Icon name="storefront" size={15} tone="business" />}
+          </Inline>
+          <Text variant="small" tone="muted">
+            {details}
+          </Text>
+        </Stack>
+        <EventTags event={event}>
+          {!!seats && (
+            <Text variant="small" tone="muted" style={styles.seats}>
               {seats}
             </Text>
-          </Inline>
-          <SeatsBar event={event} />
-        </Stack>
-      </Inline>
+          )}
+        </EventTags>
+        <SeatsBar event={event} />
+      </CardBody>
     </CardButton>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { minWidth: 0 },
+  seats: { marginLeft: 'auto' },
   time: {
     minWidth: 56,
     minHeight: 56,
@@ -94,4 +104,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  inlineTime: { minHeight: 0, flexDirection: 'row', gap: spacing.sm, paddingHorizontal: 12 },
 });

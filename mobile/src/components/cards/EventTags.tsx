@@ -1,4 +1,5 @@
 import type { EventSummary } from '@cuetown/contract';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeSeats, isFull, isUnderWay, statusOf } from '../../utils/eventText';
 import { GameTags, Inline, ProgressBar, Tag } from '../ui';
@@ -22,14 +23,16 @@ export function marksOf(event: EventSummary): (keyof typeof TONES)[] {
   return marks.filter((mark) => !!mark);
 }
 
-export function EventTags({ event, grow }: { event: EventSummary; grow?: boolean }) {
+/** `children` follow the last tag, and wrap with the tags. */
+export function EventTags({ event, children }: { event: EventSummary; children?: ReactNode }) {
   const { t } = useTranslation();
   return (
-    <Inline wrap gap={6} grow={grow}>
+    <Inline wrap gap={6}>
       <GameTags games={[event.gameType]} />
       {marksOf(event).map((mark) => (
         <Tag key={mark} label={t(`events.marks.${mark}`)} tone={TONES[mark]} />
       ))}
+      {children}
     </Inline>
   );
 }

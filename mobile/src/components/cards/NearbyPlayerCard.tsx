@@ -2,10 +2,10 @@ import type { PlayerCard } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { DateTime } from 'luxon';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { dotted, formatKm } from '../../utils/format';
 import { describeLevel, describeOffer } from '../../utils/playerText';
-import { Avatar, CardButton, GameTags, Icon, Inline, Stack, Text } from '../ui';
+import { Avatar, CardButton, GameTags, Icon, Stack, Text } from '../ui';
+import { CardBody, CardTitle } from './CardLayout';
 
 export function NearbyPlayerCard({ player }: { player: PlayerCard }) {
   const { t } = useTranslation();
@@ -27,32 +27,20 @@ export function NearbyPlayerCard({ player }: { player: PlayerCard }) {
       )}
       onPress={() => navigation.navigate('PlayerProfile', { id })}
     >
-      <Inline gap={12} align="flex-start">
-        <Avatar name={displayName} url={player.thumbnailUrl} size={48} ringed={!!offer} />
-        <Stack grow>
-          <Stack gap={0}>
-            <Inline justify="space-between" align="flex-start">
-              <Text variant="strong" numberOfLines={2}>
-                {displayName}
-              </Text>
-              <Text variant="smallStrong" tone="accent" style={styles.distance}>
-                {distance}
-              </Text>
-            </Inline>
-            <Text variant="small" tone="muted">
-              {level}
-            </Text>
-          </Stack>
-          <GameTags games={gameTypes} />
-          {!!offer && (
-            <Text variant="small" tone="accent">
-              <Icon name="flash" size={13} tone="accent" /> {offer}
-            </Text>
-          )}
+      <CardBody picture={<Avatar name={displayName} url={player.thumbnailUrl} size={48} ringed={!!offer} />}>
+        <Stack gap={0}>
+          <CardTitle title={displayName} figure={distance} />
+          <Text variant="small" tone="muted">
+            {level}
+          </Text>
         </Stack>
-      </Inline>
+        <GameTags games={gameTypes} />
+        {!!offer && (
+          <Text variant="small" tone="accent">
+            <Icon name="flash" size={13} tone="accent" /> {offer}
+          </Text>
+        )}
+      </CardBody>
     </CardButton>
   );
 }
-
-const styles = StyleSheet.create({ distance: { flexShrink: 0 } });

@@ -2,7 +2,8 @@ import type { TeamSummary } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { dotted } from '../../utils/format';
-import { Avatar, CardButton, GameTags, Icon, Inline, Stack, Text } from '../ui';
+import { Avatar, CardButton, GameTags, Icon, Stack, Text } from '../ui';
+import { CardBody } from './CardLayout';
 
 export function TeamCard({ team }: { team: TeamSummary }) {
   const { t } = useTranslation();
@@ -17,9 +18,8 @@ export function TeamCard({ team }: { team: TeamSummary }) {
       label={dotted(name, statusLabel, facts, ...games, waiting)}
       onPress={() => navigation.navigate('TeamDetail', { id })}
     >
-      <Inline gap={12}>
-        <Avatar name={name} size={48} />
-        <Stack gap={0} grow>
+      <CardBody picture={<Avatar name={name} size={48} />}>
+        <Stack gap={0}>
           <Text variant="strong" numberOfLines={3}>
             {name}
           </Text>
@@ -32,13 +32,14 @@ export function TeamCard({ team }: { team: TeamSummary }) {
             </Text>
           )}
         </Stack>
-      </Inline>
-      <GameTags games={team.gameTypes} />
-      {!!waiting && (
-        <Text variant="small" tone="accent">
-          <Icon name="person-add" size={13} tone="accent" /> {waiting}
-        </Text>
-      )}
+
+        <GameTags games={team.gameTypes} />
+        {!!waiting && (
+          <Text variant="small" tone="accent">
+            <Icon name="person-add" size={13} tone="accent" /> {waiting}
+          </Text>
+        )}
+      </CardBody>
     </CardButton>
   );
 }

@@ -1,10 +1,10 @@
 import type { Venue } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { dotted, formatMetres } from '../../utils/format';
 import { describeConfirmation, describeOpening, describeSize, describeTables } from '../../utils/venueText';
 import { CardButton, GameTags, Icon, Inline, Stack, Text, type ActionProps } from '../ui';
+import { CardTitle } from './CardLayout';
 
 interface Props extends Pick<ActionProps, 'style'> {
   venue: Venue;
@@ -28,14 +28,7 @@ export function VenueCard({ venue, metres, style }: Props) {
       style={style}
     >
       <Stack gap={0}>
-        <Inline align="baseline" justify="space-between">
-          <Text variant="subheading" numberOfLines={2}>
-            {venue.name}
-          </Text>
-          <Text variant="smallStrong" tone="accent" style={styles.whole}>
-            {distance}
-          </Text>
-        </Inline>
+        <CardTitle variant="subheading" title={venue.name} figure={distance} />
         <Text variant="small" tone="muted">
           {size}
           {opening && ' · '}
@@ -48,7 +41,7 @@ export function VenueCard({ venue, metres, style }: Props) {
       </Stack>
       <GameTags games={venue.gameTypes} />
       {!!offer && (
-        <Text variant="small" tone="muted" numberOfLines={2}>
+        <Text variant="small" tone="muted">
           {offer}
         </Text>
       )}
@@ -63,5 +56,3 @@ export function VenueCard({ venue, metres, style }: Props) {
     </CardButton>
   );
 }
-
-const styles = StyleSheet.create({ whole: { flexShrink: 0 } });

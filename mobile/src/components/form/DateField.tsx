@@ -51,7 +51,7 @@ export function DateField<Values extends FieldValues>({
   earliest,
   latest,
   ...frame
-}: FieldProps<Values> & DateRange & { grow?: boolean }) {
+}: FieldProps<Values> & DateRange) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);

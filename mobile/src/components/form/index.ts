@@ -1,6 +1,7 @@
 export * from './ChipsField';
 export * from './DateField';
 export * from './FieldFrame';
+export * from './FieldRow';
 export * from './FormScreen';
 export * from './NewPasswordField';
 export * from './SelectField';

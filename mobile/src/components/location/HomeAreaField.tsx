@@ -7,7 +7,7 @@ import { glass, radius, spacing } from '../../theme';
 import { guessWhereabouts, homeAt, homeIn, homeTapped, type HomeArea } from '../../utils/homeArea';
 import type { FieldProps } from '../form/FieldFrame';
 import { PinPicker } from '../map/PinPicker';
-import { Button, Inline, SearchBox, Stack, Text } from '../ui';
+import { Button, Inline, PinnedFontScale, SearchBox, Stack, Text } from '../ui';
 import { CityResults } from './CityResults';
 
 interface Props<Values extends FieldValues> extends Pick<FieldProps<Values>, 'control' | 'name'> {
@@ -47,7 +47,9 @@ export function HomeAreaField<Values extends FieldValues>({ control, name, asksA
 
   return (
     <Stack gap={12} style={styles.field}>
-      <SearchBox key={searchesDone} label={t('location.cities.search')} onSearch={setSearch} />
+      <PinnedFontScale>
+        <SearchBox key={searchesDone} label={t('location.cities.search')} onSearch={setSearch} />
+      </PinnedFontScale>
       {search ? (
         <CityResults search={search} onChoose={(city) => choose(homeIn(city))} />
       ) : (
@@ -66,8 +68,8 @@ export function HomeAreaField<Values extends FieldValues>({ control, name, asksA
               onViewChange={({ spanKm }) => (shownSpanKm.current = spanKm)}
               onChange={(point) => choose(homeTapped(point, shownSpanKm.current))}
             />
-            <Inline justify="space-between" style={styles.caption}>
-              <Text aria-live="polite" variant="strong" tone={home ? 'text' : 'muted'}>
+            <Inline wrap gap={0} justify="space-between" style={styles.caption}>
+              <Text aria-live="polite" variant="strong" tone={home ? 'text' : 'muted'} style={styles.label}>
                 {home ? home.homeLabel || t('location.homeArea.unnamed') : t('location.homeArea.unset')}
               </Text>
               <Button
@@ -77,7 +79,6 @@ export function HomeAreaField<Values extends FieldValues>({ control, name, asksA
                 label={t('location.position')}
                 busy={isLocating}
                 onPress={takePosition}
-                style={styles.locate}
               />
             </Inline>
           </View>
@@ -89,7 +90,7 @@ export function HomeAreaField<Values extends FieldValues>({ control, name, asksA
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1 },
-  card: { ...glass, flexGrow: 1, minHeight: 250, overflow: 'hidden', borderRadius: radius.md },
-  caption: { padding: spacing.xs, paddingLeft: 14 },
-  locate: { maxWidth: '55%' },
+  card: { ...glass, flexGrow: 1, overflow: 'hidden', borderRadius: radius.md },
+  caption: { padding: spacing.xs },
+  label: { paddingHorizontal: 12, paddingVertical: spacing.sm },
 });

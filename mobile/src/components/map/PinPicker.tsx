@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MapCamera, MapViewProps } from '../../platform/map';
 import { colors, glass, radius, spacing, tint, TOUCH_TARGET } from '../../theme';
-import { Icon, Text } from '../ui';
+import { Icon, PinnedFontScale, Text } from '../ui';
 import { AppMap } from './AppMap';
 
 interface Props extends Pick<MapViewProps, 'onViewChange'> {
@@ -55,14 +55,16 @@ export function PinPicker({ label, start, value, onChange, spanKm = 2, onViewCha
         }}
       />
       <View style={styles.hint}>
-        <Text variant="captionStrong">{t(value ? 'location.pin.move' : 'location.pin.place')}</Text>
+        <PinnedFontScale>
+          <Text variant="captionStrong">{t(value ? 'location.pin.move' : 'location.pin.place')}</Text>
+        </PinnedFontScale>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
+  frame: { flex: 1, minHeight: 200 },
   halo: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

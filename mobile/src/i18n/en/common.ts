@@ -23,6 +23,7 @@ export const common = {
   loading: 'Loading',
   loadingMore: 'Loading more',
   choose: 'Choose',
+  optional: 'Optional',
   clearSearch: 'Clear search',
   clearFilters: 'Clear filters',
   off: 'Off',

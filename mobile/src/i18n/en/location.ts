@@ -1,4 +1,4 @@
-const homePrivacy = 'Others never see this pin, only a rounded distance to the 200 m square that it lies in.';
+const homePrivacy = 'Others never see this pin, only how far away it is, in whole kilometres.';
 
 export const location = {
   browsing: 'Browsing {{place}}. Change place',

@@ -29,7 +29,6 @@ export const practice = {
     drillExample: 'Long pots, line-up, break practice…',
     potted: 'Balls potted',
     attempts: 'Attempts',
-    optional: 'Optional',
   },
   delete: {
     action: 'Delete session',

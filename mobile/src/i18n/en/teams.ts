@@ -3,7 +3,7 @@ export const teams = {
   all: 'Teams',
   mine: 'My teams',
   found: 'Teams found',
-  search: 'Search teams by name',
+  search: 'Search teams',
   create: 'Create a team',
   edit: 'Edit team',
   captain: 'Captain',
@@ -32,7 +32,8 @@ export const teams = {
     withdraw: 'Withdraw request',
     invited: 'You are invited to join this team.',
     accept: 'Accept',
-    refuse: 'Refuse',
+    decline: 'Decline',
+    approve: 'Approve',
     removed: 'You were removed from this team. Its captain can invite you back.',
   },
   roster: {
@@ -50,11 +51,13 @@ export const teams = {
     action: 'Remove from team',
     title: 'Remove {{name}}?',
     message: 'They get no notice, and can come back only if you invite them.',
+    done: '{{name}} was removed',
   },
   transfer: {
     action: 'Make captain',
     title: 'Make {{name}} captain?',
     message: 'They are told, and run the team from now on. Only they can hand it back.',
+    done: '{{name}} is now the captain',
   },
   leave: {
     action: 'Leave team',
@@ -68,7 +71,7 @@ export const teams = {
   },
   invite: {
     title: 'Invite players',
-    search: 'Search nearby players by name',
+    search: 'Search nearby players',
     connections: 'My connections',
     action: 'Invite {{name}}',
     emptyTitle: 'No connections yet',
@@ -87,7 +90,6 @@ export const teams = {
     emptyText: 'The matches and tournaments that the captain links will show here.',
     emptyOwnText: 'Link the matches and tournaments that your team plays in.',
     noneText: 'Look in the other lists, or create the event first.',
-    create: 'Create an event',
   },
   delete: {
     title: 'Delete {{name}}?',

@@ -43,6 +43,7 @@ export function BusinessFormScreen({ navigation, route }: ScreenProps<'BusinessF
         name="description"
         kind="prose"
         label={t('businesses.form.description')}
+        hint={t('common.optional')}
         limit={BUSINESS_LIMITS.description.max}
       />
       <VenueField

@@ -3,7 +3,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Byline } from '../../components/cards/Byline';
 import { VenueLink } from '../../components/cards/VenueLink';
-import { Avatar, Button, Card, Icon, Inline, RowGroup, SectionLabel, Stack, Text } from '../../components/ui';
+import {
+  Avatar,
+  Button,
+  ButtonRow,
+  Card,
+  Icon,
+  Inline,
+  RowGroup,
+  SectionLabel,
+  Stack,
+  Text,
+} from '../../components/ui';
 
 export function BusinessIntro({ business, isMine }: { business: Business; isMine: boolean }) {
   const { t } = useTranslation();
@@ -26,7 +37,7 @@ export function BusinessIntro({ business, isMine }: { business: Business; isMine
       </Stack>
       {!!description && <Text>{description}</Text>}
       {isMine && (
-        <Inline align="stretch">
+        <ButtonRow>
           <Button
             small
             grow
@@ -39,10 +50,10 @@ export function BusinessIntro({ business, isMine }: { business: Business; isMine
             grow
             writes
             variant="outline"
-            label={t('businesses.events.create')}
+            label={t('events.create')}
             onPress={() => navigation.navigate('EventForm', { ...asBusiness, venue: venue ?? undefined })}
           />
-        </Inline>
+        </ButtonRow>
       )}
       {venue && (
         <RowGroup>

@@ -1,16 +1,14 @@
 import { EVENT_DAYS, type EventDay } from '@cuetown/contract';
-import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateSheet } from '../../components/form';
 import { FilterChip } from '../../components/ui';
 import type { EventFilters } from '../../hooks/useEvents';
 import { formatDate } from '../../utils/format';
+import { today } from '../../utils/weeks';
 
 type Days = Pick<EventFilters, 'day' | 'date'>;
 type Choice = EventDay | 'date' | 'pick' | undefined;
-
-const today = () => DateTime.now().toISODate();
 
 /** A remembered date that has gone by would leave the list empty for good. */
 export const unlessPast = (date?: string) => (date && date >= today() ? date : undefined);

@@ -1,7 +1,7 @@
 import { appLink, type EventSummary } from '@cuetown/contract';
-import { useNavigation } from '@react-navigation/native';
 import { DateTime } from 'luxon';
 import { useTranslation } from 'react-i18next';
+import { VenueLink } from '../../components/cards/VenueLink';
 import { Row, RowGroup } from '../../components/ui';
 import { shareLink } from '../../hooks/shareLink';
 import { i18n } from '../../i18n';
@@ -34,16 +34,9 @@ function shareEvent(event: EventSummary): void {
 
 export function EventLinks({ event }: { event: EventSummary }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { venue } = event;
   return (
     <RowGroup>
-      <Row
-        icon="location"
-        label={venue.name}
-        note={venue.address}
-        onPress={() => navigation.navigate('VenueDetail', { id: venue.id })}
-      />
+      <VenueLink venue={event.venue} />
       {statusOf(event) === 'scheduled' && (
         <Row
           icon="calendar"
@@ -52,7 +45,7 @@ export function EventLinks({ event }: { event: EventSummary }) {
           onPress={() => addToCalendar(event)}
         />
       )}
-      <Row icon="share-social" tone="info" label={t('common.share')} onPress={() => shareEvent(event)} />
+      <Row icon="share" tone="info" label={t('common.share')} onPress={() => shareEvent(event)} />
     </RowGroup>
   );
 }

@@ -32,6 +32,7 @@ export function Roster({ event }: { event: EventSummary }) {
 
   if (!isScheduled && participantCount === 0) return null;
   if (!isOnline && !query.data) return null;
+  if (!query.data && participantCount > 0) return <NotLoaded query={query} />;
   return (
     <Stack>
       <SectionLabel>{t('events.roster.title')}</SectionLabel>
@@ -64,7 +65,7 @@ export function Roster({ event }: { event: EventSummary }) {
             onPress={() => query.fetchNextPage()}
           />
         )}
-        {!query.data && participantCount > 0 && <NotLoaded query={query} />}
+
         {!!query.data && !query.hasNextPage && !query.isFetching && unnamedCount > 0 && (
           <Text variant="small" tone="muted">
             {t('events.roster.unnamed', { count: unnamedCount })}

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DateField, TimeField } from '../../components/form';
-import { Inline, Note } from '../../components/ui';
+import { DateField, FieldRow, TimeField } from '../../components/form';
+import { Note } from '../../components/ui';
 import type { DtoForm } from '../../hooks/useDtoForm';
 import { describeZone } from '../../utils/eventText';
 import { getCurrentDateAt, parseDateTime, shiftEndDate, type EventFormValues } from './eventFormValues';
@@ -33,21 +33,15 @@ export function WhenFields({ form }: { form: DtoForm<EventFormValues> }) {
     <>
       {!!zone && <Note icon="globe-outline" text={t('events.form.zoneNote', { zone })} />}
       {(['start', 'end'] as const).map((boundary) => (
-        <Inline key={boundary} align="flex-start">
+        <FieldRow key={boundary}>
           <DateField
-            grow
             earliest={earliestDate}
             control={control}
             name={`${boundary}Date`}
             label={t(`events.form.${boundary}Date`)}
           />
-          <TimeField
-            grow
-            control={control}
-            name={`${boundary}Time`}
-            label={t(`events.form.${boundary}Time`)}
-          />
-        </Inline>
+          <TimeField control={control} name={`${boundary}Time`} label={t(`events.form.${boundary}Time`)} />
+        </FieldRow>
       ))}
     </>
   );

@@ -11,7 +11,7 @@ export function BusinessLink({ business: { id, name } }: { business: BusinessSum
       icon="storefront"
       tone="business"
       label={name}
-      value={t('common.business')}
+      note={t('common.business')}
       onPress={() => navigation.navigate('BusinessProfile', { id })}
     />
   );

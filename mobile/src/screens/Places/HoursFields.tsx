@@ -2,9 +2,8 @@ import { WEEKDAYS } from '@cuetown/contract';
 import { useEffect } from 'react';
 import { useFieldArray, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ChipsField, TimeField } from '../../components/form';
-import { Button, Card, Inline, SectionLabel, Stack, Text } from '../../components/ui';
+import { ChipsField, FieldRow, TimeField } from '../../components/form';
+import { Button, Card, SectionLabel, Stack, Text } from '../../components/ui';
 import type { VenueValues } from './venueValues';
 
 const USUAL_HOURS = { opens: '12:00', closes: '00:00' };
@@ -32,14 +31,10 @@ export function HoursFields({ form: { control, trigger } }: { form: UseFormRetur
             label={t('venues.form.days')}
             options={weekdays}
           />
-          <Inline wrap align="flex-start">
-            <View style={styles.time}>
-              <TimeField control={control} name={`hours.${index}.opens`} label={t('venues.form.opens')} />
-            </View>
-            <View style={styles.time}>
-              <TimeField control={control} name={`hours.${index}.closes`} label={t('venues.form.closes')} />
-            </View>
-          </Inline>
+          <FieldRow>
+            <TimeField control={control} name={`hours.${index}.opens`} label={t('venues.form.opens')} />
+            <TimeField control={control} name={`hours.${index}.closes`} label={t('venues.form.closes')} />
+          </FieldRow>
           <Button small variant="ghost" label={t('venues.form.removeHours')} onPress={() => remove(index)} />
         </Card>
       ))}
@@ -65,5 +60,3 @@ export function HoursFields({ form: { control, trigger } }: { form: UseFormRetur
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ time: { flexGrow: 1, flexBasis: 140 } });

@@ -2,7 +2,7 @@ import type { GeoPoint, Venue } from '@cuetown/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Button, Inline, Text, type ActionProps } from '../../components/ui';
+import { Button, Inline, PinnedFontScale, Text, type ActionProps } from '../../components/ui';
 import type { List } from '../../hooks/useList';
 import { useVenueFilter, venueFilters } from '../../hooks/useVenues';
 import { colors, glass, radius, spacing, TOUCH_TARGET } from '../../theme';
@@ -11,10 +11,12 @@ import { messageOf } from '../../utils/failure';
 function StatusMessage({ text, action }: { text: string; action?: ActionProps }) {
   return (
     <Inline wrap gap={0} justify="center" style={styles.status}>
-      <Text variant="small" centred style={styles.text}>
-        {text}
-      </Text>
-      {action && <Button small variant="ghost" {...action} />}
+      <PinnedFontScale>
+        <Text variant="small" centred style={styles.text}>
+          {text}
+        </Text>
+        {action && <Button small variant="ghost" {...action} />}
+      </PinnedFontScale>
     </Inline>
   );
 }

@@ -1,21 +1,19 @@
-import { TABLE_KINDS } from '@cuetown/contract';
-import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip, FilterChip, GameFilter, IconButton, Inline } from '../../components/ui';
+import { Chip, ChipRow, FilterChip, IconButton, Inline, Stack } from '../../components/ui';
 import { venueFilters } from '../../hooks/useVenues';
-import { colors, spacing, tint } from '../../theme';
+import { TablesAndGamesFilter } from './TablesAndGamesFilter';
 import { useVenueTypeOptions } from './useVenueTypeOptions';
 
-/** The filters, and the switch between the map and the list. */
-export function PlacesFilters() {
+/** The filters, and the switch between the map and the list. `children` are extra chips. */
+export function PlacesFilters({ children }: { children?: ReactNode }) {
   const { t } = useTranslation();
   const filters = venueFilters.useValues();
   const showsMap = filters.view === 'map';
   return (
-    <Inline gap={0}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-        <Inline gap={6} style={styles.chips}>
+    <Inline align="flex-start">
+      <Stack grow>
+        <ChipRow>
           <FilterChip
             title={t('venues.filters.type')}
             options={[{ value: undefined, label: t('venues.filters.anyType') }, ...useVenueTypeOptions()]}
@@ -27,24 +25,10 @@ export function PlacesFilters() {
             selected={filters.openNow}
             onPress={() => venueFilters.set({ openNow: !filters.openNow })}
           />
-          <FilterChip
-            title={t('venues.filters.tables')}
-            options={[
-              { value: undefined, label: t('venues.filters.anyTables') },
-              ...TABLE_KINDS.map((value) => ({ value, label: t(`venues.kinds.${value}`) })),
-            ]}
-            value={filters.tableKind}
-            onChange={(tableKind) => venueFilters.set({ tableKind })}
-          />
-          <GameFilter value={filters.gameType} onChange={(gameType) => venueFilters.set({ gameType })} />
-        </Inline>
-      </ScrollView>
-      <LinearGradient
-        colors={[tint(colors.background, 0), colors.background]}
-        start={[0, 0]}
-        end={[1, 0]}
-        style={styles.fade}
-      />
+          <TablesAndGamesFilter />
+          {children}
+        </ChipRow>
+      </Stack>
       <IconButton
         icon={showsMap ? 'list' : 'map-outline'}
         label={t(showsMap ? 'venues.filters.showList' : 'venues.filters.showMap')}
@@ -53,8 +37,3 @@ export function PlacesFilters() {
     </Inline>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { paddingRight: spacing.lg },
-  fade: { width: spacing.lg, marginLeft: -spacing.lg, alignSelf: 'stretch', pointerEvents: 'none' },
-});

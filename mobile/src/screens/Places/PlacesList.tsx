@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VenueCard } from '../../components/cards/VenueCard';
 import { PagedList, Toolbar } from '../../components/layout';
-import { Inline, RadiusFilter, SearchBox, Stack } from '../../components/ui';
+import { Inline, RadiusFilter, SearchBox, Stack, useIsLargeText } from '../../components/ui';
 import { useNearbyVenues, useVenueFilter, venueFilters } from '../../hooks/useVenues';
 import { AddPlaceFab } from './AddPlaceFab';
 import { PlacesFilters } from './PlacesFilters';
@@ -18,6 +18,7 @@ export function PlacesList() {
   const [name, setName] = useState('');
   const venues = useNearbyVenues({ ...filter, radiusKm }, name);
   const [searchBoxKey, setSearchBoxKey] = useState(0);
+  const isLargeText = useIsLargeText();
   const isNarrowed = isFiltered || !!name;
   const isEmpty = !!venues.query.data && venues.items.length === 0;
   const clearFilters = () => {
@@ -25,15 +26,16 @@ export function PlacesList() {
     setName('');
     setSearchBoxKey(searchBoxKey + 1);
   };
+  const radiusFilter = <RadiusFilter value={radiusKm} onChange={setRadius} />;
   return (
     <>
       <Toolbar>
-        <PlacesFilters />
+        <PlacesFilters>{isLargeText && radiusFilter}</PlacesFilters>
         <Inline>
           <Stack grow>
             <SearchBox key={searchBoxKey} label={t('venues.list.search')} onSearch={setName} />
           </Stack>
-          <RadiusFilter value={radiusKm} onChange={setRadius} />
+          {!isLargeText && radiusFilter}
         </Inline>
       </Toolbar>
       <PagedList

@@ -1,9 +1,8 @@
 import { TABLE_KINDS, VENUE_LIMITS } from '@cuetown/contract';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { TextField } from '../../components/form';
-import { Inline, SectionLabel, Stack } from '../../components/ui';
+import { FieldRow, TextField } from '../../components/form';
+import { SectionLabel, Stack } from '../../components/ui';
 import type { VenueValues } from './venueValues';
 
 export function TableFields({ control }: { control: Control<VenueValues> }) {
@@ -11,13 +10,17 @@ export function TableFields({ control }: { control: Control<VenueValues> }) {
   return (
     <Stack gap={12}>
       <SectionLabel>{t('venues.form.tables')}</SectionLabel>
-      <Inline wrap gap={12} align="flex-start">
+      <FieldRow minFieldWidth={100}>
         {TABLE_KINDS.map((kind) => (
-          <View key={kind} style={styles.kind}>
-            <TextField control={control} name={kind} kind="whole" label={t(`venues.kinds.${kind}`)} />
-          </View>
+          <TextField
+            key={kind}
+            control={control}
+            name={kind}
+            kind="whole"
+            label={t(`venues.kinds.${kind}`)}
+          />
         ))}
-      </Inline>
+      </FieldRow>
       <TextField
         control={control}
         name="tablesCount"
@@ -35,5 +38,3 @@ export function TableFields({ control }: { control: Control<VenueValues> }) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ kind: { flexGrow: 1, flexBasis: 100 } });

@@ -34,7 +34,7 @@ function Events({ venue }: Props) {
     <ListSection
       title={t('venues.detail.events')}
       list={useEventsOf({ venueId: venue.id })}
-      renderItem={(event) => <EventCard event={event} />}
+      renderItem={(event) => <EventCard hideVenue event={event} />}
       emptyText={t('venues.detail.noEvents')}
     >
       <Button

@@ -4,7 +4,17 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppMap } from '../../components/map/AppMap';
-import { Card, GameTags, IconTile, Inline, SectionLabel, Stack, Tag, Text } from '../../components/ui';
+import {
+  Card,
+  GameTags,
+  IconTile,
+  Inline,
+  SectionLabel,
+  Stack,
+  Tag,
+  Text,
+  useIsLargeText,
+} from '../../components/ui';
 import { useBrowsedPlace } from '../../hooks/useOrigin';
 import { dotted, formatMetres } from '../../utils/format';
 import { resolveTimeZone } from '../../utils/timeZones';
@@ -37,6 +47,7 @@ export function VenueHeading({ venue }: Props) {
 
 export function VenueTables({ venue: { tables, rateNote } }: Props) {
   const { t } = useTranslation();
+  const tileWidth = useIsLargeText() ? '45%' : '28%';
   const kinds = TABLE_KINDS.filter((kind) => tables[kind]);
   if (kinds.length === 0 && !rateNote) return null;
   return (
@@ -44,7 +55,7 @@ export function VenueTables({ venue: { tables, rateNote } }: Props) {
       <SectionLabel>{t('venues.detail.tables')}</SectionLabel>
       <Inline wrap align="stretch">
         {kinds.map((kind) => (
-          <Card key={kind} accessible style={styles.kind}>
+          <Card key={kind} accessible style={[styles.kind, { flexBasis: tileWidth }]}>
             <Text variant="heading">{tables[kind]}</Text>
             <Text variant="caption" tone="muted">
               {t(`venues.kinds.${kind}`)}
@@ -79,7 +90,7 @@ export function VenueHours({ venue: { hours, timeZone } }: Props) {
               ? ({ variant: 'smallStrong', tone: 'accent' } as const)
               : ({ variant: 'small' } as const);
           return (
-            <Inline key={day} accessible justify="space-between">
+            <Inline key={day} accessible wrap justify="space-between" style={styles.day}>
               <Text {...look}>{t(`common.weekdays.${day}`)}</Text>
               <Text {...look}>{describeDay(hours[day])}</Text>
             </Inline>
@@ -106,7 +117,8 @@ export function VenueWhereabouts({ venue: { name, type, point, address } }: Prop
 }
 
 const styles = StyleSheet.create({
-  kind: { flexGrow: 1, flexBasis: '28%', gap: 0 },
+  kind: { flexGrow: 1, gap: 0 },
+  day: { rowGap: 0 },
   rate: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: 12 },
   // A drag here scrolls the screen, and not the map.
   map: { height: 150, padding: 0, overflow: 'hidden', pointerEvents: 'none' },

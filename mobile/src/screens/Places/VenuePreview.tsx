@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { VenueCard } from '../../components/cards/VenueCard';
-import { Divider, Row } from '../../components/ui';
+import { Divider, PinnedFontScale, Row } from '../../components/ui';
 import { useBusinessesAt } from '../../hooks/useBusinesses';
 import { useEventsOf } from '../../hooks/useEvents';
 import { useVenue } from '../../hooks/useVenues';
@@ -23,27 +23,29 @@ export function VenuePreview({ venue, metres }: { venue: Venue; metres: number }
   const start = next && timesOf(next).start;
   if (isGone(latest.error)) return null;
   return (
-    <ScrollView style={styles.card} alwaysBounceVertical={false}>
-      <VenueCard venue={latest.data ?? venue} metres={metres} style={styles.facts} />
-      {next && start && (
-        <>
-          <Divider />
-          <Row
-            icon="trophy"
-            label={next.title}
-            note={dotted(formatDay(start), formatTime(start), describeSeats(next))}
-            value={later.length > 0 ? t('venues.map.laterEvents', { count: later.length }) : undefined}
-            onPress={() => navigation.navigate('EventDetail', { id: next.id })}
-          />
-        </>
-      )}
-      {business && (
-        <>
-          <Divider />
-          <BusinessLink business={business} />
-        </>
-      )}
-    </ScrollView>
+    <PinnedFontScale>
+      <ScrollView style={styles.card} alwaysBounceVertical={false}>
+        <VenueCard venue={latest.data ?? venue} metres={metres} style={styles.facts} />
+        {next && start && (
+          <>
+            <Divider />
+            <Row
+              icon="trophy"
+              label={next.title}
+              note={dotted(formatDay(start), formatTime(start), describeSeats(next))}
+              value={later.length > 0 ? t('venues.map.laterEvents', { count: later.length }) : undefined}
+              onPress={() => navigation.navigate('EventDetail', { id: next.id })}
+            />
+          </>
+        )}
+        {business && (
+          <>
+            <Divider />
+            <BusinessLink business={business} />
+          </>
+        )}
+      </ScrollView>
+    </PinnedFontScale>
   );
 }
 

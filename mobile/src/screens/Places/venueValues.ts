@@ -16,7 +16,7 @@ import {
 import { i18n } from '../../i18n';
 
 /** Days that share their hours, so that a usual week is typed once or twice and not seven times. */
-export interface Period extends DayHours {
+interface Period extends DayHours {
   days: Weekday[];
 }
 

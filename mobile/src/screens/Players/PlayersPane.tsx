@@ -1,14 +1,37 @@
-import { RADII_KM, SKILLS } from '@cuetown/contract';
+import { RADII_KM, SKILLS, type RadiusKm } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { NearbyPlayerCard } from '../../components/cards/NearbyPlayerCard';
 import { PagedList, Toolbar } from '../../components/layout';
-import { Button, Chip, ChipRow, FilterChip, GameFilter, IconButton, SearchBox } from '../../components/ui';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  FilterChip,
+  GameFilter,
+  IconButton,
+  RadiusFilter,
+  SearchBox,
+} from '../../components/ui';
 import { shareLink } from '../../hooks/shareLink';
 import { playerFilters, useNearbyPlayers } from '../../hooks/usePlayers';
 import { useMe } from '../../hooks/useProfile';
 import { formatKm } from '../../utils/format';
+
+/** The width that a chip for each radius and the search button need on one row, at the default font scale. */
+const RADIUS_ROW_WIDTH = 380;
+
+const setRadius = (radiusKm: RadiusKm) => playerFilters.set({ radiusKm });
+
+function RadiusChips({ value }: { value: RadiusKm }) {
+  const { width, fontScale } = useWindowDimensions();
+  if (width < RADIUS_ROW_WIDTH * fontScale) return <RadiusFilter value={value} onChange={setRadius} />;
+  return RADII_KM.map((km) => (
+    <Chip key={km} role="radio" label={formatKm(km)} selected={km === value} onPress={() => setRadius(km)} />
+  ));
+}
 
 export function PlayersPane() {
   const { t } = useTranslation();
@@ -38,15 +61,7 @@ export function PlayersPane() {
     <>
       <Toolbar>
         <ChipRow>
-          {RADII_KM.map((radiusKm) => (
-            <Chip
-              key={radiusKm}
-              role="radio"
-              label={formatKm(radiusKm)}
-              selected={radiusKm === filters.radiusKm}
-              onPress={() => playerFilters.set({ radiusKm })}
-            />
-          ))}
+          <RadiusChips value={filters.radiusKm} />
           <IconButton
             plain
             icon={isSearching ? 'close' : 'search'}
@@ -79,7 +94,7 @@ export function PlayersPane() {
           players.items.length > 0 && <Button small variant="outline" icon="flash" {...offerAction} />
         }
         renderItem={(player) => <NearbyPlayerCard player={player} />}
-        onWiden={(radiusKm) => playerFilters.set({ radiusKm })}
+        onWiden={setRadius}
         empty={{
           icon: 'people',
           title: t(isFiltered ? 'players.empty.filteredTitle' : 'players.empty.title'),

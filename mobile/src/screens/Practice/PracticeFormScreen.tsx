@@ -1,7 +1,7 @@
 import { LogPracticeDto, PRACTICE_LIMITS } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
-import { ChipsField, DateField, FormScreen, TextField } from '../../components/form';
-import { Inline, useGameOptions } from '../../components/ui';
+import { ChipsField, DateField, FieldRow, FormScreen, TextField } from '../../components/form';
+import { useGameOptions } from '../../components/ui';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useSavePractice } from '../../hooks/usePractice';
 import { useMe } from '../../hooks/useProfile';
@@ -35,24 +35,24 @@ export function PracticeFormScreen({ navigation, route }: ScreenProps<'PracticeF
       <DateField control={control} name="date" label={t('practice.form.date')} latest={today()} />
       <TextField control={control} name="minutes" kind="whole" label={t('practice.form.minutes')} />
       <ChipsField control={control} name="gameType" label={t('common.game')} options={useGameOptions()} />
-      <Inline align="flex-start">
+      <FieldRow>
         {(['potted', 'attempts'] as const).map((name) => (
           <TextField
             key={name}
-            grow
             control={control}
             name={name}
             kind="whole"
             label={t(`practice.form.${name}`)}
-            placeholder={t('practice.form.optional')}
+            placeholder={t('common.optional')}
           />
         ))}
-      </Inline>
+      </FieldRow>
       <TextField
         control={control}
         name="drillNote"
         kind="prose"
         label={t('practice.form.drillNote')}
+        hint={t('common.optional')}
         placeholder={t('practice.form.drillExample')}
         limit={PRACTICE_LIMITS.drillNote.max}
       />

@@ -2,6 +2,7 @@ import type { PracticeSession } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { DateTime } from 'luxon';
 import { useTranslation } from 'react-i18next';
+import { CardBody, CardTitle } from '../../components/cards/CardLayout';
 import { Ball, CardButton, Icon, Inline, Stack, Text } from '../../components/ui';
 import { deletePractice } from '../../hooks/usePractice';
 import { i18n } from '../../i18n';
@@ -39,19 +40,19 @@ export function SessionCard({ session }: { session: PracticeSession }) {
     ]);
   return (
     <CardButton label={dotted(game, day, minutes, session.drillNote, shots)} onPress={openMenu}>
-      <Inline gap={12}>
-        <Ball game={session.gameType} size={36} />
-        <Stack gap={0} grow>
-          <Text variant="strong">{game}</Text>
+      <CardBody picture={<Ball game={session.gameType} size={40} />}>
+        <Stack gap={0}>
+          <Inline align="flex-start">
+            <Stack grow>
+              <CardTitle title={game} figure={minutes} />
+            </Stack>
+            <Icon name="ellipsis-horizontal" tone="muted" />
+          </Inline>
           <Text variant="small" tone="muted">
             {day}
           </Text>
         </Stack>
-        <Text variant="smallStrong" tone="accent">
-          {minutes}
-        </Text>
-        <Icon name="ellipsis-horizontal" tone="muted" />
-      </Inline>
+      </CardBody>
       {!!session.drillNote && <Text variant="small">{session.drillNote}</Text>}
       {!!shots && (
         <Text variant="small" tone="muted">

@@ -60,7 +60,7 @@ export function LinkEventScreen({ navigation, route }: ScreenProps<'LinkEvent'>)
           text: t('teams.events.noneText'),
           actions: [
             {
-              label: t('teams.events.create'),
+              label: t('events.create'),
               writes: true,
               onPress: () => navigation.navigate('EventForm'),
             },

@@ -32,7 +32,7 @@ export function LinkedEvents({ team: { id, isCaptain }, children, onReload }: Pr
       header={
         <>
           {children}
-          <Inline justify="space-between">
+          <Inline wrap justify="space-between">
             <SectionLabel>{t('teams.events.title')}</SectionLabel>
             {isCaptain && events.items.length > 0 && <Button small variant="ghost" icon="add" {...link} />}
           </Inline>

@@ -1,7 +1,7 @@
 import type { Team } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Inline, Note } from '../../components/ui';
+import { Button, ButtonRow, Note } from '../../components/ui';
 import { deleteTeam, useMemberStep, type MemberStep } from '../../hooks/useTeams';
 import { confirm, showMenu } from '../../store/dialogStore';
 import { toast } from '../../utils/toast';
@@ -12,7 +12,7 @@ export function MyStanding({ team }: { team: Team }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const step = useMemberStep(team.id);
-  const { transfer } = useMemberActions(team.id);
+  const { transfer, pendingUserId } = useMemberActions(team.id);
   const { name, myStatus, isCaptain } = team;
   const taking = (next: MemberStep) => ({
     writes: true,
@@ -63,14 +63,14 @@ export function MyStanding({ team }: { team: Team }) {
   if (myStatus === 'invited')
     return (
       <Note tone="accent" icon="mail-open" text={t('teams.join.invited')}>
-        <Inline align="stretch">
+        <ButtonRow>
           <Button small grow label={t('teams.join.accept')} {...taking('accept')} />
-          <Button small grow variant="glass" label={t('teams.join.refuse')} {...taking('leave')} />
-        </Inline>
+          <Button small grow variant="glass" label={t('teams.join.decline')} {...taking('leave')} />
+        </ButtonRow>
       </Note>
     );
   return (
-    <Inline align="stretch">
+    <ButtonRow>
       {isCaptain && (
         <Button
           small
@@ -86,8 +86,9 @@ export function MyStanding({ team }: { team: Team }) {
         variant="glass"
         label={t('teams.leave.action')}
         {...taking('leave')}
+        busy={step.isPending || !!pendingUserId}
         onPress={isCaptain ? leaveAsCaptain : leave}
       />
-    </Inline>
+    </ButtonRow>
   );
 }

@@ -6,6 +6,7 @@ import { Loaded, Screen } from '../../components/layout';
 import { Avatar, GameTags, RowGroup, Stack, Text } from '../../components/ui';
 import { deleteTeam, useTeam } from '../../hooks/useTeams';
 import type { ScreenProps } from '../../utils/routes';
+import { JoinRequests } from './JoinRequests';
 import { LinkedEvents } from './LinkedEvents';
 import { MyStanding } from './MyStanding';
 import { TeamRoster } from './TeamRoster';
@@ -37,6 +38,7 @@ export function TeamDetailScreen({ navigation, route }: ScreenProps<'TeamDetail'
             </Stack>
             {!!team.description && <Text>{team.description}</Text>}
             <MyStanding team={team} />
+            <JoinRequests team={team} />
             <TeamRoster team={team} />
             {team.homeVenue && (
               <RowGroup title={t('teams.form.homeVenue')}>

@@ -39,12 +39,19 @@ export function TeamFormScreen({ navigation, route }: ScreenProps<'TeamForm'>) {
         label={t('teams.form.games')}
         options={useGameOptions()}
       />
-      <VenueField control={control} name="homeVenue" label={t('teams.form.homeVenue')} clearable />
+      <VenueField
+        control={control}
+        name="homeVenue"
+        label={t('teams.form.homeVenue')}
+        hint={t('common.optional')}
+        clearable
+      />
       <TextField
         control={control}
         name="description"
         kind="prose"
         label={t('teams.form.description')}
+        hint={t('common.optional')}
         limit={TEAM_LIMITS.description.max}
       />
     </FormScreen>

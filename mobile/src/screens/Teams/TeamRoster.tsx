@@ -1,10 +1,12 @@
 import { TEAM_LIMITS, type PlayerSummary, type Team, type TeamMember } from '@cuetown/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { Byline } from '../../components/cards/Byline';
 import { Card, IconButton, SectionLabel, Stack, Text } from '../../components/ui';
 import { useCaptainStep } from '../../hooks/useTeams';
 import { showMenu } from '../../store/dialogStore';
+import { colors } from '../../theme';
 import { useMemberActions } from './useMemberActions';
 
 interface GroupProps {
@@ -36,21 +38,13 @@ function Group({ title, entries, controlsOf, footnote }: GroupProps) {
   );
 }
 
-/** The members and, for the captain, the open requests and invitations. */
+/** The members and, for the captain, the open invitations. */
 export function TeamRoster({ team }: { team: Team }) {
   const { t } = useTranslation();
   const { run, isPending } = useCaptainStep(team.id);
-  const { transfer, remove } = useMemberActions(team.id);
+  const { transfer, remove, pendingUserId } = useMemberActions(team.id);
   const unnamed = team.memberCount - team.members.length;
-  const answering = (
-    step: 'approve' | 'decline' | 'uninvite',
-    { id: userId, displayName: name }: PlayerSummary,
-  ) => ({
-    label: t(`teams.roster.${step}`, { name }),
-    writes: true,
-    disabled: isPending,
-    onPress: () => run({ step, userId }),
-  });
+
   const manage = (player: PlayerSummary) =>
     showMenu(player.displayName, [
       { label: t('teams.transfer.action'), icon: 'star', writes: true, onPress: () => transfer(player) },
@@ -66,35 +60,38 @@ export function TeamRoster({ team }: { team: Team }) {
   return (
     <>
       <Group
-        title={t('teams.roster.requests')}
-        entries={team.requests}
-        controlsOf={(player) => (
-          <>
-            <IconButton icon="checkmark" tone="accent" {...answering('approve', player)} />
-            <IconButton icon="close" tone="muted" {...answering('decline', player)} />
-          </>
-        )}
-      />
-      <Group
         title={t('teams.roster.members', { count: team.memberCount, max: TEAM_LIMITS.members })}
         entries={team.members}
         footnote={unnamed > 0 && t('teams.roster.unnamed', { count: unnamed })}
         controlsOf={(player) =>
-          team.isCaptain && (
-            <IconButton
-              plain
-              icon="ellipsis-horizontal"
-              tone="muted"
-              label={t('teams.roster.manage', { name: player.displayName })}
-              onPress={() => manage(player)}
-            />
+          player.id === pendingUserId ? (
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+          ) : (
+            team.isCaptain && (
+              <IconButton
+                plain
+                icon="ellipsis-horizontal"
+                tone="muted"
+                label={t('teams.roster.manage', { name: player.displayName })}
+                onPress={() => manage(player)}
+              />
+            )
           )
         }
       />
       <Group
         title={t('teams.roster.invitations')}
         entries={team.invitations}
-        controlsOf={(player) => <IconButton icon="close" tone="muted" {...answering('uninvite', player)} />}
+        controlsOf={(player) => (
+          <IconButton
+            icon="close"
+            tone="muted"
+            writes
+            label={t('teams.roster.uninvite', { name: player.displayName })}
+            disabled={isPending}
+            onPress={() => run({ step: 'uninvite', userId: player.id })}
+          />
+        )}
       />
     </>
   );

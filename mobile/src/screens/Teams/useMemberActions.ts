@@ -2,11 +2,12 @@ import type { PlayerSummary } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
 import { useCaptainStep } from '../../hooks/useTeams';
 import { confirm } from '../../store/dialogStore';
+import { toast } from '../../utils/toast';
 
 /** The two things that a captain does to a member only after a question. */
 export function useMemberActions(teamId: string) {
   const { t } = useTranslation();
-  const { run } = useCaptainStep(teamId);
+  const { run, pendingInput } = useCaptainStep(teamId);
   const asking =
     (step: 'transfer' | 'remove') =>
     async ({ id: userId, displayName: name }: PlayerSummary) => {
@@ -16,7 +17,7 @@ export function useMemberActions(teamId: string) {
         confirmLabel: t(`teams.${step}.action`),
         destructive: step === 'remove',
       });
-      if (isSure) run({ step, userId });
+      if (isSure) run({ step, userId }, () => toast.done(t(`teams.${step}.done`, { name })));
     };
-  return { transfer: asking('transfer'), remove: asking('remove') };
+  return { transfer: asking('transfer'), remove: asking('remove'), pendingUserId: pendingInput?.userId };
 }
