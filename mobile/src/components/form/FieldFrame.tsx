@@ -16,26 +16,17 @@ interface FrameProps {
   label: string;
   hint?: string;
   fault?: string;
-  /** Shares a row equally with its siblings. */
-  grow?: boolean;
   /** `field.ref` of a control without a text input. The form's focus on an invalid field then scrolls to this frame. */
   fieldRef?: Ref<{ focus: () => void }>;
 }
 
 /** A label above a control, and its fault or hint below. */
-export function FieldFrame({
-  label,
-  hint,
-  fault,
-  grow,
-  fieldRef,
-  children,
-}: FrameProps & { children: ReactNode }) {
+export function FieldFrame({ label, hint, fault, fieldRef, children }: FrameProps & { children: ReactNode }) {
   const frameRef = useRef<View>(null);
   const scrollToView = use(ScrollToViewContext);
   useImperativeHandle(fieldRef, () => ({ focus: () => scrollToView?.(frameRef.current) }));
   return (
-    <Stack ref={frameRef} gap={6} grow={grow}>
+    <Stack ref={frameRef} gap={6}>
       <Text variant="smallStrong">{label}</Text>
       {children}
       {fault ? (

@@ -12,7 +12,7 @@ export function SelectField<Values extends FieldValues>({
   name,
   options,
   ...frame
-}: FieldProps<Values> & { options: Option<string>[]; grow?: boolean }) {
+}: FieldProps<Values> & { options: Option<string>[] }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const choices = field.value ? options : [{ value: '', label: t('common.choose') }, ...options];

@@ -28,7 +28,6 @@ interface Props<Values extends FieldValues>
   kind?: keyof typeof KINDS;
   /** Shows a count as the text nears this length. Longer text is refused on saving, and never cut. */
   limit?: number;
-  grow?: boolean;
 }
 
 export function TextField<Values extends FieldValues>({
@@ -38,7 +37,6 @@ export function TextField<Values extends FieldValues>({
   hint,
   kind = 'line',
   limit,
-  grow,
   ...input
 }: Props<Values>) {
   const { t } = useTranslation();
@@ -51,7 +49,7 @@ export function TextField<Values extends FieldValues>({
   const length = countCharacters(value);
   const count = limit && length > limit * 0.8 ? `${length} / ${limit}` : undefined;
   return (
-    <FieldFrame label={label} hint={count ?? hint} fault={fieldState.error?.message} grow={grow}>
+    <FieldFrame label={label} hint={count ?? hint} fault={fieldState.error?.message}>
       <View style={styles.frame}>
         <TextInput
           {...KINDS[kind]}

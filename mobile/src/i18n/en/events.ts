@@ -43,7 +43,7 @@ export const events = {
   seats: {
     taken: '{{count}} of {{capacity}}',
     going: '{{count}} going',
-    open: 'Open to all',
+    open: 'No seat limit',
     full: 'Full',
     left_one: '{{count}} seat left',
     left_other: '{{count}} seats left',

@@ -12,9 +12,9 @@ import {
 import { useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipsField, FormScreen, SelectField, TextField } from '../../components/form';
+import { ChipsField, FieldRow, FormScreen, SelectField, TextField } from '../../components/form';
 import { MediaField } from '../../components/form/MediaField';
-import { Inline, Note } from '../../components/ui';
+import { Note } from '../../components/ui';
 import { useClientId } from '../../hooks/useClientId';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useCreateListing, useEditListing } from '../../hooks/useListings';
@@ -131,22 +131,14 @@ function PriceFields({ control }: { control: Control<Values> }) {
       ? undefined
       : t('listings.form.priceHint', { price: formatPrice({ priceMinor, currency }) });
   return (
-    <Inline gap={12} align="flex-start">
-      <TextField
-        grow
-        control={control}
-        name="price"
-        kind="decimal"
-        label={t('listings.form.price')}
-        hint={hint}
-      />
+    <FieldRow>
+      <TextField control={control} name="price" kind="decimal" label={t('listings.form.price')} hint={hint} />
       <SelectField
-        grow
         control={control}
         name="currency"
         label={t('listings.form.currency')}
         options={CURRENCIES.map((code) => ({ value: code, label: code }))}
       />
-    </Inline>
+    </FieldRow>
   );
 }

@@ -15,7 +15,12 @@ export function PinField({ control, near }: { control: Control<VenueValues>; nea
   const { locate, isLocating, problem } = useLocate();
   const start = field.value ?? near ?? browsed;
   return (
-    <FieldFrame label={t('venues.form.point')} hint={problem} fault={fieldState.error?.message}>
+    <FieldFrame
+      fieldRef={field.ref}
+      label={t('venues.form.point')}
+      hint={problem}
+      fault={fieldState.error?.message}
+    >
       <Card style={styles.map}>
         {start && (
           <PinPicker
