@@ -10,6 +10,7 @@ const SHIPPED_AS_SOURCE = [
 ];
 
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,

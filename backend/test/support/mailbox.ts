@@ -6,28 +6,29 @@ import { SMTPServer } from 'smtp-server';
 export async function startMailbox() {
   const letters = [];
   const arrivals = new EventEmitter().setMaxListeners(0);
+  async function storeMessage(stream, session) {
+    const { subject, text, html } = await simpleParser(stream);
+    const link = /https?:\/\/\S+/.exec(text)?.[0];
+    const code = /Your code: (\d+)/.exec(text)?.[1];
+    letters.push({
+      to: session.envelope.rcptTo[0].address,
+      subject,
+      text,
+      html,
+      link,
+      code,
+      token: link?.split('/').at(-1),
+    });
+    arrivals.emit('letter');
+  }
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
     onConnect: (_, done) =>
       done(mailbox.down ? Object.assign(new Error('Down'), { responseCode: 421 }) : undefined),
-    async onData(stream, session, done) {
-      const { subject, text, html } = await simpleParser(stream);
-      const link = /https?:\/\/\S+/.exec(text)?.[0];
-      const code = /Your code: (\d+)/.exec(text)?.[1];
-      letters.push({
-        to: session.envelope.rcptTo[0].address,
-        subject,
-        text,
-        html,
-        link,
-        code,
-        token: link?.split('/').at(-1),
-      });
-      arrivals.emit('letter');
-      done();
-    },
+    // The stream fails if the sender disconnects in the middle of a message.
+    onData: (stream, session, done) => storeMessage(stream, session).then(() => done(), done),
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   server.on('error', () => undefined);
