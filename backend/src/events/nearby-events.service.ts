@@ -96,11 +96,11 @@ export class NearbyEventsService {
     if (search.to < today) return { items: [], nextCursor: null };
 
     const found = await this.scan(search, this.paging.rowsToFetch(query), after);
-    const toItem = (row: SortedRow) => ({
-      ...toEventSummary(row),
-      day: row.day < search.from ? search.from : row.day,
-      distanceMetres: Math.round(metresBetween(origin, row.venue.point)),
-    });
+    const toItem = (row: SortedRow) =>
+      Object.assign(toEventSummary(row), {
+        day: row.day < search.from ? search.from : row.day,
+        distanceMetres: Math.round(metresBetween(origin, row.venue.point)),
+      });
     const page = this.paging.pageOf({ list, query, toItem }, found, (row): Position => [
       origin,
       today,

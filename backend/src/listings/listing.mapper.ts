@@ -42,7 +42,6 @@ export class ListingMapper {
   toListing(row: ListingRow, metres: number): Listing {
     const { seller, category, condition, description } = row;
     return {
-      ...this.toSummary(row),
       sellerId: seller.id,
       seller: this.players.toSummary(seller),
       category,
@@ -51,6 +50,7 @@ export class ListingMapper {
       photos: row.photos.map((photo) => this.links.toMedia(photo)),
       distanceKm: toDistanceKm(metres),
       createdAt: row.createdAt.toISOString(),
+      ...this.toSummary(row),
     };
   }
 }

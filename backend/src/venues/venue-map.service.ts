@@ -14,8 +14,8 @@ const FINEST_LEVEL = 24;
 const TALLIED_LEVELS = [4, 6, 8, 10, 12, 14];
 /** Tallies add coordinates up in whole steps, this many to a degree, so that removing a venue leaves no error. */
 const STEPS = raw('1e9::float8');
-/** Up to this many venues in a view are read one by one. */
-const FEW = 500;
+/** A view with more venues than this is clustered from `venue_cells`. */
+const MAX_SCANNED_VENUES = 200;
 
 /** A view, or the part of one that lies on one side of the date line. */
 type View = VenueMapQuery & { level: number };
@@ -68,7 +68,7 @@ export class VenueMapService {
 
   private async readSide(view: View): Promise<VenueMap> {
     const present = await this.db.count(
-      sql`SELECT FROM venues WHERE ${inView(view)} ORDER BY lat LIMIT ${raw(String(FEW + 1))}`,
+      sql`SELECT FROM venues WHERE ${inView(view)} ORDER BY lat LIMIT ${raw(String(MAX_SCANNED_VENUES + 1))}`,
     );
     const wanted = sql`FROM venues v WHERE ${inView(view)} AND ${matching(view)}`;
     if (present <= VENUE_LIMITS.mapPins) {
@@ -77,7 +77,7 @@ export class VenueMapService {
     }
     return this.cluster(
       view,
-      (present > FEW && talliesIn(view)) || sql`SELECT lat, lon, 1 AS count ${wanted}`,
+      (present > MAX_SCANNED_VENUES && talliesIn(view)) || sql`SELECT lat, lon, 1 AS count ${wanted}`,
     );
   }
 
