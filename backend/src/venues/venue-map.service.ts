@@ -15,7 +15,7 @@ const TALLIED_LEVELS = [4, 6, 8, 10, 12, 14];
 /** Tallies add coordinates up in whole steps, this many to a degree, so that removing a venue leaves no error. */
 const STEPS = raw('1e9::float8');
 /** A view with more venues than this is clustered from `venue_cells`. */
-const MAX_SCANNED_VENUES = 200;
+const MAX_SCANNED_VENUES = 500;
 
 /** A view, or the part of one that lies on one side of the date line. */
 type View = VenueMapQuery & { level: number };
