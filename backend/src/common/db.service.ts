@@ -19,7 +19,7 @@ interface Transaction {
 }
 
 export interface PlanOptions {
-  /** Bypasses the plan cache. A name search needs it: the best index depends on how common the search text is. */
+  /** Bypasses the plan cache, for a query whose best plan depends on its parameter values, such as a name search. */
   replan?: boolean;
 }
 

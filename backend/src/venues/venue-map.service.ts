@@ -1,7 +1,7 @@
 import { VENUE_LIMITS, type VenueCluster, type VenueMap, type VenueMapQuery } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { Db } from '../common/db.service.js';
+import { Db, type PlanOptions } from '../common/db.service.js';
 import { matching, toVenue, VENUE_COLUMNS, type VenueRow } from './venues.sql.js';
 
 /*
@@ -67,24 +67,24 @@ export class VenueMapService {
   }
 
   private async readSide(view: View): Promise<VenueMap> {
-    const present = await this.db.count(
+    const venueCount = await this.db.count(
       sql`SELECT FROM venues WHERE ${inView(view)} ORDER BY lat LIMIT ${raw(String(MAX_SCANNED_VENUES + 1))}`,
     );
-    const wanted = sql`FROM venues v WHERE ${inView(view)} AND ${matching(view)}`;
-    if (present <= VENUE_LIMITS.mapPins) {
-      const rows = await this.db.rows<VenueRow>(sql`SELECT ${VENUE_COLUMNS} ${wanted}`);
+    const matchingVenues = sql`FROM venues v WHERE ${inView(view)} AND ${matching(view)}`;
+    if (venueCount <= VENUE_LIMITS.mapPins) {
+      const rows = await this.db.rows<VenueRow>(sql`SELECT ${VENUE_COLUMNS} ${matchingVenues}`);
       return { venues: rows.map(toVenue), clusters: [] };
     }
-    return this.cluster(
-      view,
-      (present > MAX_SCANNED_VENUES && talliesIn(view)) || sql`SELECT lat, lon, 1 AS count ${wanted}`,
-    );
+    const isCrowded = venueCount > MAX_SCANNED_VENUES;
+    const tallies = isCrowded && talliesIn(view);
+    if (tallies) return this.cluster(view, tallies);
+    return this.cluster(view, sql`SELECT lat, lon, 1 AS count ${matchingVenues}`, { replan: isCrowded });
   }
 
   /** Groups weighted points by cell. A venue that is alone in its cell is a pin. */
-  private async cluster(view: View, points: Sql): Promise<VenueMap> {
+  private async cluster(view: View, points: Sql, planOptions?: PlanOptions): Promise<VenueMap> {
     const degrees = cellDegrees(view.level);
-    const rows = await this.db.rows<VenueRow & VenueCluster>(sql`
+    const statement = sql`
       SELECT cell.count, json_build_object('lat', cell.lat, 'lon', cell.lon) AS point, alone.*
       FROM (
         SELECT sum(count)::int AS count, sum(lat * count) / sum(count) AS lat, sum(lon * count) / sum(count) AS lon
@@ -94,7 +94,8 @@ export class VenueMapService {
         WHERE cell.count = 1 AND v.lat BETWEEN cell.lat - 1 / ${STEPS} AND cell.lat + 1 / ${STEPS}
           AND v.lon BETWEEN cell.lon - 1 / ${STEPS} AND cell.lon + 1 / ${STEPS} AND ${matching(view)}
         LIMIT 1
-      ) alone ON TRUE`);
+      ) alone ON TRUE`;
+    const rows = await this.db.rows<VenueRow & VenueCluster>(statement, planOptions);
     return {
       venues: rows.filter(({ id }) => id).map(toVenue),
       clusters: rows.filter(({ id }) => !id).map(({ point, count }) => ({ point, count })),
