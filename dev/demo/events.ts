@@ -51,6 +51,13 @@ const FIXTURES: Fixture[] = [
 const CYCLE_DAYS = 10;
 const DAY_MS = 86_400_000;
 
+/** The start of a fixture whose hour has passed: the next full hour, but before midnight so that today has events. */
+function getEarliestStart(now: DateTime): DateTime {
+  const nextHour = now.plus({ minutes: 65 }).startOf('hour');
+  if (nextHour.hasSame(now, 'day')) return nextHour;
+  return DateTime.max(nextHour.minus({ minutes: 15 }), now.plus({ minutes: 2 }));
+}
+
 /** Gives each fixture its next date. One that is already there is left as it is. */
 export async function renewEvents(town: Town): Promise<void> {
   const now = DateTime.now().setZone(NEW_YORK_ZONE);
@@ -59,7 +66,7 @@ export async function renewEvents(town: Town): Promise<void> {
   await Promise.all(
     FIXTURES.map(async ([title, gameType, venue, organiser, hours, capacity, going, entryNote], index) => {
       const day = today.plus({ days: (Math.floor(index / 3) - dayOfCycle + CYCLE_DAYS) % CYCLE_DAYS });
-      const startsAt = DateTime.max(day.plus({ hours }), now.plus({ minutes: 65 }).startOf('hour'));
+      const startsAt = DateTime.max(day.plus({ hours }), getEarliestStart(now));
       const event = await town.as(organiser).post<EventSummary>('/events', {
         clientId: clientIdFor(`${title} ${day.toISODate()}`),
         title,
