@@ -10,5 +10,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: !!process.env.CI,
+  // In CI, a test that passes on its second attempt is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   use: { launchOptions: getChromiumOptions(), actionTimeout: 20_000 },
 });

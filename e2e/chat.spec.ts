@@ -68,6 +68,8 @@ test("the blocker's refused message can be resent after unblocking", async ({ se
 
   await phone.tap('Chat options', 'Unblock');
   await phone.sees('Ben Ortiz is unblocked');
+  // Removing this note shifts the thread, which would make the next tap miss.
+  await phone.lacks(/^You blocked this player/);
   await phone.tap(/^You: Rematch/, 'Send again');
 
   await expect.poll(() => getMessageTexts(benChat)).toEqual(['Hello', 'Rematch?']);
