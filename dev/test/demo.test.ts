@@ -1,11 +1,23 @@
-import { expect, test, vi } from 'vitest';
+import { Settings } from 'luxon';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { NEW_YORK, serverForFile } from '../../backend/test/support/index.js';
 import { refreshDemo } from '../demo/index.js';
 import { DEMO_PASSWORD } from '../demo/logins.js';
 
 const server = serverForFile();
 
+/** A new day adds events, so both starts must see the same date even if the test runs across midnight. */
+function freezeLuxonClock() {
+  const originalNow = Settings.now;
+  const frozenTime = Date.now();
+  Settings.now = () => frozenTime;
+  onTestFinished(() => {
+    Settings.now = originalNow;
+  });
+}
+
 test('the demo fills every tab with nothing refused, and a second start adds nothing', async () => {
+  freezeLuxonClock();
   const warn = vi.spyOn(console, 'warn');
   await refreshDemo(server.env);
   const maya = server.signedIn(

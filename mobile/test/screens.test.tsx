@@ -71,7 +71,7 @@ const SIGNED_IN_CASES = [
   ['PhotoViewer', 'Photo 1 of 1', { urls: ['file:///photo.jpg'] }],
   ['PlayerProfile', 'Carmen Ortega', withId('/users/nearby', 'Carmen Ortega')],
   ['PostDetail', 'Comments', withId('/posts', 'Dana Okafor')],
-  ['Practice', 'Spot shots', undefined],
+  ['Practice', /^\d+ of 50 potted/, undefined],
   ['PracticeForm', 'Balls potted', undefined],
   ['Report', 'What is wrong?', { targetKind: 'user', targetId: 'unused' }],
   ['Settings', 'maya@cuetown.test', undefined],
