@@ -1,5 +1,6 @@
 import { colors } from '@cuetown/contract';
 import type { ExpoConfig } from 'expo/config';
+import { CodeGenerator, withMainActivity } from 'expo/config-plugins';
 
 const identifier = process.env.APP_IDENTIFIER ?? 'app.cuetown';
 
@@ -92,4 +93,18 @@ export const appConfig = (assets: string): ExpoConfig => ({
   ],
 });
 
-export default appConfig('./assets');
+/** Android restores a terminated app with the intent that first launched it, whose link has already been opened. */
+const CLEAR_REPLAYED_LINK = `    val isFromRecents = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
+    if (savedInstanceState != null || isFromRecents) intent.setData(null)`;
+
+export default withMainActivity(appConfig('./assets'), (config) => {
+  config.modResults.contents = CodeGenerator.mergeContents({
+    src: config.modResults.contents,
+    newSrc: CLEAR_REPLAYED_LINK,
+    tag: 'clear-replayed-link',
+    anchor: /override fun onCreate\(savedInstanceState/,
+    offset: 1,
+    comment: '    //',
+  }).contents;
+  return config;
+});

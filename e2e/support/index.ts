@@ -9,8 +9,8 @@ export { away, NEW_YORK, newTown } from '../../backend/test/support/places.js';
 export { newAddress } from '../../backend/test/support/test-server.js';
 export { expect };
 
-/** The browser's own lines on refused calls, and Paper's on finding no native animations. */
-const BROWSER_NOISE = /^(Failed to load resource|WebSocket connection|Animated: `useNativeDriver`)/;
+/** Chromium's own log lines for a failed request. */
+const BROWSER_NOISE = /^(Failed to load resource|WebSocket connection)/;
 
 interface PhoneOptions {
   /** Grants location permission. Without it, permission is denied. */

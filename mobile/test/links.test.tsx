@@ -3,6 +3,18 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen } from '@testing-library/react-native';
 import { Linking, Text } from 'react-native';
 import { useIncomingLinks } from '../src/navigation/useIncomingLinks';
+import { installDevice } from '../src/platform/device';
+import { takeLaunchUrl } from '../src/platform/native/launchUrl';
+
+/** The most recent URL that the native side received, whether or not JavaScript was running. */
+let mockNativeUrl: string | null;
+
+jest.mock('expo-linking', () => ({
+  getLinkingURL: () => mockNativeUrl,
+  clearInitialURL: () => (mockNativeUrl = null),
+}));
+
+installDevice({ apiUrl: 'https://cuetown.test', takeLaunchUrl });
 
 const SIGNED_OUT_ROUTES = ['Welcome', 'OpenedLink'];
 const SIGNED_IN_ROUTES = ['Home', 'PlayerProfile', 'VenueDetail', 'EventDetail'];
@@ -29,10 +41,13 @@ function TestNavigator({ routeNames }) {
 
 const urlListeners = new Set<(event: { url: string }) => void>();
 
-const emitUrl = (url: string) => act(async () => urlListeners.forEach((listener) => listener({ url })));
+function emitUrl(url: string) {
+  mockNativeUrl = url;
+  return act(async () => urlListeners.forEach((listener) => listener({ url })));
+}
 
 beforeEach(() => {
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null);
+  mockNativeUrl = null;
   jest.spyOn(Linking, 'addEventListener').mockImplementation((_, listener) => {
     urlListeners.add(listener);
     return { remove: () => urlListeners.delete(listener) };
@@ -44,7 +59,7 @@ describe('an incoming link', () => {
     ['https://cuetown.test/open/events/42', SIGNED_IN_ROUTES, 'EventDetail 42'],
     ['https://cuetown.test/open/sign-in/token-1', SIGNED_OUT_ROUTES, 'OpenedLink token-1'],
   ])('%s opens its screen on a cold start', async (url, routeNames, expectedLabel) => {
-    Linking.getInitialURL.mockResolvedValue(url);
+    mockNativeUrl = url;
 
     render(<TestNavigator routeNames={routeNames} />);
     await act(async () => {});
@@ -62,6 +77,17 @@ describe('an incoming link', () => {
     await emitUrl(url);
 
     expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test('is not opened again when the app is remounted', async () => {
+    render(<TestNavigator routeNames={SIGNED_IN_ROUTES} />);
+    await emitUrl('cuetown://events/42');
+    screen.unmount();
+
+    render(<TestNavigator routeNames={SIGNED_IN_ROUTES} />);
+    await act(async () => {});
+
+    expect(screen.getByText('Home')).toBeOnTheScreen();
   });
 
   test('stays pending until sign-in and set-up are complete', async () => {
@@ -93,6 +119,19 @@ describe('the app configuration', () => {
     expect(android.intentFilters).toMatchObject([
       { autoVerify: true, data: { scheme: 'https', host: 'api.cuetown.test', pathPrefix: '/open/' } },
     ]);
+  });
+
+  test('clears a replayed Android intent before React Native reads it', async () => {
+    const config = loadAppConfig('https://api.cuetown.test/');
+    const contents = 'override fun onCreate(savedInstanceState: Bundle?) {\n  super.onCreate(null)\n}';
+
+    const { modResults } = await config.mods.android.mainActivity({
+      ...config,
+      modRequest: {},
+      modResults: { contents },
+    });
+
+    expect(modResults.contents).toMatch(/fun onCreate.*intent\.setData\(null\).*super\.onCreate/s);
   });
 
   test('has no association for an HTTP server', () => {

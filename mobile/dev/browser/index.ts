@@ -1,4 +1,5 @@
 import { colors } from '@cuetown/contract';
+import { Animated } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import type { DeviceServices } from '../../src/platform/device';
 import { createLocalPush } from '../localPush';
@@ -12,6 +13,12 @@ const TOKEN_KEY = 'cuetown.session';
 // Takes tabs that are not in front out of the page, as a phone does.
 enableScreens();
 
+// Paper's animations request the native driver, which a browser does not have.
+const { timing } = Animated;
+const timingWithJsDriver: typeof timing = (value, config) =>
+  timing(value, { ...config, useNativeDriver: false });
+Object.assign(Animated, { timing: timingWithJsDriver });
+
 // A phone-wide column in the middle of a desktop window.
 Object.assign(document.documentElement.style, { background: colors.surface, colorScheme: 'dark' });
 Object.assign(document.body.style, { maxWidth: '430px', margin: '0 auto', background: colors.background });
@@ -21,6 +28,11 @@ export const services: Omit<DeviceServices, 'apiUrl'> = {
   files: browserFiles,
   sharing: browserSharing,
   addToCalendar,
+  takeLaunchUrl() {
+    const url = location.href;
+    history.replaceState(null, '', '/');
+    return url;
+  },
   push: createLocalPush({
     askPermission: () => Notification.requestPermission(),
     raise: ({ title, body }) => new Notification(title, { body }),
@@ -31,6 +43,3 @@ export const services: Omit<DeviceServices, 'apiUrl'> = {
     clear: () => Promise.resolve(localStorage.removeItem(TOKEN_KEY)),
   },
 };
-
-// The app has read its link by now. Left in the address bar, a reload would open it again.
-history.replaceState(null, '', '/');

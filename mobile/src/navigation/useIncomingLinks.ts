@@ -2,6 +2,7 @@ import { readAppLink } from '@cuetown/contract';
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
+import { device } from '../platform/device';
 import { usePendingLinkStore } from '../store/pendingLinkStore';
 import type { Routes } from '../utils/routes';
 
@@ -32,8 +33,12 @@ export function useIncomingLinks(navigation: NavigationContainerRef<Routes>): ()
   });
 
   useEffect(() => {
-    void Linking.getInitialURL().then((url) => handleUrl(url));
-    const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+    handleUrl(device().takeLaunchUrl());
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      // Android also stores `url` as the launch URL, and remounts the app when a setting such as the font scale changes.
+      device().takeLaunchUrl();
+      handleUrl(url);
+    });
     return () => subscription.remove();
   }, []);
 

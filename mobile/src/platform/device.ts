@@ -50,6 +50,8 @@ export interface DeviceServices {
   files: LocalFiles;
   sharing: Sharing;
   addToCalendar(entry: CalendarEntry): Promise<void>;
+  /** Returns the URL with which the app was last opened, once. */
+  takeLaunchUrl(): string | null;
   push?: PushService;
 }
 

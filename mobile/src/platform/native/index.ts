@@ -1,6 +1,7 @@
 import type { DeviceServices } from '../device';
 import { addToCalendar } from './calendar';
 import { phoneFiles } from './files';
+import { takeLaunchUrl } from './launchUrl';
 import { PhoneMap } from './PhoneMap';
 import { phoneSharing } from './sharing';
 import { phoneTokens } from './tokens';
@@ -11,4 +12,5 @@ export const phoneServices: Omit<DeviceServices, 'apiUrl'> = {
   sharing: phoneSharing,
   tokens: phoneTokens,
   addToCalendar,
+  takeLaunchUrl,
 };
