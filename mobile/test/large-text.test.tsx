@@ -28,3 +28,28 @@ test('PinnedFontScale applies the lower of its limit and the limit of the varian
   expect(screen.getByText('Body')).toHaveProp('maxFontSizeMultiplier', 1.4);
   expect(screen.getByText('Title')).toHaveProp('maxFontSizeMultiplier', 1.25);
 });
+
+describe('at 320 pt', () => {
+  beforeEach(() => Dimensions.set({ window: { ...Dimensions.get('window'), width: 320 } }));
+
+  function getMaxFontScale(variant, text) {
+    render(<Text variant={variant}>{text}</Text>);
+    return screen.getByText(text).props.maxFontSizeMultiplier;
+  }
+
+  test('a name scales only until its longest word fills a line', () => {
+    expect(getMaxFontScale('strong', 'Ann Featherstonehaugh')).toBeCloseTo(1.57);
+  });
+
+  test('a word that is wider than a line is not scaled below 100%', () => {
+    expect(getMaxFontScale('heading', 'a'.repeat(40))).toBe(1);
+  });
+
+  test.each([
+    ['strong', 'Ann Lee'],
+    ['strong', '東京都ビリヤード協会公認選手権大会'],
+    ['body', 'Ann Featherstonehaugh'],
+  ])('%s text "%s" scales to 200%%', (variant, text) => {
+    expect(getMaxFontScale(variant, text)).toBe(2);
+  });
+});

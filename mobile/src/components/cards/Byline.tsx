@@ -3,8 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { spacing, TOUCH_TARGET } from '../../theme';
 import { dotted } from '../../utils/format';
-import { Avatar, Icon, Inline, Stack, Text, Touchable } from '../ui';
+import { Avatar, Icon, Inline, Stack, Text, Touchable, useIsLargeText } from '../ui';
+
+const BADGE_SIZE = 15;
 
 interface Props {
   of: PlayerSummary | BusinessSummary;
@@ -19,6 +22,9 @@ export function Byline({ of, note, children }: Props) {
   const navigation = useNavigation();
   const isBusiness = 'name' in of;
   const name = isBusiness ? of.name : of.displayName;
+  const isLargeText = useIsLargeText();
+  const reservedWidth =
+    (children ? TOUCH_TARGET + spacing.sm : 0) + (isBusiness ? BADGE_SIZE + spacing.sm : 0);
   return (
     <Inline>
       <Touchable
@@ -26,13 +32,13 @@ export function Byline({ of, note, children }: Props) {
         onPress={() => navigation.navigate(isBusiness ? 'BusinessProfile' : 'PlayerProfile', { id: of.id })}
         style={styles.link}
       >
-        <Avatar name={name} url={isBusiness ? null : of.thumbnailUrl} />
+        {!isLargeText && <Avatar name={name} url={isBusiness ? null : of.thumbnailUrl} />}
         <Stack gap={0} grow>
           <Inline gap={6}>
-            <Text variant="strong" numberOfLines={2}>
+            <Text variant="strong" numberOfLines={isLargeText ? 3 : 2} reservedWidth={reservedWidth}>
               {name}
             </Text>
-            {isBusiness && <Icon name="storefront" size={15} tone="business" />}
+            {isBusiness && <Icon name="storefront" size={BADGE_SIZE} tone="business" />}
           </Inline>
           {!!note && (
             <Text variant="small" tone="muted">

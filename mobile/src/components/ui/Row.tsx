@@ -8,8 +8,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable, type ActionProps } from './Touchable';
 
-/** Keeps a twelve-letter word unbroken beside a switch at 320 pt. */
-const LABEL_MAX_FONT_SCALE = 1.8;
+const SWITCH_WIDTH = 48;
 
 interface RowLook {
   label: string;
@@ -60,11 +59,7 @@ function RowContent({ label, icon, tone, note, value }: RowLook & { value?: stri
     <>
       {!isLargeText && <IconTile name={icon} tone={tone} />}
       <Stack gap={0} style={styles.words}>
-        <Text
-          variant="strong"
-          tone={tone === 'danger' ? tone : 'text'}
-          maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
-        >
+        <Text variant="strong" tone={tone === 'danger' ? tone : 'text'} reservedWidth={SWITCH_WIDTH}>
           {label}
         </Text>
         {isLargeText && valueText}
@@ -150,7 +145,12 @@ const styles = StyleSheet.create({
   infoRow: { alignItems: 'flex-start', paddingVertical: 12 },
   words: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 0, maxWidth: '40%', textAlign: 'right', marginRight: -spacing.xs },
-  track: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: tint(colors.muted, 0.5) },
+  track: {
+    width: SWITCH_WIDTH,
+    padding: 3,
+    borderRadius: radius.pill,
+    backgroundColor: tint(colors.muted, 0.5),
+  },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.accentDeep },
   thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.text },
 });

@@ -35,7 +35,7 @@ export function Segments<Value extends string>({ options, value, onChange }: Pro
                 variant="smallStrong"
                 tone={isChosen ? 'onAccent' : 'muted'}
                 centred
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={1.25}
               >
                 {option.label}
               </Text>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, spacing } from '../../theme';
+import { colors, radius, spacing, TOUCH_TARGET } from '../../theme';
 import { PinnedFontScale } from './fontScale';
 import { IconButton } from './IconButton';
 import { useHideSheetBackground } from './SheetBackground';
@@ -43,7 +43,7 @@ export function Sheet({ title, onClose, scrollable = true, footer, children }: P
         >
           <Inline justify="space-between">
             <PinnedFontScale>
-              <Text role="heading" variant="subheading" numberOfLines={5}>
+              <Text role="heading" variant="subheading" numberOfLines={5} reservedWidth={TOUCH_TARGET}>
                 {title}
               </Text>
             </PinnedFontScale>
@@ -58,7 +58,7 @@ export function Sheet({ title, onClose, scrollable = true, footer, children }: P
 }
 
 const styles = StyleSheet.create({
-  frame: { top: '12%', justifyContent: 'flex-end', marginBottom: 0 },
+  frame: { top: spacing.sm, justifyContent: 'flex-end', marginBottom: 0 },
   panel: {
     // On iOS, Paper applies this to an inner view, where a lower percentage would clip the panel's own content.
     maxHeight: '100%',

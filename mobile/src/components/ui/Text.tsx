@@ -1,29 +1,54 @@
-import { Text as NativeText, type TextProps } from 'react-native';
-import { colors, textStyles, type Tone } from '../../theme';
-import { MAX_FONT_SCALE, useMaxFontScale } from './fontScale';
+import { Children, type ReactNode } from 'react';
+import { Text as NativeText, useWindowDimensions, type TextProps } from 'react-native';
+import { colors, spacing, textStyles, type Tone } from '../../theme';
+import { getWordFitScale, MAX_FONT_SCALE, useMaxFontScale } from './fontScale';
 
 type Variant = keyof typeof textStyles;
 
-/** Headings start larger than body text, so they scale less. */
-const HEADING_MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
+/** The left and right padding of a screen and of a card on it. */
+const CARD_INSETS = 4 * spacing.md;
+
+/** The variants of names and titles. Those that start larger scale less. */
+const TITLE_MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
   hero: 1.25,
   title: 1.25,
   heading: 1.5,
   subheading: 1.8,
+  strong: MAX_FONT_SCALE,
 };
+
+/** A name or title stops scaling before one of its words would break across lines. */
+function getVariantMaxFontScale(variant: Variant, children: ReactNode, lineWidth: number): number {
+  const titleMaxScale = TITLE_MAX_FONT_SCALES[variant];
+  if (!titleMaxScale) return MAX_FONT_SCALE;
+  const strings = Children.toArray(children).filter((child) => typeof child === 'string');
+  return Math.min(titleMaxScale, getWordFitScale(strings.join(''), textStyles[variant].fontSize, lineWidth));
+}
 
 interface Props extends TextProps {
   variant?: Variant;
   tone?: Tone;
   centred?: boolean;
+  /** The width of the controls beside a name or title, which its longest word cannot use. */
+  reservedWidth?: number;
 }
 
-export function Text({ variant = 'body', tone = 'text', centred, style, ...rest }: Props) {
-  const maxFontScale = Math.min(useMaxFontScale(), HEADING_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE);
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  centred,
+  reservedWidth = 0,
+  maxFontSizeMultiplier,
+  style,
+  ...rest
+}: Props) {
+  const lineWidth = useWindowDimensions().width - CARD_INSETS - reservedWidth;
+  const variantMaxScale = getVariantMaxFontScale(variant, rest.children, lineWidth);
+  const maxFontScale = Math.min(useMaxFontScale(), variantMaxScale, maxFontSizeMultiplier ?? MAX_FONT_SCALE);
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale}
       {...rest}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         textStyles[variant],
         { color: colors[tone], flexShrink: 1, minWidth: 0 },

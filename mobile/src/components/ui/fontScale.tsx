@@ -7,6 +7,11 @@ const PINNED_MAX_FONT_SCALE = 1.4;
 /** The smallest `width / fontScale` at which side-by-side layouts keep their words unbroken. */
 const MIN_SCALED_WIDTH = 290;
 
+/** The average advance of a letter in bold Inter, as a fraction of the font size. */
+const BOLD_LETTER_WIDTH = 0.6;
+/** Scripts without case, such as Chinese, wrap between any two characters. */
+const CASED_WORD = /[\p{Lu}\p{Ll}]+/gu;
+
 const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 export const useMaxFontScale = (): number => use(MaxFontScaleContext);
@@ -20,4 +25,11 @@ export function PinnedFontScale({ children }: { children: ReactNode }) {
 export function useIsLargeText(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_SCALED_WIDTH;
+}
+
+/** Estimates the largest font scale, at least 1, at which every word of the bold `text` fits in `lineWidth`. */
+export function getWordFitScale(text: string, fontSize: number, lineWidth: number): number {
+  const wordLengths = (text.match(CASED_WORD) ?? []).map((word) => word.length);
+  const longestWordWidth = Math.max(1, ...wordLengths) * fontSize * BOLD_LETTER_WIDTH;
+  return Math.max(1, lineWidth / longestWordWidth);
 }
