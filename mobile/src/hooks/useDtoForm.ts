@@ -13,7 +13,7 @@ import { toast } from '../utils/toast';
 
 type Faults = Record<string, string | false | undefined>;
 
-interface FormPlan<Values, Dto, Result> {
+export interface FormPlan<Values, Dto, Result> {
   /** The contract's class, whose rules the server applies too. */
   dto: new () => Dto;
   defaults: Values;
@@ -33,7 +33,7 @@ export interface DtoForm<Values extends FieldValues> extends UseFormReturn<Value
   save: () => void;
   isSaving: boolean;
   hasChanges: boolean;
-  /** What the last try threw. */
+  /** What the last attempt threw. Like `generalFault`, it is cleared when the user edits a field. */
   failure: unknown;
   /** A fault that belongs to no field. */
   generalFault?: string;
@@ -41,12 +41,13 @@ export interface DtoForm<Values extends FieldValues> extends UseFormReturn<Value
 }
 
 const GENERAL = 'root';
+const NO_FAILURE = {};
 
 export function useDtoForm<Values extends FieldValues, Dto extends object, Result>(
   plan: FormPlan<Values, Dto, Result>,
 ): DtoForm<Values> {
   const stage = useRef<'editing' | 'saving' | 'saved'>('editing');
-  const [last, setLast] = useState<{ failure?: unknown; generalFault?: string }>({});
+  const [last, setLast] = useState<{ failure?: unknown; generalFault?: string }>(NO_FAILURE);
   const isMounted = useRef(false);
   useEffect(() => {
     isMounted.current = true;
@@ -75,6 +76,18 @@ export function useDtoForm<Values extends FieldValues, Dto extends object, Resul
         : { values, errors: {} };
     },
   });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ type }) {
+          const isUserEdit = type === 'change';
+          if (isUserEdit) setLast(NO_FAILURE);
+        },
+      }),
+    [form],
+  );
 
   async function send(values: Values) {
     const generalFault = faultsOf(values)[0]?.[1].message;

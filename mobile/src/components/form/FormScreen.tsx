@@ -54,7 +54,7 @@ export function FormScreen<Values extends FieldValues>({
         </>
       }
     >
-      <Scroll>{children}</Scroll>
+      <Scroll isLocked={form.isSaving}>{children}</Scroll>
     </Screen>
   );
 }

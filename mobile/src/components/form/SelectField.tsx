@@ -18,7 +18,7 @@ export function SelectField<Values extends FieldValues>({
   const choices = field.value ? options : [{ value: '', label: t('common.choose') }, ...options];
   return (
     <FieldFrame fieldRef={field.ref} {...frame} fault={fieldState.error?.message}>
-      <View style={styles.box}>
+      <View style={[styles.box, fieldState.invalid && styles.invalid]}>
         <Picker<string>
           accessibilityLabel={frame.label}
           selectedValue={field.value}
@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
+  invalid: { borderColor: colors.danger },
   text: { color: colors.text, fontFamily: fonts.regular, fontSize: typeScale.md },
   picker: { minHeight: 50, borderWidth: 0, backgroundColor: colors.surface },
   wheel: { height: 120 },

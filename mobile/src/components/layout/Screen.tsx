@@ -56,8 +56,8 @@ export function Screen({ title, action, footer, onBack, children }: ScreenFrameP
 /** Scrolls the enclosing `Scroll` until `view` is at its top. */
 export const ScrollToViewContext = createContext<((view: View | null) => void) | null>(null);
 
-/** A screen's padded, scrolling content. */
-export function Scroll({ children }: { children: ReactNode }) {
+/** A screen's padded, scrolling content. With `isLocked`, it still scrolls but its children receive no touches. */
+export function Scroll({ isLocked, children }: { isLocked?: boolean; children: ReactNode }) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportProps = useScrollToFocusedInput(scrollViewRef, contentRef);
@@ -75,7 +75,7 @@ export function Scroll({ children }: { children: ReactNode }) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.scrollContainer}
     >
-      <View ref={contentRef} style={styles.scroll}>
+      <View ref={contentRef} style={[styles.scroll, isLocked && styles.locked]}>
         <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
       </View>
     </ScrollView>
@@ -104,5 +104,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
+  locked: { pointerEvents: 'box-only' },
   toolbar: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
 });
