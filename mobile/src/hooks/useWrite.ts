@@ -12,12 +12,22 @@ interface Write<Input, Result> {
 
 /** A write to the server. A button calls `run`, which shows a failure as a toast; a form calls `submit`, which throws it. */
 export function useWrite<Input = void, Result = void>({ send, refreshes, onSuccess }: Write<Input, Result>) {
-  const { mutateAsync, isPending, variables } = useMutation({
+  const refreshMutation = useMutation({
+    mutationFn: () => refresh(refreshes === 'all' ? refreshes : [...refreshes, 'ownContent']),
+  });
+  const {
+    mutateAsync,
+    isPending: isSending,
+    isSuccess,
+    variables,
+  } = useMutation({
     mutationFn: (input: Input) => send(input),
     onSuccess,
     // A refusal often means that what the screen showed was out of date.
-    onSettled: () => void refresh(refreshes === 'all' ? refreshes : [...refreshes, 'ownContent']),
+    onSettled: () => refreshMutation.mutate(),
   });
+  // Without `onSuccess`, the screen offers the same action until the refresh is complete.
+  const isPending = isSending || (isSuccess && !onSuccess && refreshMutation.isPending);
   return {
     isPending,
     pendingInput: isPending ? variables : undefined,
