@@ -1,5 +1,10 @@
 import type { NearbyPage, RadiusKm } from '@cuetown/contract';
-import { useInfiniteQuery, type QueryMeta, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  hashKey,
+  useInfiniteQuery,
+  type QueryMeta,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { PageRequest } from '../services/api';
 import { firstPages, queryClient } from '../services/queryCache';
@@ -10,6 +15,8 @@ export interface List<Item> {
   /** Set when a search by distance is empty and a wider one would not be. */
   widerRadiusKm?: RadiusKm;
   query: UseInfiniteQueryResult;
+  /** Changes with the list's filters and origin. */
+  queryHash: string;
   /** Loads the list again from its first page. */
   reload: () => Promise<unknown>;
 }
@@ -39,5 +46,5 @@ export function useList<Item extends { id: string }>(
     queryClient.setQueryData(queryKey, (data: unknown) => firstPages(data, 1));
     return query.refetch();
   };
-  return { items, widerRadiusKm: pages?.[0]?.widerRadiusKm, query, reload };
+  return { items, widerRadiusKm: pages?.[0]?.widerRadiusKm, query, queryHash: hashKey(queryKey), reload };
 }

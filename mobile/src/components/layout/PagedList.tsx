@@ -1,7 +1,7 @@
 import type { RadiusKm } from '@cuetown/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import type { List } from '../../hooks/useList';
@@ -58,6 +58,9 @@ export function PagedList<Item extends { id: string }>({
   const [isReloading, setIsReloading] = useState(false);
   useRefetchOnFocus(query);
 
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [list.queryHash]);
+
   const reload = () => {
     setIsReloading(true);
     void list.reload().finally(() => setIsReloading(false));
@@ -102,6 +105,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={renderRow}
