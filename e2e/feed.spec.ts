@@ -40,7 +40,7 @@ test("acceptance check 4: a deleted post with two photos is gone from its author
   await a.sees('Posted', BREAK_AND_RUN);
 
   const b = await openApp(li);
-  await b.sees(BREAK_AND_RUN, /· 2 km$/);
+  await b.sees(BREAK_AND_RUN, /· 2\skm$/);
   await b.checkScreen('feed');
   await b.tap('Open photo 2 of 2');
   await b.sees('Photo 2 of 2');

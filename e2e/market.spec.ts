@@ -89,7 +89,7 @@ test("acceptance check 8: Message seller opens a conversation that shows the lis
   });
   const phone = await openApp(await server.player({ homePoint }));
   await phone.tap('Market', CUE_CARD);
-  await phone.sees('$249.50', /^3 km away/, 'Rolls straight, with a new tip.');
+  await phone.sees('$249.50', /^3\skm away/, 'Rolls straight, with a new tip.');
   await phone.checkScreen('listing');
 
   await phone.tap('Message seller');

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   pill: { width: 54, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 15 },
   activePill: { backgroundColor: tint(colors.accent, 0.16) },
-  badge: { position: 'absolute', top: -3, right: 3 },
+  badge: { position: 'absolute', top: -6, right: -3 },
 });
