@@ -1,5 +1,4 @@
 import {
-  DEFAULT_RADIUS_KM,
   foldText,
   metresBetween,
   type GeoPoint,
@@ -12,7 +11,6 @@ import {
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { originOf, type Viewer } from '../accounts/caller.js';
-import { countNearby } from '../common/count-nearby.js';
 import { Db } from '../common/db.service.js';
 import { Nearest } from '../common/nearest.service.js';
 import { notFound } from '../common/refusal.js';
@@ -55,12 +53,9 @@ export class PlayersService {
   }
 
   countUpForGame(viewer: Viewer, query: RadiusQuery, maxCount: number): Promise<number> {
-    return countNearby(this.db, {
-      rows: sql`SELECT u.spot, u.lat, u.lon FROM users u WHERE ${matching(viewer.id, { upForGame: true })}`,
-      origin: originOf(viewer, query),
-      radiusMetres: (query.radiusKm ?? DEFAULT_RADIUS_KM) * 1000 + CELL_SLACK_M,
-      maxCount,
-    });
+    const rows = sql`SELECT u.spot, u.lat, u.lon FROM users u WHERE ${matching(viewer.id, { upForGame: true })}`;
+    const origin = originOf(viewer, query);
+    return this.nearest.countRows({ rows, query, origin, slackMetres: CELL_SLACK_M }, maxCount);
   }
 
   async profile(viewerId: string, playerId: string, origin: GeoPoint): Promise<PlayerProfile> {

@@ -1,14 +1,9 @@
-import {
-  DEFAULT_RADIUS_KM,
-  type OriginQuery,
-  type Page,
-  type Post,
-  type PostsQuery,
-} from '@cuetown/contract';
+import type { OriginQuery, Page, Post, PostsQuery } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { originOf, type Viewer } from '../accounts/caller.js';
 import { Db } from '../common/db.service.js';
+import { toRadiusMetres } from '../common/nearest.service.js';
 import { Paging } from '../common/paging.service.js';
 import { notFound } from '../common/refusal.js';
 import { allOf } from '../common/sql.js';
@@ -31,7 +26,7 @@ export class FeedService {
     const ids = feedIds({
       viewerId: viewer.id,
       origin: originOf(viewer, query),
-      metres: (query.radiusKm ?? DEFAULT_RADIUS_KM) * 1000 + CELL_SLACK_M,
+      metres: toRadiusMetres(query.radiusKm, CELL_SLACK_M),
       size: this.paging.rowsToFetch(query),
       after: this.paging.open<FeedPosition>(paged),
     });

@@ -1,5 +1,4 @@
 import {
-  DEFAULT_RADIUS_KM,
   foldText,
   METRES_PER_DEGREE,
   metresBetween,
@@ -16,7 +15,6 @@ import { Injectable } from '@nestjs/common';
 import sql, { join, type Sql } from 'sql-template-tag';
 import { originOf, type Viewer } from '../accounts/caller.js';
 import { Contributions } from '../common/contributions/contributions.service.js';
-import { countNearby } from '../common/count-nearby.js';
 import { Db } from '../common/db.service.js';
 import { Nearest } from '../common/nearest.service.js';
 import { notFound } from '../common/refusal.js';
@@ -38,25 +36,21 @@ export class VenuesService {
   ) {}
 
   nearby(viewer: Viewer, query: NearbyVenuesQuery): Promise<NearbyPage<NearbyVenue>> {
-    const wanted = allOf(query.q && matchesName(sql`v.name_key`, foldText(query.q)), matching(query));
+    const filter = allOf(query.q && matchesName(sql`v.name_key`, foldText(query.q)), matching(query));
     return this.nearest.page<VenueRow, NearbyVenue>({
       list: 'nearby-venues',
       query,
       replan: !!query.q,
       origin: originOf(viewer, query),
-      rows: sql`SELECT ${VENUE_COLUMNS}, v.spot FROM venues v WHERE ${wanted}`,
+      rows: sql`SELECT ${VENUE_COLUMNS}, v.spot FROM venues v WHERE ${filter}`,
       toItem: (row) => ({ distanceMetres: Math.round(row.metres), ...toVenue(row) }),
     });
   }
 
   /** Counts the venues that `nearby` lists with `openNow`, up to `maxCount`. */
   countOpen(viewer: Viewer, query: RadiusQuery, maxCount: number): Promise<number> {
-    return countNearby(this.db, {
-      rows: sql`SELECT v.spot, v.lat, v.lon FROM venues v WHERE ${matching({ openNow: true })}`,
-      origin: originOf(viewer, query),
-      radiusMetres: (query.radiusKm ?? DEFAULT_RADIUS_KM) * 1000,
-      maxCount,
-    });
+    const rows = sql`SELECT v.spot, v.lat, v.lon FROM venues v WHERE ${matching({ openNow: true })}`;
+    return this.nearest.countRows({ rows, query, origin: originOf(viewer, query) }, maxCount);
   }
 
   async find(id: string): Promise<Venue> {
