@@ -3,6 +3,7 @@ import { VENUE_LIMITS } from '@cuetown/contract';
 import fc from 'fast-check';
 import { DataSource } from 'typeorm';
 import { beforeAll, expect, test } from 'vitest';
+import { CombinedFilterTallies1799474400000 } from '../dist/migrations/1799474400000-CombinedFilterTallies.js';
 import { VenueEntity } from '../dist/venues/entities/venue.entity.js';
 import { toColumns } from '../dist/venues/venue-columns.js';
 import { away, idsOf, NEW_YORK, serverForFile } from './support/index.js';
@@ -18,6 +19,9 @@ const FILTERS = [
   { gameType: 'bar' },
   { tableKind: 'snooker' },
   { type: 'hall', tableKind: 'snooker' },
+  { type: 'bar', gameType: 'bar' },
+  { gameType: 'snooker', tableKind: 'pool9' },
+  { type: 'hall', gameType: 'snooker', tableKind: 'snooker' },
 ];
 
 const around = (centre, metres: number) => ({
@@ -83,6 +87,17 @@ test.each([
   ['the world', WORLD],
   ['a view without area', { west: 0, south: 0, east: 0, north: 0 }],
 ])('pins and clusters hold each venue of %s once, under each filter', (_, view) => expectEachVenueOnce(view));
+
+test('the migration to combined filters tallies the venues that already exist', async () => {
+  const migration = new CombinedFilterTallies1799474400000();
+  const source = server.app.get(DataSource);
+  await source.transaction(({ queryRunner }) => migration.down(queryRunner));
+  expect(await server.sql(`SELECT FROM venue_cells WHERE trait LIKE '% %'`)).toEqual([]);
+
+  await source.transaction(({ queryRunner }) => migration.up(queryRunner));
+
+  await expectEachVenueOnce(WORLD);
+});
 
 test('wide views stay right through simultaneous adds, moves, edits and deletions, and a lone venue is a pin', async () => {
   const edit = async (index: number, change) =>

@@ -12,6 +12,8 @@ import { matching, toVenue, VENUE_COLUMNS, type VenueRow } from './venues.sql.js
 const CELLS_ACROSS = 8;
 const FINEST_LEVEL = 24;
 const TALLIED_LEVELS = [4, 6, 8, 10, 12, 14];
+/** In the order in which `venue_cells.trait` lists them. */
+const TALLIED_FILTERS = ['type', 'gameType', 'tableKind'] as const;
 /** Tallies add coordinates up in whole steps, this many to a degree, so that removing a venue leaves no error. */
 const STEPS = raw('1e9::float8');
 /** A view with more venues than this is clustered from `venue_cells`. */
@@ -36,18 +38,18 @@ function inView(
   return sql`${raw(y)} BETWEEN ${toUnit(south)} AND ${toUnit(north)} AND ${raw(x)} BETWEEN ${toUnit(west)} AND ${toUnit(east)}`;
 }
 
-/** Selects the tallies whose middle is in the view. None are kept for close views, "Open now" or several filters at once. */
+/** Selects the tallies whose middle is in the view. None are kept for close views or for "Open now". */
 function talliesIn(view: View): Sql | undefined {
   const level = TALLIED_LEVELS.find((tallied) => tallied >= view.level);
-  const traits = (['type', 'gameType', 'tableKind'] as const).flatMap((name) =>
-    view[name] ? `${name}:${view[name]}` : [],
-  );
-  if (!level || view.openNow || traits.length > 1) return undefined;
+  if (!level || view.openNow) return undefined;
+  const trait = TALLIED_FILTERS.filter((name) => view[name])
+    .map((name) => `${name}:${view[name]}`)
+    .join(' ');
   const inCells = inView(view, ['y', 'x'], (degrees) => Math.floor(degrees / cellDegrees(level)));
   return sql`
     SELECT * FROM (
       SELECT lat_sum / nullif(count, 0) / ${STEPS} AS lat, lon_sum / nullif(count, 0) / ${STEPS} AS lon, count
-      FROM venue_cells WHERE trait = ${traits[0] ?? ''} AND level = ${level} AND ${inCells}
+      FROM venue_cells WHERE trait = ${trait} AND level = ${level} AND ${inCells}
     ) tallies WHERE ${inView(view)}`;
 }
 
