@@ -129,9 +129,13 @@ test.each([
   ['li', ['Ann Lister', 'Li Wen']],
   ['liv', ['Olivia']],
   ['小明', ['王小明']],
+  ['王', ['王小明']],
+  ['明小', []],
+  ['🎱', ['Иван 🎱']],
+  ['ВА', ['Иван 🎱']],
 ])('a name search for "%s" finds %j', async (q, expectedNames) => {
   const homePoint = newTown();
-  for (const displayName of ['Ann Lister', 'Li Wen', 'Olivia', '王小明'])
+  for (const displayName of ['Ann Lister', 'Li Wen', 'Olivia', '王小明', 'Иван 🎱'])
     await server.player({ homePoint, displayName });
   const viewer = await server.player({ homePoint });
 
