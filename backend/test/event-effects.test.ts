@@ -6,6 +6,7 @@ import { VenueEditing } from '../dist/venues/venue-editing.service.js';
 import { addBusinessEvent, eventAt, hostedEvent, noticeKindsOf } from './support/events.js';
 import { idsOf, NEW_YORK, serverForFile } from './support/index.js';
 import { backdateDeletion, findTablesContaining } from './support/own-data.js';
+import { expectSocketEvent } from './support/socket-events.js';
 
 const server = serverForFile();
 
@@ -165,17 +166,26 @@ test('an event stays scheduled when the author of its venue deletes the venue', 
   expect(await host.get(path)).toMatchObject({ status: 'scheduled', venueId: venue.id });
 });
 
-test('a freed seat emits event:roster to the organiser and the players still waiting', async () => {
-  const { host, players, event, path } = await hostedEvent(server, 3, { capacity: 1 });
-  for (const player of players) await player.post(`${path}/wait`);
-  const sockets = [await host.connect(), await players[2].connect()];
+describe('event:roster is emitted', () => {
+  const toRosterEvent = (event) => ({ name: 'event:roster', payload: { eventId: event.id } });
 
-  await players[0].post(`${path}/leave`);
+  test('to the organiser, the seated player and the waiting list when a seat is freed', async () => {
+    const { host, players, event, path } = await hostedEvent(server, 3, { capacity: 1 });
+    for (const player of players) await player.post(`${path}/wait`);
+    const sockets = [await host.connect(), await players[1].connect(), await players[2].connect()];
 
-  for (const socket of sockets) {
-    await expect
-      .poll(() => socket.heard, { timeout: 20_000 })
-      .toContainEqual({ name: 'event:roster', payload: { eventId: event.id } });
-    socket.close();
-  }
+    await players[0].post(`${path}/leave`);
+
+    for (const socket of sockets) await expectSocketEvent(socket, toRosterEvent(event));
+  });
+
+  test('to a player who is removed', async () => {
+    const { host, players, event, path } = await hostedEvent(server, 1);
+    await players[0].post(`${path}/join`);
+    const socket = await players[0].connect();
+
+    await host.delete(`${path}/participants/${players[0].id}`);
+
+    await expectSocketEvent(socket, toRosterEvent(event));
+  });
 });

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { noticeKindsOf } from './support/events.js';
 import { serverForFile } from './support/index.js';
+import { expectSocketEvent } from './support/socket-events.js';
 import { addTeam, getMemberIds } from './support/teams.js';
 
 const server = serverForFile();
@@ -228,4 +229,39 @@ test('a block between two members hides each from the other, and keeps both in t
   expect(await getMemberIds(blocker, team)).toEqual([captain.id, blocker.id]);
   expect(await getMemberIds(blocked, team)).toEqual([captain.id, blocked.id]);
   expect(await getMemberIds(captain, team)).toEqual([captain.id, blocker.id, blocked.id]);
+});
+
+describe('team:roster is emitted', () => {
+  const toRosterEvent = (team) => ({ name: 'team:roster', payload: { teamId: team.id } });
+
+  test('to the captain when an invitation is accepted', async () => {
+    const [captain, invitee] = await server.players(2);
+    const team = await addTeam(captain);
+    await captain.post(`${team.path}/invitations`, { userId: invitee.id });
+    const socket = await captain.connect();
+
+    await invitee.post(`${team.path}/invitations/accept`);
+
+    await expectSocketEvent(socket, toRosterEvent(team));
+  });
+
+  test('to a member who is removed', async () => {
+    const [captain, member] = await server.players(2);
+    const team = await addTeam(captain, [member]);
+    const socket = await member.connect();
+
+    await captain.delete(`${team.path}/members/${member.id}`);
+
+    await expectSocketEvent(socket, toRosterEvent(team));
+  });
+
+  test('to a member who becomes captain', async () => {
+    const [captain, member] = await server.players(2);
+    const team = await addTeam(captain, [member]);
+    const socket = await member.connect();
+
+    await captain.put(`${team.path}/captain`, { userId: member.id });
+
+    await expectSocketEvent(socket, toRosterEvent(team));
+  });
 });

@@ -88,6 +88,7 @@ export class SeatsService extends BlockEffect {
       const { affected } = await this.db.orm.update(EventParticipant, present, { attendance: 'removed' });
       if (!affected) throw notFound('participant');
       await this.news.tell([userId], 'eventSeatRemoved', event);
+      this.realtime.emit([userId], 'event:roster', { eventId });
       await this.fill([eventId]);
       return this.events.read(organiserId, eventId);
     });
@@ -110,6 +111,8 @@ export class SeatsService extends BlockEffect {
 
   /** Gives the free seats of these locked events to the first in line, and tells them. */
   async fill(ids: string[]): Promise<void> {
+    // Recipients are selected before the update, while the players who get a seat are still on the waiting list.
+    await this.emitRosterChanges(ids);
     const seated = await this.db.rows<
       Pick<EventEntity, 'id' | 'title' | 'organizerUserId'> & { userId: string }
     >(sql`
@@ -120,7 +123,6 @@ export class SeatsService extends BlockEffect {
       WHERE e.id = ANY(${ids}) AND ${UPCOMING} AND p.event_id = e.id AND p.user_id = front.user_id
       RETURNING p.user_id AS "userId", e.id, e.title, e.organizer_user_id AS "organizerUserId"`);
     await this.recount(ids);
-    await this.emitRosterChanges(ids);
     for (const seat of seated) await this.news.tell([seat.userId], 'eventSeatGiven', seat);
   }
 

@@ -4,6 +4,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { Db } from '../common/db.service.js';
 import { Refusal } from '../common/refusal.js';
 import { NoticesService } from '../notifications/notices.service.js';
+import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 import { notBlockedWith, notLeaving } from '../users/visibility.js';
 import { TeamMemberEntity } from './entities/team-member.entity.js';
 import { TeamEntity } from './entities/team.entity.js';
@@ -35,6 +36,7 @@ export class Roster {
   constructor(
     private readonly db: Db,
     private readonly notices: NoticesService,
+    private readonly realtime: RealtimeGateway,
   ) {}
 
   async statusOf(team: HeldTeam, userId: string): Promise<TeamMemberStatus | undefined> {
@@ -52,6 +54,7 @@ export class Roster {
 
   async strike(team: HeldTeam, userId: string): Promise<void> {
     await this.strikeWhere(sql`team_id = ${team.id} AND user_id = ${userId}`);
+    this.realtime.emit([team.captainId, userId], 'team:roster', { teamId: team.id });
   }
 
   async strikeWhere(which: Sql): Promise<number> {
@@ -79,6 +82,7 @@ export class Roster {
   /** Whoever has a block with the new captain leaves. The notice names nobody, as the last captain may be gone. */
   async makeCaptain({ id, name }: Pick<HeldTeam, 'id' | 'name'>, captainId: string): Promise<void> {
     await this.db.orm.update(TeamEntity, id, { captainId });
+    this.realtime.emit([captainId], 'team:roster', { teamId: id });
     await this.strikeWhere(
       sql`team_id = ${id} AND status <> 'removed' AND NOT ${notBlockedWith(captainId, 'user_id')}`,
     );

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { EventsModule } from '../events/events.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
+import { RealtimeModule } from '../realtime/realtime.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { MembershipController } from './membership.controller.js';
 import { Membership } from './membership.service.js';
@@ -17,7 +18,7 @@ import { ReportableTeam } from './teams.reportable.js';
 import { TeamsService } from './teams.service.js';
 
 @Module({
-  imports: [EventsModule, NotificationsModule, UsersModule],
+  imports: [EventsModule, NotificationsModule, RealtimeModule, UsersModule],
   controllers: [TeamsController, MembershipController],
   providers: [
     Membership,

@@ -128,6 +128,6 @@ export interface RosterEntry extends PlayerSummary {
 
 export interface EventServerEvents {
   'event:cancelled': { eventId: string; title: string };
-  /** Sent to the organiser and the waiting list when the event's participants may have changed. */
+  /** Sent to the organiser, the waiting list and any seated or removed player when the participants may have changed. */
   'event:roster': { eventId: string };
 }

@@ -77,3 +77,8 @@ export interface TeamHandover {
   name: string;
   successor: PlayerSummary | null;
 }
+
+export interface TeamServerEvents {
+  /** Sent to the captain, and to the player whose request, invitation, membership or role changed. */
+  'team:roster': { teamId: string };
+}

@@ -114,8 +114,8 @@ export function useEventUpdates(): void {
     return refresh(SHOWN_IN);
   });
   useSocketEvent('event:roster', ({ eventId }) => {
-    void queryClient.invalidateQueries({ queryKey: ['events', eventId] });
-    void queryClient.invalidateQueries({ queryKey: ['events', 'hosting'] });
+    for (const key of [eventId, 'going', 'hosting'])
+      void queryClient.invalidateQueries({ queryKey: ['events', key] });
   });
   // A seat or a cancellation may have come while the socket was down.
   useSocketEvent('connect', () => refresh(['events']));

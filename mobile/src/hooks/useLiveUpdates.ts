@@ -8,6 +8,7 @@ import { useEventUpdates } from './useEvents';
 import { useNoticeUpdates } from './useNotices';
 import { useMe } from './useProfile';
 import { useSocketEvent } from './useSocketEvent';
+import { useTeamUpdates } from './useTeams';
 
 /** Keeps a signed-in app in step with the server. */
 export function useLiveUpdates(): void {
@@ -15,6 +16,7 @@ export function useLiveUpdates(): void {
   useChatUpdates();
   useEventUpdates();
   useNoticeUpdates();
+  useTeamUpdates();
   useSocketEvent('connect', () => refresh(['me', 'notices']));
   useSocketEvent('account:update', () => refresh(['me']));
 

@@ -6,6 +6,7 @@ import { refresh } from './cache';
 import { deleteContent } from './deleteContent';
 import { useClientId } from './useClientId';
 import { FLEETING, useList } from './useList';
+import { useSocketEvent } from './useSocketEvent';
 import { useWrite } from './useWrite';
 
 /** `leave` also withdraws a request, and refuses an invitation. */
@@ -57,3 +58,8 @@ export const deleteTeam = ({ id, name, memberCount }: TeamSummary, onConfirmed: 
     doneText: i18n.t('teams.delete.done'),
     onConfirmed,
   });
+
+export function useTeamUpdates(): void {
+  useSocketEvent('team:roster', () => refresh(['teams']));
+  useSocketEvent('connect', () => refresh(['teams']));
+}
