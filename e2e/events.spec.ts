@@ -74,6 +74,16 @@ test('the list is grouped by day, with the nearest event first in each group', a
   await phone.checkScreen('events');
 });
 
+test("the badge on an event's card opens the business", async ({ server, openApp }) => {
+  const { host, players, venue } = await hostedEvent(server, 1);
+  await addBusinessEvent(host, venue);
+  const phone = await openApp(players[0]);
+
+  await phone.tap('Events', 'Hosted by Corner Pocket');
+
+  await expect(phone.page.getByRole('heading', { name: 'Corner Pocket' })).toBeVisible();
+});
+
 test('a player checks next weekend in another city', async ({ server, openApp }) => {
   const host = await server.player();
   const venue = await addVenue(host, DUBLIN);

@@ -1,4 +1,4 @@
-import type { EventSummary } from '@cuetown/contract';
+import type { BusinessSummary, EventSummary } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +12,7 @@ import {
   timesOf,
 } from '../../utils/eventText';
 import { dotted, formatDay, formatMetres, formatTime } from '../../utils/format';
-import { CardButton, Icon, Inline, Stack, Text, useIsLargeText } from '../ui';
+import { CardButton, IconButton, Stack, Text, useIsLargeText } from '../ui';
 import { CardBody } from './CardLayout';
 import { EventTags, marksOf, SeatsBar } from './EventTags';
 
@@ -22,6 +22,8 @@ interface Props {
   grouped?: boolean;
   /** Omits the venue's name, on that venue's own screen. */
   hideVenue?: boolean;
+  /** Omits the business badge, on that business's own screen. */
+  hideBusiness?: boolean;
 }
 
 function TimeTile({ time, tone }: { time: string; tone: 'accent' | 'muted' }) {
@@ -39,10 +41,28 @@ function TimeTile({ time, tone }: { time: string; tone: 'accent' | 'muted' }) {
   );
 }
 
-export function EventCard({ event, grouped, hideVenue }: Props) {
+/** Overlays the card as a sibling, because screen readers cannot reach a control nested in another. */
+function BusinessBadge({ business: { id, name } }: { business: BusinessSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, title, business, venue, distanceMetres } = event;
+  return (
+    <IconButton
+      plain
+      icon="storefront"
+      tone="business"
+      label={t('events.hostedBy', { name })}
+      onPress={() => navigation.navigate('BusinessProfile', { id })}
+      style={styles.badge}
+    />
+  );
+}
+
+export function EventCard({ event, grouped, hideVenue, hideBusiness }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const { id, title, venue, distanceMetres } = event;
+  const business = hideBusiness ? null : event.business;
   const { start } = timesOf(event);
   const [day, time] = [formatDay(start), formatTime(start)];
   const isOn = statusOf(event) === 'scheduled';
@@ -57,44 +77,50 @@ export function EventCard({ event, grouped, hideVenue }: Props) {
   );
   const marks = marksOf(event).map((mark) => t(`events.marks.${mark}`));
   return (
-    <CardButton
-      label={dotted(
-        title,
-        time,
-        details,
-        business && t('events.hostedBy', { name: business.name }),
-        t(`common.games.${event.gameType}`),
-        ...marks,
-        seats,
-      )}
-      onPress={() => navigation.navigate('EventDetail', { id })}
-    >
-      <CardBody picture={<TimeTile time={time} tone={tone} />}>
-        <Stack gap={0}>
-          <Inline gap={6}>
-            <Text variant="strong" numberOfLines={3}>
+    <View>
+      <CardButton
+        label={dotted(
+          title,
+          time,
+          details,
+          business && t('events.hostedBy', { name: business.name }),
+          t(`common.games.${event.gameType}`),
+          ...marks,
+          seats,
+        )}
+        onPress={() => navigation.navigate('EventDetail', { id })}
+      >
+        <CardBody picture={<TimeTile time={time} tone={tone} />}>
+          <Stack gap={0}>
+            <Text
+              variant="strong"
+              numberOfLines={3}
+              style={business && !isLargeText && styles.titleBesideBadge}
+            >
               {title}
             </Text>
-            {business && <Icon name="storefront" size={15} tone="business" />}
-          </Inline>
-          <Text variant="small" tone="muted">
-            {details}
-          </Text>
-        </Stack>
-        <EventTags event={event}>
-          {!!seats && (
-            <Text variant="small" tone="muted" style={styles.seats}>
-              {seats}
+            <Text variant="small" tone="muted">
+              {details}
             </Text>
-          )}
-        </EventTags>
-        <SeatsBar event={event} />
-      </CardBody>
-    </CardButton>
+          </Stack>
+          <EventTags event={event}>
+            {!!seats && (
+              <Text variant="small" tone="muted" style={styles.seats}>
+                {seats}
+              </Text>
+            )}
+          </EventTags>
+          <SeatsBar event={event} />
+        </CardBody>
+      </CardButton>
+      {business && <BusinessBadge business={business} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  titleBesideBadge: { marginRight: spacing.lg },
   seats: { marginLeft: 'auto' },
   time: {
     minWidth: 56,
