@@ -48,5 +48,5 @@ export function describeSeats(event: EventSummary): string {
   const { participantCount: count, capacity } = event;
   if (capacity === null)
     return count > 0 ? i18n.t('events.seats.going', { count }) : i18n.t('events.seats.open');
-  return i18n.t('events.seats.taken', { count, capacity: String(capacity) });
+  return i18n.t('events.seats.taken', { count, capacity });
 }

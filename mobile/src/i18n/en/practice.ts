@@ -14,9 +14,9 @@ export const practice = {
   againstBest: 'Compared with your longest week',
   sessions_one: '{{count}} session',
   sessions_other: '{{count}} sessions',
-  potted: '{{count}} potted',
+  potted: '{{count, number}} potted',
   attempts_one: '{{count}} attempt',
-  attempts_other: '{{count}} attempts',
+  attempts_other: '{{count, number}} attempts',
   pottedOf: '{{potted, number}} of {{attempts, number}} potted · {{percent, number}}%',
   empty: {
     title: 'No practice logged yet',

@@ -49,7 +49,7 @@ function Heading({ event }: { event: DisplayedEvent }) {
         {event.title}
       </Text>
       <Stack gap={0}>
-        <Text variant="subheading" tone="accent">
+        <Text variant="subheading" tone={statusOf(event) === 'scheduled' ? 'accent' : 'muted'}>
           {formatDay(start)}
         </Text>
         <Text>{dotted(describeHours(event), describeZone(start))}</Text>
@@ -70,7 +70,7 @@ function SeatSummary({ event }: { event: DisplayedEvent }) {
   if (statusOf(event) !== 'scheduled') return null;
   return (
     <Stack>
-      <Inline justify="space-between">
+      <Inline wrap justify="space-between">
         <Text variant="strong">{describeSeats(event)}</Text>
         <Text variant="small" tone="muted">
           {dotted(

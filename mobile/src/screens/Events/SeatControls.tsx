@@ -29,6 +29,8 @@ export function SeatControls({ event }: { event: DisplayedEvent }) {
       title: t('events.seat.leaveTitle'),
       message: t('events.seat.leaveMessage'),
       confirmLabel: t('events.seat.leave'),
+      cancelLabel: t('events.seat.keep'),
+      destructive: true,
     };
     const hasWaitingList = isFull(event) && event.waitingCount !== 0;
     if (!hasWaitingList || (await confirm(question))) seat.run('leave');

@@ -36,9 +36,9 @@ export function TeamDetailScreen({ navigation, route }: ScreenProps<'TeamDetail'
               </Text>
               <GameTags games={team.gameTypes} centred />
             </Stack>
-            {!!team.description && <Text>{team.description}</Text>}
             <MyStanding team={team} />
             <JoinRequests team={team} />
+            {!!team.description && <Text selectable>{team.description}</Text>}
             <TeamRoster team={team} />
             {team.homeVenue && (
               <RowGroup title={t('teams.form.homeVenue')}>

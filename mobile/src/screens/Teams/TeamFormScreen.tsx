@@ -37,6 +37,7 @@ export function TeamFormScreen({ navigation, route }: ScreenProps<'TeamForm'>) {
         control={control}
         name="gameTypes"
         label={t('teams.form.games')}
+        hint={t('common.optional')}
         options={useGameOptions()}
       />
       <VenueField
