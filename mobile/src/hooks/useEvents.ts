@@ -77,7 +77,12 @@ const useEventWrite = <Input>(send: (input: Input) => Promise<EventDetail>) =>
       patchCached<EventSummary>('events', event.id, (old) => ({ ...old, ...event, day: old.day })),
   });
 
-export const useCreateEvent = () => useEventWrite(eventsService.create);
+export const useCreateEvent = () =>
+  useWrite({
+    send: eventsService.create,
+    refreshes: SHOWN_IN,
+    onSuccess: (event) => queryClient.setQueryData(['events', event.id], event),
+  });
 
 export const useEditEvent = (id: string) => useEventWrite((dto: EditEventDto) => eventsService.edit(id, dto));
 

@@ -2,7 +2,7 @@ import type { LogPracticeDto, PracticeSession, PracticeWeek } from '@cuetown/con
 import { i18n } from '../i18n';
 import { practiceService } from '../services/practice.service';
 import { today, weeksAgo } from '../utils/weeks';
-import { patchCached } from './cache';
+import { refresh } from './cache';
 import { deleteContent } from './deleteContent';
 import { useClientId } from './useClientId';
 import { useList } from './useList';
@@ -28,8 +28,9 @@ export function useSavePractice(id?: string) {
   return useWrite({
     send: (dto: LogPracticeDto) =>
       id ? practiceService.edit(id, dto) : practiceService.log({ ...dto, clientId }),
-    refreshes: ['practice'],
-    onSuccess: (saved) => patchCached<PracticeSession>('practice', saved.id, () => saved),
+    refreshes: [],
+    // The write awaits this, so the form closes onto a log and a weekly total that include the session.
+    onSuccess: () => refresh(['practice']),
   });
 }
 

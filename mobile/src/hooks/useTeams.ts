@@ -1,8 +1,9 @@
 import type { CreateTeamDto, TeamSummary } from '@cuetown/contract';
 import { useQuery } from '@tanstack/react-query';
 import { i18n } from '../i18n';
+import { queryClient } from '../services/queryCache';
 import { teamsService } from '../services/teams.service';
-import { refresh } from './cache';
+import { refresh, type ResourceKey } from './cache';
 import { deleteContent } from './deleteContent';
 import { useClientId } from './useClientId';
 import { FLEETING, useList } from './useList';
@@ -13,6 +14,8 @@ import { useWrite } from './useWrite';
 export type MemberStep = 'request' | 'accept' | 'leave';
 type CaptainStep = 'invite' | 'uninvite' | 'approve' | 'decline' | 'remove' | 'transfer';
 
+const TEAM_RESOURCES = ['teams', 'notices'] as const;
+
 /** The teams that I play in, am invited to, or have asked to join: `myStatus` says which. */
 export const useMyTeams = () => useList(['teams', 'mine'], teamsService.mine);
 
@@ -22,38 +25,45 @@ export const useTeamSearch = (q: string) =>
 export const useTeam = (id: string) =>
   useQuery({ queryKey: ['teams', id], queryFn: () => teamsService.read(id) });
 
-export const useTeamEvents = (id: string) =>
-  useList(['events', 'ofTeam', id], (page) => teamsService.events(page, id));
+const getEventsKey = (teamId: string): ResourceKey => ['events', 'ofTeam', teamId];
 
-/** The write lasts until the roster has reloaded, so that a control which is spent cannot be tapped again. */
-const useTeamWrite = <Input, Result>(send: (input: Input) => Promise<Result>) =>
-  useWrite({ send: (input: Input) => send(input).finally(() => refresh(['teams'])), refreshes: ['notices'] });
+export const useTeamEvents = (id: string) =>
+  useList(getEventsKey(id), (page) => teamsService.events(page, id));
 
 /** Edits the team with this id, or creates one. */
 export function useSaveTeam(id?: string) {
   const clientId = useClientId();
-  return useTeamWrite((dto: CreateTeamDto) =>
-    id ? teamsService.edit(id, dto) : teamsService.create({ ...dto, clientId }),
-  );
+  return useWrite({
+    send: (dto: CreateTeamDto) =>
+      id ? teamsService.edit(id, dto) : teamsService.create({ ...dto, clientId }),
+    refreshes: TEAM_RESOURCES,
+    onSuccess: (team) => queryClient.setQueryData(['teams', team.id], team),
+  });
 }
 
 export const useMemberStep = (teamId: string) =>
-  useTeamWrite((step: MemberStep) => teamsService[step](teamId));
+  useWrite({ send: (step: MemberStep) => teamsService[step](teamId), refreshes: TEAM_RESOURCES });
 
 export const useCaptainStep = (teamId: string) =>
-  useTeamWrite(({ step, userId }: { step: CaptainStep; userId: string }) =>
-    teamsService[step](teamId, userId),
-  );
+  useWrite({
+    send: ({ step, userId }: { step: CaptainStep; userId: string }) => teamsService[step](teamId, userId),
+    refreshes: TEAM_RESOURCES,
+  });
 
 export const useEventStep = (teamId: string, step: 'link' | 'unlink') =>
-  useWrite({ send: (eventId: string) => teamsService[step](teamId, eventId), refreshes: ['events'] });
+  useWrite({
+    send: (eventId: string) => teamsService[step](teamId, eventId),
+    refreshes: ['events'],
+    // The write awaits this, so the team's screen is up to date when the user returns to it.
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: getEventsKey(teamId) }),
+  });
 
 export const deleteTeam = ({ id, name, memberCount }: TeamSummary, onConfirmed: () => void) =>
   deleteContent({
     title: i18n.t('teams.delete.title', { name }),
     message: i18n.t('teams.delete.message', { count: memberCount }),
     ids: [id],
-    from: ['teams', 'notices'],
+    from: TEAM_RESOURCES,
     send: () => teamsService.delete(id),
     doneText: i18n.t('teams.delete.done'),
     onConfirmed,

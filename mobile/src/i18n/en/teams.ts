@@ -83,6 +83,7 @@ export const teams = {
     title: 'Linked events',
     link: 'Link an event',
     linked: 'Event linked',
+    linking: 'Linking…',
     alreadyLinked: 'Linked',
     unlink: 'Unlink this event',
     unlinked: 'Event unlinked',

@@ -30,14 +30,14 @@ export function EventMenu({ event }: { event: DisplayedEvent }) {
     };
     const onPress = async () =>
       (await confirm(question)) && cancel.run(scope, () => toast.done(t('events.cancel.done')));
-    return { label, icon: 'close-circle-outline', destructive: true, writes: true, onPress };
+    return { label, icon: 'close-circle', destructive: true, writes: true, onPress };
   }
 
   const open = () =>
     showMenu(event.title, [
       canChange && {
         label: t('events.form.editTitle'),
-        icon: 'create-outline',
+        icon: 'create',
         writes: true,
         onPress: () => navigation.navigate('EventForm', { id }),
       },
@@ -45,17 +45,19 @@ export function EventMenu({ event }: { event: DisplayedEvent }) {
       canChange && !!event.laterDates && cancelItem('fromThisDate'),
       isMine && {
         label: t('events.delete.action'),
-        icon: 'trash-outline',
+        icon: 'trash',
         destructive: true,
         writes: true,
         onPress: () => deleteEvent(event, () => navigation.goBack()),
       },
       !isMine && {
         label: t('common.report'),
-        icon: 'flag-outline',
+        icon: 'flag',
         writes: true,
         onPress: () => navigation.navigate('Report', { targetKind: 'event', targetId: id }),
       },
     ]);
-  return <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={open} />;
+  return (
+    <IconButton icon="ellipsis-horizontal" label={t('common.more')} busy={cancel.isPending} onPress={open} />
+  );
 }

@@ -2,7 +2,7 @@ import type { EventSummary, RosterEntry } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
 import { Byline } from '../../components/cards/Byline';
 import { NotLoaded } from '../../components/layout';
-import { Button, Card, IconButton, SectionLabel, Stack, Text } from '../../components/ui';
+import { Button, Card, IconButton, SectionLabel, Skeleton, Stack, Text } from '../../components/ui';
 import { useRemovePlayer, useRoster } from '../../hooks/useEvents';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useIsOnline, useMyId } from '../../hooks/useSession';
@@ -15,45 +15,30 @@ export function Roster({ event }: { event: EventSummary }) {
   const myId = useMyId();
   const isOnline = useIsOnline();
   const { items, query } = useRoster(event.id);
-  const removal = useRemovePlayer(event.id);
   useRefetchOnFocus(query);
   const { participantCount } = event;
   const isScheduled = statusOf(event) === 'scheduled';
-  const unnamedCount = participantCount - items.filter(({ attendance }) => attendance === 'going').length;
-
-  async function remove({ id, displayName: name }: RosterEntry) {
-    const question = {
-      title: t('events.roster.removeTitle', { name }),
-      message: t('events.roster.removeMessage'),
-    };
-    if (await confirm({ ...question, confirmLabel: t('common.remove'), destructive: true }))
-      removal.run(id, () => toast.done(t('events.roster.removed', { name })));
-  }
+  const canRemove = isScheduled && event.organizerUserId === myId;
+  // After Join or Leave, `participantCount` is updated one request before `items`.
+  const players = participantCount === 0 ? [] : items;
+  const isLoading = participantCount > 0 && players.length === 0 && query.isFetching;
+  const unnamedCount = participantCount - players.filter(({ attendance }) => attendance === 'going').length;
 
   if (!isScheduled && participantCount === 0) return null;
   if (!isOnline && !query.data) return null;
+  if (isLoading) return <Skeleton rows={1} />;
   if (!query.data && participantCount > 0) return <NotLoaded query={query} />;
   return (
     <Stack>
       <SectionLabel>{t('events.roster.title')}</SectionLabel>
       <Card>
-        {items.map((player) => (
+        {players.map((player) => (
           <Byline
             key={player.id}
             of={player}
             note={player.attendance === 'waiting' ? t('events.roster.waiting') : undefined}
           >
-            {isScheduled && event.organizerUserId === myId && player.id !== myId && (
-              <IconButton
-                plain
-                writes
-                icon="person-remove-outline"
-                tone="muted"
-                label={t('events.roster.remove', { name: player.displayName })}
-                disabled={removal.isPending}
-                onPress={() => remove(player)}
-              />
-            )}
+            {canRemove && player.id !== myId && <RemovePlayerButton eventId={event.id} player={player} />}
           </Byline>
         ))}
         {query.hasNextPage && (
@@ -61,11 +46,11 @@ export function Roster({ event }: { event: EventSummary }) {
             small
             variant="ghost"
             label={t('events.roster.showMore')}
+            disabled={!isOnline}
             busy={query.isFetchingNextPage}
-            onPress={() => query.fetchNextPage()}
+            onPress={() => query.fetchNextPage({ throwOnError: true }).catch(toast.failed)}
           />
         )}
-
         {!!query.data && !query.hasNextPage && !query.isFetching && unnamedCount > 0 && (
           <Text variant="small" tone="muted">
             {t('events.roster.unnamed', { count: unnamedCount })}
@@ -78,5 +63,33 @@ export function Roster({ event }: { event: EventSummary }) {
         )}
       </Card>
     </Stack>
+  );
+}
+
+function RemovePlayerButton({ eventId, player }: { eventId: string; player: RosterEntry }) {
+  const { t } = useTranslation();
+  const removal = useRemovePlayer(eventId);
+  const name = player.displayName;
+
+  async function confirmRemoval() {
+    const isConfirmed = await confirm({
+      title: t('events.roster.removeTitle', { name }),
+      message: t('events.roster.removeMessage'),
+      confirmLabel: t('common.remove'),
+      destructive: true,
+    });
+    if (isConfirmed) removal.run(player.id, () => toast.done(t('events.roster.removed', { name })));
+  }
+
+  return (
+    <IconButton
+      plain
+      writes
+      icon="person-remove-outline"
+      tone="muted"
+      label={t('events.roster.remove', { name })}
+      busy={removal.isPending}
+      onPress={confirmRemoval}
+    />
   );
 }

@@ -14,6 +14,21 @@ const ANYONE = { radiusKm: 50, upForGame: false } as const;
 
 type RenderPlayer = (player: PlayerSummary) => ReactNode;
 
+function InviteButton({ teamId, player }: { teamId: string; player: PlayerSummary }) {
+  const { t } = useTranslation();
+  const { run, isPending } = useCaptainStep(teamId);
+  return (
+    <IconButton
+      writes
+      icon="person-add"
+      tone="accent"
+      label={t('teams.invite.action', { name: player.displayName })}
+      busy={isPending}
+      onPress={() => run({ step: 'invite', userId: player.id })}
+    />
+  );
+}
+
 function FoundPlayers({ name, renderPlayer }: { name: string; renderPlayer: RenderPlayer }) {
   const { t } = useTranslation();
   return (
@@ -35,7 +50,6 @@ export function InvitePlayersScreen({ route }: ScreenProps<'InvitePlayers'>) {
   const [name, setName] = useState('');
   const connections = useConnections('connected');
   const { data: team } = useTeam(teamId);
-  const { run, pendingInput } = useCaptainStep(teamId);
   const entries = team ? [...team.members, ...team.invitations] : [];
 
   const renderPlayer: RenderPlayer = (player) => {
@@ -46,14 +60,8 @@ export function InvitePlayersScreen({ route }: ScreenProps<'InvitePlayers'>) {
           {status ? (
             <Tag label={t(`teams.status.${status}`)} tone="accent" />
           ) : (
-            <IconButton
-              writes
-              icon="person-add"
-              tone="accent"
-              label={t('teams.invite.action', { name: player.displayName })}
-              disabled={pendingInput?.userId === player.id}
-              onPress={() => run({ step: 'invite', userId: player.id })}
-            />
+            // The key resets the pending state when the list recycles this row.
+            <InviteButton key={player.id} teamId={teamId} player={player} />
           )}
         </Byline>
       </Card>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList, Screen, Toolbar } from '../../components/layout';
 import { Row, RowGroup, Segments } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { EVENT_LISTS, useMyEvents, useNearbyEvents, type EventFilters } from '../../hooks/useEvents';
 import { useEventStep, useTeamEvents } from '../../hooks/useTeams';
 import { describeListDay, describeZone, statusOf, timesOf } from '../../utils/eventText';
@@ -20,10 +21,17 @@ export function LinkEventScreen({ navigation, route }: ScreenProps<'LinkEvent'>)
   }[source];
   const linked = useTeamEvents(teamId).items;
   const link = useEventStep(teamId, 'link');
+  const closeScreen = useCloseScreen();
   const onLinked = () => {
     toast.done(t('teams.events.linked'));
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   };
+  const isLinked = (eventId: string) => linked.some(({ id }) => id === eventId);
+
+  function describeLink(eventId: string) {
+    if (link.pendingInput === eventId) return t('teams.events.linking');
+    return isLinked(eventId) ? t('teams.events.alreadyLinked') : undefined;
+  }
 
   return (
     <Screen title={t('teams.events.link')}>
@@ -39,16 +47,16 @@ export function LinkEventScreen({ navigation, route }: ScreenProps<'LinkEvent'>)
         sectionOf={describeListDay}
         renderItem={(event) => {
           const { start } = timesOf(event);
-          const isLinked = linked.some(({ id }) => id === event.id);
           return (
             <RowGroup>
               <Row
                 writes
-                icon="trophy"
+                icon="link"
+                hasChevron={false}
                 label={event.title}
                 note={dotted(formatTime(start), describeZone(start), event.venue.name)}
-                value={isLinked ? t('teams.events.alreadyLinked') : undefined}
-                disabled={isLinked || link.isPending}
+                value={describeLink(event.id)}
+                disabled={isLinked(event.id) || link.isPending}
                 onPress={() => link.run(event.id, onLinked)}
               />
             </RowGroup>

@@ -1,12 +1,10 @@
 import { TEAM_LIMITS, type PlayerSummary, type Team, type TeamMember } from '@cuetown/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { Byline } from '../../components/cards/Byline';
 import { Card, IconButton, SectionLabel, Stack, Text } from '../../components/ui';
 import { useCaptainStep } from '../../hooks/useTeams';
 import { showMenu } from '../../store/dialogStore';
-import { colors } from '../../theme';
 import { useMemberActions } from './useMemberActions';
 
 interface GroupProps {
@@ -41,7 +39,7 @@ function Group({ title, entries, controlsOf, footnote }: GroupProps) {
 /** The members and, for the captain, the open invitations. */
 export function TeamRoster({ team }: { team: Team }) {
   const { t } = useTranslation();
-  const { run, isPending } = useCaptainStep(team.id);
+  const { run, isPending, pendingInput } = useCaptainStep(team.id);
   const { transfer, remove, pendingUserId } = useMemberActions(team.id);
   const unnamed = team.memberCount - team.members.length;
 
@@ -64,18 +62,15 @@ export function TeamRoster({ team }: { team: Team }) {
         entries={team.members}
         footnote={unnamed > 0 && t('teams.roster.unnamed', { count: unnamed })}
         controlsOf={(player) =>
-          player.id === pendingUserId ? (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
-          ) : (
-            team.isCaptain && (
-              <IconButton
-                plain
-                icon="ellipsis-horizontal"
-                tone="muted"
-                label={t('teams.roster.manage', { name: player.displayName })}
-                onPress={() => manage(player)}
-              />
-            )
+          team.isCaptain && (
+            <IconButton
+              plain
+              icon="ellipsis-horizontal"
+              tone="muted"
+              label={t('teams.roster.manage', { name: player.displayName })}
+              busy={player.id === pendingUserId}
+              onPress={() => manage(player)}
+            />
           )
         }
       />
@@ -89,6 +84,7 @@ export function TeamRoster({ team }: { team: Team }) {
             writes
             label={t('teams.roster.uninvite', { name: player.displayName })}
             disabled={isPending}
+            busy={player.id === pendingInput?.userId}
             onPress={() => run({ step: 'uninvite', userId: player.id })}
           />
         )}
