@@ -6,6 +6,8 @@ export const teams = {
   search: 'Search teams',
   create: 'Create a team',
   edit: 'Edit team',
+  about: 'About',
+  full: 'This team is full. A new player can join once a member leaves.',
   captain: 'Captain',
   status: { active: 'Member', requested: 'Request sent', invited: 'Invited', removed: 'Removed' },
   memberCount_one: '{{count}} member',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Byline } from '../../components/cards/Byline';
 import { EventTags, SeatsBar } from '../../components/cards/EventTags';
+import { TextSection } from '../../components/cards/TextSection';
 import { Loaded, Screen, Scroll } from '../../components/layout';
 import { Card, Inline, SectionLabel, Stack, Text } from '../../components/ui';
 import { useEvent, type DisplayedEvent } from '../../hooks/useEvents';
@@ -27,9 +28,9 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
           <Scroll>
             <Heading event={event} />
             <SeatSummary event={event} />
-            <Passage label={t('events.detail.entry')} text={event.entryNote} />
+            <TextSection label={t('events.detail.entry')} text={event.entryNote} />
             <EventLinks event={event} />
-            <Passage label={t('events.detail.about')} text={event.description} />
+            <TextSection label={t('events.detail.about')} text={event.description} />
             <Hosts event={event} />
             <Roster event={event} />
           </Scroll>
@@ -81,16 +82,6 @@ function SeatSummary({ event }: { event: DisplayedEvent }) {
         </Text>
       </Inline>
       <SeatsBar event={event} />
-    </Stack>
-  );
-}
-
-function Passage({ label, text }: { label: string; text: string }) {
-  if (!text) return null;
-  return (
-    <Stack gap="xs">
-      <SectionLabel>{label}</SectionLabel>
-      <Text selectable>{text}</Text>
     </Stack>
   );
 }

@@ -7,6 +7,9 @@ import type { DtoForm } from '../../hooks/useDtoForm';
 import { describeZone } from '../../utils/eventText';
 import { getCurrentDateAt, parseDateTime, shiftEndDate, type EventFormValues } from './eventFormValues';
 
+/** Fits a date such as "Wed, May 28" on one line. */
+const DATE_FIELD_MIN_WIDTH = 155;
+
 export function WhenFields({ form }: { form: DtoForm<EventFormValues> }) {
   const { t } = useTranslation();
   const { control, subscribe, getValues, setValue, trigger } = form;
@@ -33,7 +36,7 @@ export function WhenFields({ form }: { form: DtoForm<EventFormValues> }) {
     <>
       {!!zone && <Note icon="globe-outline" text={t('events.form.zoneNote', { zone })} />}
       {(['start', 'end'] as const).map((boundary) => (
-        <FieldRow key={boundary}>
+        <FieldRow key={boundary} minFieldWidth={DATE_FIELD_MIN_WIDTH}>
           <DateField
             earliest={earliestDate}
             control={control}

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Byline } from '../../components/cards/Byline';
 import { PagedList, Screen, Toolbar } from '../../components/layout';
-import { Card, IconButton, SearchBox, Tag } from '../../components/ui';
+import { Card, IconButton, SearchBox } from '../../components/ui';
 import { useConnections } from '../../hooks/useConnections';
 import { useNearbyPlayers } from '../../hooks/usePlayers';
 import { useCaptainStep, useTeam } from '../../hooks/useTeams';
@@ -56,13 +56,9 @@ export function InvitePlayersScreen({ route }: ScreenProps<'InvitePlayers'>) {
     const status = entries.find(({ userId }) => userId === player.id)?.status;
     return (
       <Card>
-        <Byline of={player}>
-          {status ? (
-            <Tag label={t(`teams.status.${status}`)} tone="accent" />
-          ) : (
-            // The key resets the pending state when the list recycles this row.
-            <InviteButton key={player.id} teamId={teamId} player={player} />
-          )}
+        <Byline of={player} note={status && t(`teams.status.${status}`)}>
+          {/* The key resets the pending state when the list recycles this row. */}
+          {!status && <InviteButton key={player.id} teamId={teamId} player={player} />}
         </Byline>
       </Card>
     );

@@ -1,9 +1,10 @@
-import type { Team } from '@cuetown/contract';
+import { TEAM_LIMITS, type Team } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
 import { OwnerOptions } from '../../components/cards/OwnerOptions';
+import { TextSection } from '../../components/cards/TextSection';
 import { VenueLink } from '../../components/cards/VenueLink';
 import { Loaded, Screen } from '../../components/layout';
-import { Avatar, GameTags, RowGroup, Stack, Text } from '../../components/ui';
+import { Avatar, GameTags, Note, RowGroup, Stack, Text } from '../../components/ui';
 import { deleteTeam, useTeam } from '../../hooks/useTeams';
 import type { ScreenProps } from '../../utils/routes';
 import { JoinRequests } from './JoinRequests';
@@ -37,8 +38,9 @@ export function TeamDetailScreen({ navigation, route }: ScreenProps<'TeamDetail'
               <GameTags games={team.gameTypes} centred />
             </Stack>
             <MyStanding team={team} />
+            {team.memberCount >= TEAM_LIMITS.members && <Note text={t('teams.full')} />}
             <JoinRequests team={team} />
-            {!!team.description && <Text selectable>{team.description}</Text>}
+            <TextSection label={t('teams.about')} text={team.description} />
             <TeamRoster team={team} />
             {team.homeVenue && (
               <RowGroup title={t('teams.form.homeVenue')}>
