@@ -41,13 +41,19 @@ test("a week starts on Monday in the phone's time zone", async ({ server, openAp
   await phone.checkScreen('practice-weeks');
 });
 
-test('the form rejects more balls potted than attempts', async ({ server, openApp }) => {
+test('the form rejects more balls potted than attempts, until attempts are raised', async ({
+  server,
+  openApp,
+}) => {
   const phone = await openPracticeRoom(server, openApp);
   await phone.tap('Log a session');
   await phone.fill({ Minutes: '30', 'Balls potted': '51', Attempts: '50' });
   await phone.tap('Save');
   await phone.sees('Potted cannot be more than attempts');
   await phone.checkScreen('practice-form');
+
+  await phone.fill({ Attempts: '60' });
+  await phone.lacks('Potted cannot be more than attempts');
 });
 
 test('the weekly total follows an edit and a deletion', async ({ server, openApp }) => {
