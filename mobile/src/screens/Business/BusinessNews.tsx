@@ -52,7 +52,7 @@ export function BusinessNews({ businessId, isMine, children, onReload }: Props) 
       list={{ ...events, reload: () => Promise.all([events.reload(), onReload()]) }}
       header={header}
       empty={empty}
-      renderItem={(event) => <EventCard event={event} />}
+      renderItem={(event) => <EventCard hideBusiness event={event} />}
     />
   );
 }
