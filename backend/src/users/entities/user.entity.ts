@@ -9,6 +9,7 @@ import type { StoredMedia } from '../../media/entities/upload.entity.js';
 @Index('users_nearby', { synchronize: false })
 @Index('users_up_for_game', { synchronize: false })
 @Index('users_by_name', { synchronize: false })
+@Index('users_by_character', { synchronize: false })
 export class User extends Created {
   /** The account's status, which the foreign key copies here for the nearby index. */
   @Column('text', { default: 'active' }) status!: UserStatus;
