@@ -1,14 +1,8 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import '../src/i18n';
 import { SetUpScreen } from '../src/screens/SetUp/SetUpScreen';
-import { queryClient } from '../src/services/queryCache';
 import { useDialogStore } from '../src/store/dialogStore';
-
-const Stack = createNativeStackNavigator();
+import { renderScreen } from './support/render-screen';
 
 const goBack = () =>
   act(() =>
@@ -18,15 +12,7 @@ const goBack = () =>
   );
 
 test("going back, by Android's key too, returns a step with its answer, and then offers to sign out", async () => {
-  render(
-    <QueryClientProvider client={queryClient}>
-      <NavigationContainer>
-        <Stack.Navigator>
-          <Stack.Screen name="SetUp" component={SetUpScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </QueryClientProvider>,
-  );
+  renderScreen(SetUpScreen);
   fireEvent.changeText(await screen.findByLabelText('Display name'), 'Maya');
   fireEvent.press(screen.getByLabelText('Continue'));
   await screen.findByText('Step 2 of 6');
