@@ -74,5 +74,6 @@ export function useLocate() {
     return position;
   }
   const isLocating = state === 'locating';
-  return { locate, isLocating, problem: state && !isLocating ? t(`location.${state}`) : undefined };
+  const problem = state && !isLocating ? t(`location.${state}`) : undefined;
+  return { locate, isLocating, problem, clearProblem: () => setState(undefined) };
 }

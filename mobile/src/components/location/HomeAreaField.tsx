@@ -23,26 +23,27 @@ export function HomeAreaField<Values extends FieldValues>({ control, name, asksA
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const home = field.value as HomeArea | null;
-  const { locate, isLocating, problem } = useLocate();
+  const { locate, isLocating, problem, clearProblem } = useLocate();
   const [start] = useState(() => home?.homePoint ?? guessWhereabouts());
   const [search, setSearch] = useState('');
   const [searchesDone, setSearchesDone] = useState(0);
   const shownSpanKm = useRef(home ? CITY_SPAN_KM : COUNTRY_SPAN_KM);
-  const wantsPosition = useRef(false);
+  const isAwaitingPosition = useRef(false);
 
-  const choose = (chosen: HomeArea) => {
-    wantsPosition.current = false;
+  const selectHome = (chosen: HomeArea) => {
+    isAwaitingPosition.current = false;
     field.onChange(chosen);
+    clearProblem();
     setSearch('');
     setSearchesDone((count) => count + 1);
   };
-  const takePosition = async () => {
-    wantsPosition.current = true;
+  const selectCurrentPosition = async () => {
+    isAwaitingPosition.current = true;
     const position = await locate();
     // A slow fix must not undo a choice that was made while it was awaited.
-    if (position && wantsPosition.current) choose(homeAt(position));
+    if (position && isAwaitingPosition.current) selectHome(homeAt(position));
   };
-  const onShown = useEffectEvent(() => asksAtOnce && !home && takePosition());
+  const onShown = useEffectEvent(() => asksAtOnce && !home && selectCurrentPosition());
   useEffect(() => void onShown(), []);
 
   return (
@@ -50,24 +51,22 @@ export function HomeAreaField<Values extends FieldValues>({ control, name, asksA
       <PinnedFontScale>
         <SearchBox key={searchesDone} label={t('location.cities.search')} onSearch={setSearch} />
       </PinnedFontScale>
+      {fieldState.error && (
+        <Text role="alert" variant="small" tone="danger">
+          {fieldState.error.message}
+        </Text>
+      )}
       {search ? (
-        <CityResults search={search} onChoose={(city) => choose(homeIn(city))} />
+        <CityResults search={search} onChoose={(city) => selectHome(homeIn(city))} />
       ) : (
         <>
-          {!!(fieldState.error ?? problem) && (
-            <Text role="alert" variant="small" tone={fieldState.error ? 'danger' : 'muted'}>
-              {fieldState.error?.message ?? problem}
+          {!!problem && (
+            <Text role="alert" variant="small" tone="muted">
+              {problem}
             </Text>
           )}
           <View style={styles.card}>
-            <PinPicker
-              label={t('location.homeArea.map')}
-              start={start}
-              value={home?.homePoint}
-              spanKm={home ? CITY_SPAN_KM : COUNTRY_SPAN_KM}
-              onViewChange={({ spanKm }) => (shownSpanKm.current = spanKm)}
-              onChange={(point) => choose(homeTapped(point, shownSpanKm.current))}
-            />
+            {/* The map captures scroll gestures, so a row below it is hard to reach on a short screen. */}
             <Inline wrap gap={0} justify="space-between" style={styles.caption}>
               <Text aria-live="polite" variant="strong" tone={home ? 'text' : 'muted'} style={styles.label}>
                 {home ? home.homeLabel || t('location.homeArea.unnamed') : t('location.homeArea.unset')}
@@ -78,9 +77,17 @@ export function HomeAreaField<Values extends FieldValues>({ control, name, asksA
                 icon="locate"
                 label={t('location.position')}
                 busy={isLocating}
-                onPress={takePosition}
+                onPress={selectCurrentPosition}
               />
             </Inline>
+            <PinPicker
+              label={t('location.homeArea.map')}
+              start={start}
+              value={home?.homePoint}
+              spanKm={home ? CITY_SPAN_KM : COUNTRY_SPAN_KM}
+              onViewChange={({ spanKm }) => (shownSpanKm.current = spanKm)}
+              onChange={(point) => selectHome(homeTapped(point, shownSpanKm.current))}
+            />
           </View>
         </>
       )}

@@ -64,7 +64,7 @@ export const location = {
       label: 'Discoverable',
       hint: 'Show me to players nearby',
       on: 'Players nearby see your name, photo, games, skill and how many kilometres away your home area is. They never see where you are now.',
-      off: 'You stay out of nearby players and name search. You can still find others, write to them and join events.',
+      off: 'Players nearby cannot find you, even by name. You can still find others, write to them and join events.',
     },
   },
 } as const;

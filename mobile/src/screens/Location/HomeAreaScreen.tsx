@@ -23,7 +23,11 @@ function HomeAreaForm({ me: { homePoint, homeLabel } }: { me: MyProfile }) {
     },
   });
   return (
-    <FormScreen title={t('location.home')} form={form} submit={{ label: t('common.save') }}>
+    <FormScreen
+      title={t('location.home')}
+      form={form}
+      submit={{ label: t('common.save'), disabled: !form.hasChanges }}
+    >
       <Text variant="small" tone="muted">
         {t('location.homeArea.privacy')}
       </Text>
