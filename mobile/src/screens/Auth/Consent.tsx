@@ -2,7 +2,7 @@ import type { LegalDocumentName } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Inline, Text, Touchable } from '../../components/ui';
+import { Inline, PinnedFontScale, Text, Touchable } from '../../components/ui';
 import { spacing, TOUCH_TARGET } from '../../theme';
 
 export function Consent() {
@@ -22,16 +22,18 @@ export function Consent() {
   );
   return (
     <View>
-      <Text variant="caption" tone="muted" centred>
-        {t('auth.consent')}
-      </Text>
-      <Inline wrap justify="center" gap={0} style={styles.links}>
-        {linkTo('terms')}
-        <Text variant="caption" tone="muted">
-          {t('auth.and')}
+      <PinnedFontScale>
+        <Text variant="caption" tone="muted" centred>
+          {t('auth.consent')}
         </Text>
-        {linkTo('privacy')}
-      </Inline>
+        <Inline wrap justify="center" gap={0} style={styles.links}>
+          {linkTo('terms')}
+          <Text variant="caption" tone="muted">
+            {t('auth.and')}
+          </Text>
+          {linkTo('privacy')}
+        </Inline>
+      </PinnedFontScale>
     </View>
   );
 }

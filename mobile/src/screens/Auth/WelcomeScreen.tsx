@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { StatusBanner } from '../../components/layout';
@@ -10,8 +10,13 @@ import { Consent } from './Consent';
 
 const PROMISES = ['people', 'map', 'trophy'] as const;
 
+/** Below this window height, the logo and the gaps shrink so that the screen fits without scrolling. */
+const COMPACT_HEIGHT = 680;
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const logoSize = isCompact ? 64 : 108;
   return (
     <SafeAreaView style={styles.ground}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -26,12 +31,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </Svg>
       </View>
       <StatusBanner />
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <Stack gap="md">
+      <ScrollView tabIndex={0} contentContainerStyle={[styles.content, isCompact && styles.compact]}>
+        <Stack gap={isCompact ? 0 : 'md'}>
           <Inline gap="xs" justify="center" align="flex-end">
-            <Ball game="snooker" size={64} />
-            <Ball game="eightBall" size={108} />
-            <Ball game="nineBall" size={64} />
+            <Ball game="snooker" size={logoSize * 0.6} />
+            <Ball game="eightBall" size={logoSize} />
+            <Ball game="nineBall" size={logoSize * 0.6} />
           </Inline>
           <Text variant="heading" centred>
             {t('common.appName')}
@@ -44,7 +49,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             {t('auth.headlineEnd')}
           </Text>
         </Text>
-        <Card style={styles.promises}>
+        <Card style={[styles.promises, isCompact && styles.compact]}>
           {PROMISES.map((icon) => (
             <Inline key={icon} gap={12}>
               <IconTile name={icon} />
@@ -82,4 +87,5 @@ const styles = StyleSheet.create({
   },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: 12 },
   promises: { gap: 14 },
+  compact: { gap: spacing.sm },
 });
