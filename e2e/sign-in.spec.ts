@@ -2,7 +2,7 @@ import { expect, newAddress, newTown, test } from './support/index.js';
 
 async function signInByCode(phone, server, email: string) {
   await phone.tap('Sign in', 'E-mail me a link instead');
-  await phone.sees('Continue by e-mail');
+  await phone.sees('Get a link');
   await phone.fill({ 'E-mail address': email });
   await phone.tap('Send e-mail');
   await phone.fill({ Code: (await server.mailbox.take(email)).code });
@@ -47,7 +47,7 @@ test('a used sign-in link offers a new e-mail', async ({ server, openApp }) => {
   await phone.tap('Open Cuetown');
   await phone.sees(/^This link has expired or was already used/);
   await phone.tap('Send a new e-mail');
-  await phone.sees('Continue by e-mail');
+  await phone.sees('Get a link');
 });
 
 test('the mailed link opens the app signed in, and resets a forgotten password', async ({
@@ -66,7 +66,7 @@ test('the mailed link opens the app signed in, and resets a forgotten password',
   await phone.tap('Forgot your password?');
   await phone.checkScreen('email-link');
   await phone.tap('Send e-mail');
-  await phone.sees('Check your e-mail');
+  await phone.sees('Check your inbox');
   await phone.checkScreen('email-code');
   await phone.page.goto((await server.mailbox.take(email)).link);
   await phone.tap('Open Cuetown');
@@ -80,6 +80,18 @@ test('the mailed link opens the app signed in, and resets a forgotten password',
       mode: 'signIn',
     }),
   ).toBe(200);
+});
+
+test('the welcome link confirms the address of a player who is signed in', async ({ server, openApp }) => {
+  const credentials = { email: newAddress(), password: 'long enough', mode: 'signUp' };
+  const account = server.signedIn(await server.anonymous.post('/auth/password', credentials));
+  const phone = await openApp(account, { path: (await server.mailbox.take(credentials.email)).link });
+
+  await phone.tap('Open Cuetown');
+  await phone.sees('Confirm address');
+  await phone.tap('Continue');
+
+  await phone.sees('E-mail address confirmed', 'Step 1 of 6');
 });
 
 test('a shared link opens its screen after sign-in', async ({ server, openApp }) => {

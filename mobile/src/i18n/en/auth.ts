@@ -12,11 +12,11 @@ export const auth = {
     signUp: 'Join players, halls and tournaments near you.',
     signIn: 'Welcome back. The table is racked.',
   },
-  consent: 'Ages 18 and up. By continuing you accept the',
+  consent: 'Ages 18 and up. By continuing you accept\u00a0the',
   and: 'and',
   legal: { terms: 'Terms', privacy: 'Privacy notice' },
   contact: 'Contact us',
-  confirmed: 'Confirmed',
+  confirmed: { address: 'E-mail address confirmed', password: 'Password saved' },
   email: 'E-mail address',
   password: 'Password',
   newPassword: 'New password',
@@ -25,14 +25,14 @@ export const auth = {
   signInInstead: 'Sign in instead',
   forgot: 'Forgot your password?',
   link: {
-    title: 'Continue by e-mail',
+    title: 'Get a link',
     resetTitle: 'Reset password',
     lead: 'We will send a link and a code. Either one lets you in, with no password.',
     resetLead: 'We will send a link and a code. Either one lets you choose a new password.',
     send: 'Send e-mail',
   },
   code: {
-    title: 'Check your e-mail',
+    title: 'Check your inbox',
     lead: 'We wrote to {{email}}. Open the link on this phone, or type the code here. Both work for {{minutes}} minutes.',
     label: 'Code',
     resend: 'Send a new e-mail',
@@ -40,15 +40,25 @@ export const auth = {
   },
   opened: {
     expired: 'Link no longer valid',
-    lead: 'You opened a sign-in link from your e-mail.',
-    signedInLead:
-      'You are already signed in. A link for this account confirms its address; a link for another account switches to that one.',
+    expiredWhileSignedIn:
+      'It has expired or was already used. If your address is not confirmed yet, tap Enter code in your profile and ask for a new e-mail.',
+    signIn: { title: 'Sign in', lead: 'You opened a sign-in link from your e-mail.' },
+    confirmAddress: {
+      title: 'Confirm address',
+      lead: 'Continue to confirm that this e-mail address is yours.',
+    },
+    resetPassword: {
+      title: 'Reset password',
+      lead: 'Choose a new password. Your other devices will be signed out.',
+    },
+    switchesAccount: 'If this link was sent to another address, continuing switches to that account.',
   },
   keep: {
     message:
-      'It will be erased on {{date}}. If you keep it, your profile and content come back, and so does a suspension. Event seats, team captaincy and cancelled events do not.',
+      'It will be erased on {{date}}. If you keep it, your profile and content come back, and so does any suspension. Event seats, team captaincy and cancelled events do not.',
     confirm: 'Keep my account',
     cancel: 'Let it be deleted',
+    done: 'Your account is no longer being deleted',
   },
   signOut: {
     action: 'Sign out',

@@ -21,7 +21,7 @@ export function EmailCodeScreen({ route: { params } }: ScreenProps<'EmailCode'>)
       newPassword: resetPassword ? newPassword : undefined,
     }),
     submit: useVerifyEmail().submit,
-    onSaved: useLeaveIfConfirmed(),
+    onSaved: useLeaveIfConfirmed(resetPassword),
   });
   return (
     <FormScreen

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, NewPasswordField } from '../../components/form';
 import { Screen, Scroll } from '../../components/layout';
-import { EmptyState, Text } from '../../components/ui';
+import { EmptyState, Note, Text } from '../../components/ui';
 import { useVerifyEmail } from '../../hooks/useAuth';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useMyId } from '../../hooks/useSession';
@@ -16,6 +16,11 @@ export function OpenedLinkScreen(props: ScreenProps<'OpenedLink'>) {
   return <LinkForm key={props.route.params.token} {...props} />;
 }
 
+function getLinkPurpose(resetPassword: boolean, isSignedIn: boolean) {
+  if (resetPassword) return 'resetPassword';
+  return isSignedIn ? 'confirmAddress' : 'signIn';
+}
+
 function LinkForm({ navigation, route }: ScreenProps<'OpenedLink'>) {
   const { t } = useTranslation();
   const { token, resetPassword } = route.params;
@@ -25,13 +30,14 @@ function LinkForm({ navigation, route }: ScreenProps<'OpenedLink'>) {
     defaults: { newPassword: '' },
     toInput: ({ newPassword }) => ({ token, newPassword: resetPassword ? newPassword : undefined }),
     submit: useVerifyEmail().submit,
-    onSaved: useLeaveIfConfirmed(),
+    onSaved: useLeaveIfConfirmed(resetPassword),
   });
   // Someone else's link must not swap a signed-in user's account unasked.
   const spendUnlessAsking = useEffectEvent(() => !resetPassword && !isSignedIn && form.save());
   useEffect(() => void spendUnlessAsking(), []);
 
-  const title = t(resetPassword ? 'auth.link.resetTitle' : 'auth.signIn');
+  const purpose = getLinkPurpose(resetPassword, isSignedIn);
+  const title = t(`auth.opened.${purpose}.title`);
   const expiredError = refusalWith('link_expired', form.failure);
   if (expiredError) {
     const action = isSignedIn
@@ -47,7 +53,7 @@ function LinkForm({ navigation, route }: ScreenProps<'OpenedLink'>) {
             icon="time"
             tone="warning"
             title={t('auth.opened.expired')}
-            text={expiredError.message}
+            text={isSignedIn ? t('auth.opened.expiredWhileSignedIn') : expiredError.message}
             actions={[action]}
           />
         </Scroll>
@@ -62,7 +68,8 @@ function LinkForm({ navigation, route }: ScreenProps<'OpenedLink'>) {
       submit={{ label: t('common.continue'), writes: false }}
       leavesFreely
     >
-      <Text tone="muted">{t(isSignedIn ? 'auth.opened.signedInLead' : 'auth.opened.lead')}</Text>
+      <Text tone="muted">{t(`auth.opened.${purpose}.lead`)}</Text>
+      {isSignedIn && <Note text={t('auth.opened.switchesAccount')} />}
       {resetPassword && <NewPasswordField control={form.control} name="newPassword" />}
     </FormScreen>
   );

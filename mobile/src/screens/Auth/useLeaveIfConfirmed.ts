@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { currentSession } from '../../store/sessionStore';
 import { toast } from '../../utils/toast';
 
-/** A new sign-in changes the screens by itself. Confirming the account that is already signed in does not. */
-export function useLeaveIfConfirmed(): () => void {
+/** A change of `userId` replaces the navigation stack. Verifying the current account does not, so this closes the screen. */
+export function useLeaveIfConfirmed(isPasswordReset: boolean): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [openedAs] = useState(currentSession()?.userId);
   return () => {
     if (currentSession()?.userId !== openedAs) return;
-    toast.done(t('auth.confirmed'));
+    toast.done(t(isPasswordReset ? 'auth.confirmed.password' : 'auth.confirmed.address'));
     navigation.goBack();
   };
 }
