@@ -1,10 +1,12 @@
-import { CreateCommentDto, type PostComment } from '@cuetown/contract';
+import { CreateCommentDto, type Post, type PostComment } from '@cuetown/contract';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { i18n } from '../i18n';
 import { commentsService } from '../services/posts.service';
 import { toast } from '../utils/toast';
+import { patchCached } from './cache';
 import { deleteContent } from './deleteContent';
+import { prependCached } from './prependCached';
 import { useDtoForm } from './useDtoForm';
 import { FLEETING, useList } from './useList';
 import { useWrite } from './useWrite';
@@ -13,12 +15,19 @@ import { useWrite } from './useWrite';
 export const useComments = (postId: string) =>
   useList(['comments', postId], (page) => commentsService.list(page, postId), FLEETING);
 
-export function useCommentForm(postId: string) {
-  const unconfirmed = useRef<CreateCommentDto>(undefined);
-  const create = useWrite({
+const useCreateComment = (postId: string) =>
+  useWrite({
     send: (comment: CreateCommentDto) => commentsService.create(postId, comment),
     refreshes: ['comments', 'posts'],
+    onSuccess(comment) {
+      prependCached(['comments', postId], comment);
+      patchCached<Post>('posts', postId, (post) => ({ ...post, commentCount: post.commentCount + 1 }));
+    },
   });
+
+export function useCommentForm(postId: string) {
+  const unconfirmed = useRef<CreateCommentDto>(undefined);
+  const create = useCreateComment(postId);
   const form = useDtoForm({
     dto: CreateCommentDto,
     defaults: { text: '' },

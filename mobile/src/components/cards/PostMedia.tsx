@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, spacing, tint } from '../../theme';
+import { colors, radius, tint } from '../../theme';
 import { formatLength } from '../../utils/videos';
 import { Icon, Inline, Stack, Text, Touchable } from '../ui';
 
@@ -79,6 +79,13 @@ const styles = StyleSheet.create({
   frame: { borderRadius: radius.button, overflow: 'hidden' },
   photo: { flex: 1, backgroundColor: colors.glass },
   video: { aspectRatio: 2, alignItems: 'center', justifyContent: 'center' },
-  play: { padding: spacing.md, borderRadius: radius.pill, backgroundColor: colors.scrim },
+  play: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.scrim,
+  },
   length: { position: 'absolute', right: 12, bottom: 10 },
 });
