@@ -64,7 +64,7 @@ test('the counts are refetched on returning to Feed', async ({ server, openApp }
   const town = newTown();
   const phone = await openApp(await server.player({ homePoint: town }));
   await phone.tap('0 up for a game');
-  await phone.sees('No players match');
+  await phone.sees('Nobody nearby is up for a game');
   await addPlayerUpForGame(server, { homePoint: town });
 
   await phone.tap('Feed');
@@ -79,6 +79,6 @@ test('a player who finds nobody up for a game can offer one', async ({ server, o
   await phone.fill({ Note: 'Race to 7?' });
   await phone.tap("I'm up for a game");
 
-  await phone.sees('Invite a player');
+  await phone.sees(/^You are up for a game until /, 'Invite a player');
   expect(await player.get('/users/me')).toMatchObject({ upForGame: { note: 'Race to 7?' } });
 });

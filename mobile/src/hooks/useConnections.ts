@@ -1,6 +1,15 @@
-import type { ConnectionList, ConnectionState, PlayerProfile } from '@cuetown/contract';
+import type {
+  Connection,
+  ConnectionList,
+  ConnectionState,
+  PlayerProfile,
+  PlayerSummary,
+} from '@cuetown/contract';
 import { useQuery } from '@tanstack/react-query';
+import { i18n } from '../i18n';
 import { connectionsService } from '../services/connections.service';
+import { mapItems, queryClient } from '../services/queryCache';
+import { toast } from '../utils/toast';
 import { patchCached } from './cache';
 import { useList } from './useList';
 import { useWrite } from './useWrite';
@@ -20,13 +29,20 @@ export const useConnections = (state: ConnectionList) =>
 export const useConnectionCounts = () =>
   useQuery({ queryKey: ['connections', 'counts'], queryFn: connectionsService.counts });
 
-export const useConnectionStep = (userId: string) =>
+/** Every step moves the pair out of its current list, whose row would otherwise offer the step until the refetch. */
+function removeFromCachedLists(userId: string): void {
+  queryClient.setQueriesData({ queryKey: ['connections'] }, (data) =>
+    mapItems<Connection>(data, (connections) => connections.filter(({ player }) => player.id !== userId)),
+  );
+}
+
+export const useConnectionStep = ({ id, displayName }: PlayerSummary) =>
   useWrite({
-    send: (step: ConnectionStep) => connectionsService[step](userId),
+    send: (step: ConnectionStep) => connectionsService[step](id),
     refreshes: ['connections', 'players', 'notices', 'posts'],
-    onSuccess: (_, step) =>
-      patchCached<PlayerProfile>('players', userId, (player) => ({
-        ...player,
-        connection: STATE_AFTER[step],
-      })),
+    onSuccess(_, step) {
+      patchCached<PlayerProfile>('players', id, (player) => ({ ...player, connection: STATE_AFTER[step] }));
+      removeFromCachedLists(id);
+      if (step === 'accept') toast.done(i18n.t('players.connection.accepted', { name: displayName }));
+    },
   });

@@ -16,21 +16,21 @@ import { FLEETING, useList } from './useList';
 import { useOrigin } from './useOrigin';
 import { useWrite } from './useWrite';
 
-interface PlayerFilters {
+export interface PlayerFilterValues {
   radiusKm: RadiusKm;
   gameType?: GameType;
   skill?: Skill;
   upForGame: boolean;
 }
 
-export const playerFilters = rememberedFilters<PlayerFilters>('players', {
+export const playerFilters = rememberedFilters<PlayerFilterValues>('players', {
   radiusKm: DEFAULT_RADIUS_KM,
   gameType: undefined,
   skill: undefined,
   upForGame: false,
 });
 
-export function useNearbyPlayers(filters: PlayerFilters, q: string) {
+export function useNearbyPlayers(filters: PlayerFilterValues, q: string) {
   const origin = useOrigin();
   return useList(
     ['players', 'nearby', origin.key, filters, q],

@@ -18,12 +18,18 @@ export const describeLevel = ({
 }: Pick<PlayerCard, 'skill' | 'rating' | 'playDays'>): string =>
   dotted(i18n.t(`common.skills.${skill}`), rating, describeDays(playDays));
 
-export function describeUntil({ until }: UpForGame): string {
+/** Returns null once `upForGame.until` has passed, since a cached player can outlive the offer. */
+export const getActiveOffer = ({ upForGame }: Pick<PlayerCard, 'upForGame'>): UpForGame | null =>
+  upForGame && Date.parse(upForGame.until) > Date.now() ? upForGame : null;
+
+export function describeUntil({ until }: Pick<UpForGame, 'until'>): string {
   const end = DateTime.fromISO(until);
   return i18n.t(end.hasSame(DateTime.now(), 'day') ? 'players.until' : 'players.untilTomorrow', {
     time: formatTime(end),
   });
 }
 
-export const describeOffer = (offer: UpForGame): string =>
-  i18n.t('players.offer', { until: describeUntil(offer) });
+export function describeActiveOffer(player: Pick<PlayerCard, 'upForGame'>): string | null {
+  const offer = getActiveOffer(player);
+  return offer && dotted(i18n.t('players.offer', { until: describeUntil(offer) }), offer.note);
+}

@@ -1,21 +1,18 @@
 import type { PlayerCard } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
-import { DateTime } from 'luxon';
 import { useTranslation } from 'react-i18next';
 import { dotted, formatKm } from '../../utils/format';
-import { describeLevel, describeOffer } from '../../utils/playerText';
+import { describeActiveOffer, describeLevel } from '../../utils/playerText';
 import { Avatar, CardButton, GameTags, Icon, Stack, Text } from '../ui';
 import { CardBody, CardTitle } from './CardLayout';
 
 export function NearbyPlayerCard({ player }: { player: PlayerCard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, displayName, distanceKm, gameTypes, upForGame } = player;
+  const { id, displayName, distanceKm, gameTypes } = player;
   const distance = distanceKm !== null && formatKm(distanceKm);
   const level = describeLevel(player);
-  // A cached card can outlive `upForGame.until`.
-  const isUpForGame = upForGame && DateTime.fromISO(upForGame.until) > DateTime.now();
-  const offer = isUpForGame && dotted(describeOffer(upForGame), upForGame.note);
+  const offer = describeActiveOffer(player);
   return (
     <CardButton
       label={dotted(

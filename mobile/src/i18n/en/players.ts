@@ -14,10 +14,15 @@ export const players = {
   away: '{{distance}} away',
   message: 'Message',
   empty: {
-    title: 'No players here yet',
-    text: 'Send your profile to the people you play with, and bring them along.',
-    filteredTitle: 'No players match',
-    filteredText: 'Try fewer filters or a wider distance.',
+    noPlayers: {
+      title: 'No players here yet',
+      text: 'Send your profile to the people you play with, and bring them along.',
+    },
+    noOffers: {
+      title: 'Nobody nearby is up for a game',
+      text: 'Players show here while they are looking for a game.',
+    },
+    noMatch: { title: 'No players match', text: 'Try fewer filters or a wider distance.' },
     invite: 'Invite a player',
   },
   asOthers: {
@@ -48,6 +53,7 @@ export const players = {
     withdraw: 'Withdraw request',
     connected: 'Connected',
     remove: 'Disconnect',
+    accepted: 'You are connected with {{name}}',
     asks: '{{name}} asked to connect with you.',
     removeTitle: 'Disconnect from {{name}}?',
     removeMessage:
@@ -60,8 +66,17 @@ export const players = {
     requests_one: '{{count}} request',
     requests_other: '{{count}} requests',
     lists: { connected: 'Connected', received: 'Requests', sent: 'Sent' },
-    emptyTitle: { connected: 'No connections yet', received: 'No requests', sent: 'No requests waiting' },
-    emptyText: 'Connect with the people you play, and their posts reach your feed wherever you are.',
+    empty: {
+      connected: {
+        title: 'No connections yet',
+        text: 'Connect with the people you play, and their posts reach your feed wherever you are.',
+      },
+      received: { title: 'No requests', text: 'When a player asks to connect, you answer them here.' },
+      sent: {
+        title: 'No requests waiting',
+        text: 'Requests that you send stay here until they are answered.',
+      },
+    },
     find: 'Find players',
   },
 } as const;

@@ -10,7 +10,7 @@ export const profile = {
   business: 'My business',
   yourData: 'Your data',
   posts: 'Posts',
-  noPosts: { title: 'No posts yet', text: 'What {{name}} posts will show here.' },
+  noPosts: { title: 'No posts yet', text: 'Posts by {{name}} will show here.' },
   discoverable: {
     label: 'Discoverable',
     on: 'Players nearby can find you',
@@ -49,6 +49,7 @@ export const profile = {
     note: 'Note',
     noteHint: 'Optional. Strangers can read it, so name a hall rather than your street.',
     start: "I'm up for a game",
+    saved: 'You are up for a game {{until}}',
     stop: 'Not any more',
   },
 } as const;

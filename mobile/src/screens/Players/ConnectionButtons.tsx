@@ -7,7 +7,7 @@ import { confirm } from '../../store/dialogStore';
 /** The next steps from a pair's state, as buttons for a row. */
 export function ConnectionButtons({ player, state }: { player: PlayerSummary; state: ConnectionState }) {
   const { t } = useTranslation();
-  const { run, isPending, pendingInput } = useConnectionStep(player.id);
+  const { run, isPending, pendingInput } = useConnectionStep(player);
   const to = (step: ConnectionStep) => ({
     small: true,
     writes: true,

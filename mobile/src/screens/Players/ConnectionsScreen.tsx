@@ -39,8 +39,8 @@ export function ConnectionsScreen({ navigation, route }: ScreenProps<'Connection
         renderItem={renderConnection}
         empty={{
           icon: 'person-add',
-          title: t(`players.connections.emptyTitle.${list}`),
-          text: t('players.connections.emptyText'),
+          title: t(`players.connections.empty.${list}.title`),
+          text: t(`players.connections.empty.${list}.text`),
           actions: [useFindPlayers()],
         }}
       />

@@ -6,7 +6,7 @@ import { useStartConversation } from '../../hooks/useChats';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useBlock } from '../../hooks/usePlayers';
 import { dotted, formatKm } from '../../utils/format';
-import { describeLevel, describeOffer } from '../../utils/playerText';
+import { describeActiveOffer, describeLevel } from '../../utils/playerText';
 import { ProfileHeader } from '../Profile/ProfileHeader';
 import { ConnectionButtons } from './ConnectionButtons';
 
@@ -17,7 +17,8 @@ export function PlayerIntro({ player, isMe }: { player: PlayerProfile; isMe: boo
   const closeScreen = useCloseScreen();
   const { confirmBlock, isBlocking } = useBlock();
   const startConversation = useStartConversation();
-  const { displayName, distanceKm, upForGame, connection } = player;
+  const { displayName, distanceKm, connection } = player;
+  const offer = describeActiveOffer(player);
   const away = distanceKm !== null && t('players.away', { distance: formatKm(distanceKm) });
   const connectionButtons = <ConnectionButtons player={player} state={connection} />;
   return (
@@ -31,9 +32,7 @@ export function PlayerIntro({ player, isMe }: { player: PlayerProfile; isMe: boo
           connection === 'connected' && t('players.connection.connected'),
         )}
       />
-      {upForGame && (
-        <Note tone="accent" icon="flash" text={dotted(describeOffer(upForGame), upForGame.note)} />
-      )}
+      {!!offer && <Note tone="accent" icon="flash" text={offer} />}
       {connection === 'received' && (
         <Note icon="person-add" text={t('players.connection.asks', { name: displayName })}>
           <ButtonRow>{connectionButtons}</ButtonRow>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PostCard } from '../../components/cards/PostCard';
 import { Loaded, PagedList, Screen } from '../../components/layout';
-import { IconButton } from '../../components/ui';
+import { IconButton, SectionLabel } from '../../components/ui';
 import { shareLink } from '../../hooks/shareLink';
 import { usePlayer } from '../../hooks/usePlayers';
 import { usePostsOf } from '../../hooks/usePosts';
@@ -32,9 +32,13 @@ export function PlayerProfileScreen({ route }: ScreenProps<'PlayerProfile'>) {
       <Loaded query={query}>
         {(player) => (
           <PagedList
-            list={posts}
-            header={<PlayerIntro player={player} isMe={isMe} />}
-            sectionOf={() => t('profile.posts')}
+            list={{ ...posts, reload: () => Promise.all([query.refetch(), posts.reload()]) }}
+            header={
+              <>
+                <PlayerIntro player={player} isMe={isMe} />
+                <SectionLabel>{t('profile.posts')}</SectionLabel>
+              </>
+            }
             renderItem={(post) => <PostCard post={post} />}
             empty={{
               icon: 'images',

@@ -1,52 +1,45 @@
-import { RADII_KM, SKILLS, type RadiusKm } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { NearbyPlayerCard } from '../../components/cards/NearbyPlayerCard';
 import { PagedList, Toolbar } from '../../components/layout';
 import {
   Button,
-  Chip,
-  ChipRow,
-  FilterChip,
-  GameFilter,
   IconButton,
-  RadiusFilter,
+  Inline,
+  PinnedFontScale,
   SearchBox,
+  Stack,
+  useIsLargeText,
 } from '../../components/ui';
 import { shareLink } from '../../hooks/shareLink';
-import { playerFilters, useNearbyPlayers } from '../../hooks/usePlayers';
+import { playerFilters, useNearbyPlayers, type PlayerFilterValues } from '../../hooks/usePlayers';
 import { useMe } from '../../hooks/useProfile';
-import { formatKm } from '../../utils/format';
+import { getActiveOffer } from '../../utils/playerText';
+import { PlayerFilters } from './PlayerFilters';
 
-/** The width that a chip for each radius and the search button need on one row, at the default font scale. */
-const RADIUS_ROW_WIDTH = 380;
-
-const setRadius = (radiusKm: RadiusKm) => playerFilters.set({ radiusKm });
-
-function RadiusChips({ value }: { value: RadiusKm }) {
-  const { width, fontScale } = useWindowDimensions();
-  if (width < RADIUS_ROW_WIDTH * fontScale) return <RadiusFilter value={value} onChange={setRadius} />;
-  return RADII_KM.map((km) => (
-    <Chip key={km} role="radio" label={formatKm(km)} selected={km === value} onPress={() => setRadius(km)} />
-  ));
+function getEmptyReason({ gameType, skill, upForGame }: PlayerFilterValues, searchText?: string) {
+  if (gameType || skill || searchText) return 'noMatch';
+  return upForGame ? 'noOffers' : 'noPlayers';
 }
 
 export function PlayersPane() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { data: me } = useMe();
   const filters = playerFilters.useValues();
-  const [name, setName] = useState<string>();
-  const players = useNearbyPlayers(filters, name ?? '');
-  const isSearching = name !== undefined;
-  const isFiltered = !!(filters.gameType || filters.skill || filters.upForGame || name);
+  const [searchText, setSearchText] = useState<string>();
+  const players = useNearbyPlayers(filters, searchText ?? '');
+  const isSearching = searchText !== undefined;
+  const emptyReason = getEmptyReason(filters, searchText);
+
+  const closeSearch = () => setSearchText(undefined);
   const clearFilters = () => {
     playerFilters.set({ ...playerFilters.defaults, radiusKm: filters.radiusKm });
-    setName(undefined);
+    closeSearch();
   };
-  const canOfferGame = filters.upForGame && !!me && !me.upForGame;
+  const canOfferGame = filters.upForGame && !!me && !getActiveOffer(me);
   const offerAction = {
     label: t('profile.offer.start'),
     writes: true,
@@ -57,51 +50,43 @@ export function PlayersPane() {
     onPress: () => shareLink('player', me.id, me.displayName),
   };
 
+  // With the keyboard open or at a large font scale, pinned chips would leave no height for the list.
+  const areFiltersPinned = !isSearching && !isLargeText;
+  const filterChips = <PlayerFilters onOpenSearch={isSearching ? undefined : () => setSearchText('')} />;
+  const hasOfferButton = canOfferGame && players.items.length > 0;
+  const listHeader = (!areFiltersPinned || hasOfferButton) && (
+    <Stack>
+      {!areFiltersPinned && <PinnedFontScale>{filterChips}</PinnedFontScale>}
+      {hasOfferButton && <Button small variant="outline" icon="flash" {...offerAction} />}
+    </Stack>
+  );
+
   return (
     <>
-      <Toolbar>
-        <ChipRow>
-          <RadiusChips value={filters.radiusKm} />
-          <IconButton
-            plain
-            icon={isSearching ? 'close' : 'search'}
-            label={t(isSearching ? 'players.closeSearch' : 'players.search')}
-            onPress={() => setName(isSearching ? undefined : '')}
-          />
-          <GameFilter value={filters.gameType} onChange={(gameType) => playerFilters.set({ gameType })} />
-          <FilterChip
-            title={t('players.skill')}
-            options={[
-              { value: undefined, label: t('players.anySkill') },
-              ...SKILLS.map((value) => ({ value, label: t(`common.skills.${value}`) })),
-            ]}
-            value={filters.skill}
-            onChange={(skill) => playerFilters.set({ skill })}
-          />
-          <Chip
-            icon="flash"
-            label={t('players.upForGame')}
-            selected={filters.upForGame}
-            onPress={() => playerFilters.set({ upForGame: !filters.upForGame })}
-          />
-        </ChipRow>
-        {isSearching && <SearchBox autoFocus label={t('players.search')} onSearch={setName} />}
-      </Toolbar>
+      {areFiltersPinned && <Toolbar>{filterChips}</Toolbar>}
+      {isSearching && (
+        <Toolbar>
+          <Inline>
+            <Stack grow>
+              <SearchBox autoFocus label={t('players.search')} onSearch={setSearchText} />
+            </Stack>
+            <IconButton icon="close" label={t('players.closeSearch')} onPress={closeSearch} />
+          </Inline>
+        </Toolbar>
+      )}
       <PagedList
         list={players}
-        header={
-          canOfferGame &&
-          players.items.length > 0 && <Button small variant="outline" icon="flash" {...offerAction} />
-        }
+        header={listHeader}
         renderItem={(player) => <NearbyPlayerCard player={player} />}
-        onWiden={setRadius}
+        onWiden={(radiusKm) => playerFilters.set({ radiusKm })}
         empty={{
           icon: 'people',
-          title: t(isFiltered ? 'players.empty.filteredTitle' : 'players.empty.title'),
-          text: t(isFiltered ? 'players.empty.filteredText' : 'players.empty.text'),
+          title: t(`players.empty.${emptyReason}.title`),
+          text: t(`players.empty.${emptyReason}.text`),
           actions: [
-            isFiltered && { label: t('common.clearFilters'), onPress: clearFilters },
-            canOfferGame ? offerAction : inviteAction,
+            canOfferGame && offerAction,
+            emptyReason !== 'noPlayers' && { label: t('common.clearFilters'), onPress: clearFilters },
+            !canOfferGame && inviteAction,
           ],
         }}
       />

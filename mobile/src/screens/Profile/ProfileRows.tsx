@@ -6,7 +6,7 @@ import { useConnectionCounts } from '../../hooks/useConnections';
 import { useOwnContentTotal } from '../../hooks/useOwnContent';
 import { useThisWeekMinutes } from '../../hooks/usePractice';
 import { useMyTeams } from '../../hooks/useTeams';
-import { describeUntil } from '../../utils/playerText';
+import { describeUntil, getActiveOffer } from '../../utils/playerText';
 import { DiscoverableRow } from './DiscoverableRow';
 
 export function ProfileRows({ me }: { me: MyProfile }) {
@@ -17,6 +17,7 @@ export function ProfileRows({ me }: { me: MyProfile }) {
   const teamCount = teams.items.filter(({ myStatus }) => myStatus === 'active').length;
   const practiceMinutes = useThisWeekMinutes();
   const contentCount = useOwnContentTotal();
+  const offer = getActiveOffer(me);
   return (
     <>
       <RowGroup title={t('profile.play')}>
@@ -24,7 +25,7 @@ export function ProfileRows({ me }: { me: MyProfile }) {
           writes
           icon="flash"
           label={t('players.upForGame')}
-          value={me.upForGame ? describeUntil(me.upForGame) : t('common.off')}
+          value={offer ? describeUntil(offer) : t('common.off')}
           onPress={() => navigation.navigate('UpForGame')}
         />
         <Row

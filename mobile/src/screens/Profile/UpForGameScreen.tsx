@@ -3,17 +3,19 @@ import { DateTime } from 'luxon';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipsField, FormScreen, TextField, TimeField } from '../../components/form';
-import { Button, Note, RowGroup, Text } from '../../components/ui';
+import { Button, Note, RowGroup, Stack, Text } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useMe, useOfferGame, useWithdrawGame } from '../../hooks/useProfile';
+import { describeUntil, getActiveOffer } from '../../utils/playerText';
+import { toast } from '../../utils/toast';
 import { DiscoverableRow } from './DiscoverableRow';
 
 const HOURS = [1, 2, 4, 8];
 const SET_TIME = 0;
 
-/** The next time that the clock shows this, today or tomorrow. */
-function nextAt(time: string): DateTime {
+/** Resolves `time` (HH:mm) to today, or to tomorrow if it has passed. */
+function getNextOccurrence(time: string): DateTime {
   const today = DateTime.fromISO(time);
   return today > DateTime.now() ? today : today.plus({ days: 1 });
 }
@@ -21,7 +23,7 @@ function nextAt(time: string): DateTime {
 export function UpForGameScreen() {
   const { t } = useTranslation();
   const { data: me } = useMe();
-  const offer = me?.upForGame;
+  const offer = me && getActiveOffer(me);
   const withdraw = useWithdrawGame();
   const closeScreen = useCloseScreen();
   const form = useDtoForm({
@@ -35,11 +37,14 @@ export function UpForGameScreen() {
       : { hours: 4, time: '', note: '' },
     toInput: ({ hours, time, note }) => ({
       note,
-      until: (hours === SET_TIME ? nextAt(time) : DateTime.now().plus({ hours })).toISO(),
+      until: (hours === SET_TIME ? getNextOccurrence(time) : DateTime.now().plus({ hours })).toISO(),
     }),
     check: ({ hours, time }) => ({ time: hours === SET_TIME && !time && t('profile.offer.chooseTime') }),
     submit: useOfferGame().submit,
-    onSaved: closeScreen,
+    onSaved(_, savedOffer) {
+      toast.done(t('profile.offer.saved', { until: describeUntil(savedOffer) }));
+      closeScreen();
+    },
   });
   const { control } = form;
   const durations = HOURS.map((count) => ({ value: count, label: t('profile.offer.hours', { count }) }));
@@ -63,11 +68,12 @@ export function UpForGameScreen() {
     >
       <Text tone="muted">{t('profile.offer.lead')}</Text>
       {me && !me.discoverable && (
-        <Note tone="warning" text={t('profile.offer.hidden')}>
+        <Stack>
+          <Note tone="warning" text={t('profile.offer.hidden')} />
           <RowGroup>
             <DiscoverableRow me={me} />
           </RowGroup>
-        </Note>
+        </Stack>
       )}
       <ChipsField
         control={control}
