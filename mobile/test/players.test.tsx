@@ -67,7 +67,7 @@ test('an expired offer cannot be withdrawn', async () => {
   renderScreen(UpForGameScreen);
   await screen.findByText(/^You are not discoverable/);
 
-  expect(screen.queryByLabelText('Not any more')).not.toBeOnTheScreen();
+  expect(screen.queryByLabelText('Switch off')).not.toBeOnTheScreen();
 });
 
 test('the filters scroll with the list during a name search', async () => {

@@ -41,11 +41,11 @@ export const auth = {
   opened: {
     expired: 'Link no longer valid',
     expiredWhileSignedIn:
-      'It has expired or was already used. If your address is not confirmed yet, tap Enter code in your profile and ask for a new e-mail.',
+      'It has expired or was already used. If your address is not confirmed yet, tap Enter code in your profile and ask for a new one.',
     signIn: { title: 'Sign in', lead: 'You opened a sign-in link from your e-mail.' },
     confirmAddress: {
       title: 'Confirm address',
-      lead: 'Continue to confirm that this e-mail address is yours.',
+      lead: 'Continue to confirm your e-mail address.',
     },
     resetPassword: {
       title: 'Reset password',

@@ -50,6 +50,6 @@ export const profile = {
     noteHint: 'Optional. Strangers can read it, so name a hall rather than your street.',
     start: "I'm up for a game",
     saved: 'You are up for a game {{until}}',
-    stop: 'Not any more',
+    stop: 'Switch off',
   },
 } as const;
