@@ -3,7 +3,7 @@ import type { Control, FieldValues, Path } from 'react-hook-form';
 import { StyleSheet, type View } from 'react-native';
 import { colors, glass, radius, spacing } from '../../theme';
 import { ScrollToViewContext } from '../layout/Screen';
-import { Icon, Stack, Text, Touchable, type IconName } from '../ui';
+import { Icon, Stack, Text, Touchable, useIsLargeText, type IconName } from '../ui';
 
 export interface FieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -52,6 +52,7 @@ export function ChooserField({
   onPress,
   ...frame
 }: FrameProps & { value?: string; placeholder: string; icon: IconName; onPress: () => void }) {
+  const isLargeText = useIsLargeText();
   return (
     <FieldFrame {...frame}>
       <Touchable
@@ -59,7 +60,7 @@ export function ChooserField({
         onPress={onPress}
         style={[styles.chooser, !!frame.fault && styles.faulty]}
       >
-        <Icon name={icon} size={18} tone="accent" />
+        {!isLargeText && <Icon name={icon} size={18} tone="accent" />}
         <Text tone={value ? 'text' : 'muted'}>{value || placeholder}</Text>
       </Touchable>
     </FieldFrame>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { colors, tint, type Tone } from '../../theme';
 import { Card } from './Card';
+import { useIsLargeText } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Stack';
 import { Text } from './Text';
@@ -20,10 +21,11 @@ export function Note({
   icon = tone === 'info' ? 'information-circle' : 'alert-circle',
   children,
 }: Props) {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={{ backgroundColor: tint(colors[tone], 0.1), borderColor: tint(colors[tone], 0.3) }}>
       <Inline align="flex-start">
-        <Icon name={icon} tone={tone} />
+        {!isLargeText && <Icon name={icon} tone={tone} />}
         <Text role={tone === 'danger' ? 'alert' : undefined} variant="small">
           {text}
         </Text>
