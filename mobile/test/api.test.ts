@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import Toast from 'react-native-toast-message';
 import { installDevice } from '../src/platform/device';
 import { api } from '../src/services/api';
 import { queryClient } from '../src/services/queryCache';
@@ -64,6 +65,13 @@ test('a refused refresh signs out and leaves nothing stored', async () => {
     undefined,
     [],
   ]);
+});
+
+test('a refused refresh tells the user that they were signed out', async () => {
+  const showToast = jest.spyOn(Toast, 'show');
+  answerRefresh = (reply) => reply(unauthorized);
+  await expect(api.get('/things')).rejects.toThrow();
+  expect(showToast).toHaveBeenCalledWith(expect.objectContaining({ text1: 'This device was signed out.' }));
 });
 
 test("a call is not repeated under the next user's sign-in", async () => {

@@ -25,9 +25,10 @@ export interface Deletion {
 const UNDO_TOAST_SECONDS = UNDO_SECONDS - 3;
 
 async function undoDeletion(undo: () => Promise<unknown>, resources: readonly Resource[]): Promise<void> {
+  toast.info(i18n.t('common.restoring'));
   try {
     await undo();
-    toast.done(i18n.t('ownData.restored'));
+    toast.done(i18n.t('common.restored'));
   } catch (error) {
     const retryAction = { label: i18n.t('common.retry'), onPress: () => void undoDeletion(undo, resources) };
     toast.failed(error, isPassing(error) ? retryAction : undefined);

@@ -4,6 +4,7 @@ import { i18n } from '../i18n';
 import { device } from '../platform/device';
 import { currentSession } from '../store/sessionStore';
 import { Failure, refusalWith } from '../utils/failure';
+import { toast } from '../utils/toast';
 import { recheckNetwork, REQUEST_TIMEOUT_MS } from './network.service';
 import { sessionService } from './session.service';
 
@@ -43,7 +44,10 @@ async function trade({ refreshToken }: SignInReply): Promise<void> {
     const renewed = await send<SignInReply>({ method: 'POST', url: '/auth/refresh', data: { refreshToken } });
     if (isStillCurrent()) await sessionService.adopt(renewed);
   } catch (error) {
-    if (refusalWith('unauthorized', error) && isStillCurrent()) await sessionService.forget();
+    if (refusalWith('unauthorized', error) && isStillCurrent()) {
+      await sessionService.forget();
+      toast.info(i18n.t('common.signedOut'));
+    }
     throw error;
   }
 }

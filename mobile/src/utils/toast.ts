@@ -9,7 +9,9 @@ export interface ToastAction {
   durationSeconds?: number;
 }
 
-function show(type: 'success' | 'error', text: string, seconds: number, action?: ToastAction): void {
+export type ToastType = 'success' | 'info' | 'error';
+
+function show(type: ToastType, text: string, seconds: number, action?: ToastAction): void {
   Toast.show({
     type,
     text1: text,
@@ -21,5 +23,6 @@ function show(type: 'success' | 'error', text: string, seconds: number, action?:
 
 export const toast = {
   done: (text: string, action?: ToastAction) => show('success', text, action ? 12 : 3, action),
+  info: (text: string) => show('info', text, 6),
   failed: (error: unknown, action?: ToastAction) => show('error', messageOf(error), action ? 12 : 6, action),
 };

@@ -4,11 +4,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { useDialogStore, type MenuItem, type Question } from '../../store/dialogStore';
 import { colors, glass, radius, spacing } from '../../theme';
-import type { ToastAction } from '../../utils/toast';
+import type { ToastAction, ToastType } from '../../utils/toast';
 import { Button, FAB_CLEARANCE, Icon, Inline, PinnedFontScale, Row, Sheet, Stack, Text } from '../ui';
 import { useKeyboardHeight } from './keyboard';
 
 const TAB_BAR_HEIGHT = 60;
+
+const TOAST_ICONS = {
+  success: { name: 'checkmark-circle', tone: 'accent' },
+  info: { name: 'information-circle', tone: 'info' },
+  error: { name: 'alert-circle', tone: 'danger' },
+} as const;
 
 function renderToast({
   type,
@@ -24,10 +30,7 @@ function renderToast({
   };
   return (
     <Inline role="status" style={styles.toast}>
-      <Icon
-        name={type === 'error' ? 'alert-circle' : 'checkmark-circle'}
-        tone={type === 'error' ? 'danger' : 'accent'}
-      />
+      <Icon {...TOAST_ICONS[type as ToastType]} />
       <PinnedFontScale>
         <Text variant="smallStrong" style={styles.toastText}>
           {text1}
@@ -100,7 +103,7 @@ export function Overlays() {
       )}
       {question && <QuestionSheet question={question} onAnswer={question.answer} />}
       <Toast
-        config={{ success: renderToast, error: renderToast }}
+        config={{ success: renderToast, info: renderToast, error: renderToast }}
         position="bottom"
         // The library's own keyboard avoidance works only on iOS.
         bottomOffset={bottom + Math.max(keyboardHeight, TAB_BAR_HEIGHT) + FAB_CLEARANCE}

@@ -153,7 +153,6 @@ export const ownData = {
   noneLeft: 'Nothing is left to delete',
   deleting: { title: 'Deleting…', text: 'This carries on if you leave the screen.' },
   deleted: 'Deleted {{items}}',
-  restored: 'Restored',
   download: {
     title: 'Download my data',
     headline: 'Your data, in one file',
