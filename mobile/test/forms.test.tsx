@@ -3,14 +3,22 @@ import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native
 import { FormScreen, TextField } from '../src/components/form';
 import { Button } from '../src/components/ui';
 import { useDtoForm } from '../src/hooks/useDtoForm';
+import { Failure } from '../src/utils/failure';
 import { renderScreen } from './support/render-screen';
 
-function renderForm({ submit, onFieldPress = () => {} }) {
+function renderForm({ submit, check, onFieldPress = () => {} }) {
   renderScreen(function TestForm() {
-    const form = useDtoForm({ dto: EmailLinkDto, defaults: { email: 'ann@example.com' }, submit });
+    const form = useDtoForm({
+      dto: EmailLinkDto,
+      defaults: { email: 'ann@example.com', repeatedEmail: '' },
+      toInput: ({ email }) => ({ email }),
+      check,
+      submit,
+    });
     return (
       <FormScreen title="Form" form={form} submit={{ label: 'Send', writes: false }}>
         <TextField control={form.control} name="email" label="E-mail" />
+        <TextField control={form.control} name="repeatedEmail" label="Repeat it" />
         <Button label="Add photo" onPress={onFieldPress} />
       </FormScreen>
     );
@@ -36,4 +44,24 @@ test('editing a field clears the error of the last attempt', async () => {
   await fireEventAsync.changeText(screen.getByLabelText('E-mail'), 'bo@example.com');
 
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test("editing a field clears another field's error that the edit fixes", async () => {
+  renderForm({ check: ({ email, repeatedEmail }) => ({ email: email !== repeatedEmail && 'They differ' }) });
+  fireEvent.press(screen.getByText('Send'));
+  await screen.findByText('They differ');
+
+  await fireEventAsync.changeText(screen.getByLabelText('Repeat it'), 'ann@example.com');
+
+  expect(screen.queryByText('They differ')).toBeNull();
+});
+
+test("editing a field keeps the server's error on another field", async () => {
+  renderForm({ submit: () => Promise.reject(new Failure('Refused', { fields: { email: 'It is taken' } })) });
+  fireEvent.press(screen.getByText('Send'));
+  await screen.findByText('It is taken');
+
+  await fireEventAsync.changeText(screen.getByLabelText('Repeat it'), 'ann');
+
+  expect(screen.getByText('It is taken')).toBeOnTheScreen();
 });

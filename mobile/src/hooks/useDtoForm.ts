@@ -43,6 +43,13 @@ export interface DtoForm<Values extends FieldValues> extends UseFormReturn<Value
 const GENERAL = 'root';
 const NO_FAILURE = {};
 
+/** An edit can fix another field's error, but React Hook Form validates only the edited field. */
+function revalidateRuleErrors<Values extends FieldValues>(form: UseFormReturn<Values>): void {
+  const fieldNames = Object.keys(form.getValues()) as Path<Values>[];
+  const invalidNames = fieldNames.filter((name) => form.getFieldState(name).error?.type === 'rule');
+  if (invalidNames.length > 0) void form.trigger(invalidNames);
+}
+
 export function useDtoForm<Values extends FieldValues, Dto extends object, Result>(
   plan: FormPlan<Values, Dto, Result>,
 ): DtoForm<Values> {
@@ -83,7 +90,9 @@ export function useDtoForm<Values extends FieldValues, Dto extends object, Resul
         formState: { values: true },
         callback({ type }) {
           const isUserEdit = type === 'change';
-          if (isUserEdit) setLast(NO_FAILURE);
+          if (!isUserEdit) return;
+          setLast(NO_FAILURE);
+          revalidateRuleErrors(form);
         },
       }),
     [form],
@@ -102,7 +111,8 @@ export function useDtoForm<Values extends FieldValues, Dto extends object, Resul
       if (!isMounted.current) return toast.failed(failure);
       const faults = placeFaults(replyOf(failure)?.fields ?? { [GENERAL]: messageOf(failure) });
       for (const [field, fault] of faults)
-        if (field !== GENERAL) form.setError(field as Path<Values>, fault, { shouldFocus: true });
+        if (field !== GENERAL)
+          form.setError(field as Path<Values>, { ...fault, type: 'server' }, { shouldFocus: true });
       setLast({ failure, generalFault: faults.find(([field]) => field === GENERAL)?.[1].message });
     }
   }
