@@ -10,12 +10,14 @@ import { Scroll } from './Screen';
 /** What stands in for data that is not there: a skeleton, the offline note, or the error with Retry. */
 export function NotLoaded({
   query,
+  onRetry = query.refetch,
 }: {
   query: { error: unknown; isFetching: boolean; refetch: () => unknown };
+  onRetry?: () => unknown;
 }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { error, isFetching, refetch } = query;
+  const { error, isFetching } = query;
   if (isGone(error))
     return (
       <EmptyState icon="eye-off" tone="muted" title={t('common.failure.gone')} text={messageOf(error)} />
@@ -36,7 +38,7 @@ export function NotLoaded({
       tone="danger"
       title={t('common.failure.title')}
       text={messageOf(error)}
-      actions={[{ label: t('common.retry'), onPress: refetch }]}
+      actions={[{ label: t('common.retry'), onPress: onRetry }]}
     />
   );
 }

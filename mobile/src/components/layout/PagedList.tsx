@@ -115,6 +115,7 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={isFocused ? loadMore : undefined}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={{ disabled: true }}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       refreshControl={
@@ -133,7 +134,7 @@ export function PagedList<Item extends { id: string }>({
           {query.data ? (
             <EmptyState {...empty} actions={[widen, ...(empty.actions ?? [])]} />
           ) : (
-            <NotLoaded query={query} />
+            <NotLoaded query={query} onRetry={list.reload} />
           )}
         </View>
       }
