@@ -1,4 +1,4 @@
-import 'leaflet/dist/leaflet.css';
+import './BrowserMap.css';
 import { wrapLongitude } from '@cuetown/contract';
 import { control, CRS, divIcon, Map as LeafletMap, Marker, type LeafletMouseEvent } from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState, type CSSProperties } from 'react';
@@ -22,9 +22,6 @@ function createMap(element: HTMLElement): LeafletMap {
   addBasemap(map);
   control.scale({ imperial: false, maxWidth: 70 }).addTo(map);
   control.attribution({ prefix: '© OpenStreetMap contributors, GeoNames' }).addTo(map);
-  element
-    .querySelectorAll<HTMLElement>('.leaflet-control-scale-line, .leaflet-control-attribution')
-    .forEach(({ style }) => Object.assign(style, styles.smallPrint));
   return map;
 }
 
@@ -121,12 +118,14 @@ export function BrowserMap({ label, camera, markers = [], onViewChange, onPress 
 }
 
 const styles = {
-  // Isolation keeps Leaflet's z-indexes, which reach 1000, under whatever the app draws over the map.
+  // Isolation keeps Leaflet's z-indexes under whatever the app draws over the map.
   frame: {
     position: 'absolute',
     inset: 0,
     isolation: 'isolate',
     background: mapColors.water,
+    font: `10px ${fonts.regular}`,
+    color: mapColors.label,
     outlineOffset: -2,
   },
   marker: {
@@ -139,12 +138,4 @@ const styles = {
     minHeight: TOUCH_TARGET,
   },
   button: { padding: 0, border: 0, background: 'none', cursor: 'pointer', pointerEvents: 'auto' },
-  smallPrint: {
-    font: `10px ${fonts.regular}`,
-    color: mapColors.label,
-    borderColor: mapColors.label,
-    borderWidth: '1px',
-    background: 'none',
-    textShadow: 'none',
-  },
 } satisfies Record<string, CSSProperties>;
