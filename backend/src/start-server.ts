@@ -14,6 +14,7 @@ import { validationPipe } from './common/http/validation.js';
 import type { Settings } from './config/settings.js';
 import { SettingsModule } from './config/settings.module.js';
 import { PostgresIoAdapter } from './realtime/postgres-io.adapter.js';
+import { NotFoundPageFilter } from './web/not-found-page.filter.js';
 
 /** Replies are personal, so no HTTP cache keeps one unless its route says so. */
 const noStore: RequestHandler = (_, response, next) => {
@@ -43,7 +44,7 @@ export async function startServer(settings: Settings): Promise<NestExpressApplic
   if (settings.CORS_ORIGINS) app.enableCors({ origin: settings.CORS_ORIGINS.split(/ ?, ?/), maxAge: 3600 });
   app.useBodyParser('json', { limit: BODY_LIMIT_KB * 1024 });
   app.useBodyParser('urlencoded', { limit: BODY_LIMIT_KB * 1024, extended: false });
-  app.useGlobalPipes(validationPipe).useGlobalFilters(new ErrorFilter());
+  app.useGlobalPipes(validationPipe).useGlobalFilters(new ErrorFilter(), new NotFoundPageFilter());
   app.useWebSocketAdapter(new PostgresIoAdapter(app));
   serveApiDocs(app);
   await app.listen(settings.PORT, settings.HOST);

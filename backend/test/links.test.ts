@@ -96,6 +96,23 @@ describe("a shared link's web page", () => {
   });
 });
 
+describe('a path that matches no route', () => {
+  const fetchTruncatedLink = (accept: string) => fetch(`${server.url}/open/venues/`, { headers: { accept } });
+
+  test('returns a 404 page to a browser', async () => {
+    const response = await fetchTruncatedLink('text/html,*/*;q=0.8');
+
+    expect(response.status).toBe(404);
+    expect(await response.text()).toContain('<h1>Page not found</h1>');
+  });
+
+  test.each(['application/json', '*/*'])('returns the JSON error for Accept: %s', async (accept) => {
+    const response = await fetchTruncatedLink(accept);
+
+    expect(await response.json()).toMatchObject({ statusCode: 404, code: 'not_found' });
+  });
+});
+
 describe('app association', () => {
   test('the iOS file assigns /open/ URLs to the configured app', async () => {
     expect(await server.anonymous.get('/.well-known/apple-app-site-association')).toEqual({

@@ -1,8 +1,9 @@
 import { appLinkPath, readAppLink, type AppLink } from '@cuetown/contract';
 import { Get, Param } from '@nestjs/common';
-import { notFound } from '../common/refusal.js';
+import { Refusal } from '../common/refusal.js';
 import { renderView } from '../common/views.js';
 import { Settings } from '../config/settings.js';
+import { BROKEN_LINK_TEXT } from '../web/not-found-page.filter.js';
 import { WebPages } from '../web/web-pages.js';
 import { LinkPreviewsService } from './link-previews.service.js';
 
@@ -31,7 +32,7 @@ export class LinkPagesController {
   @Get(':kind/:value')
   async renderLinkPage(@Param('kind') kind: string, @Param('value') value: string): Promise<string> {
     const link = readAppLink(`${kind}/${value}`);
-    if (!link) throw notFound('link');
+    if (!link) throw new Refusal(404, 'not_found', BROKEN_LINK_TEXT);
     const { APP_URL, APP_STORE_URL, PLAY_STORE_URL } = this.settings;
     const preview = await this.previews.findPreview(link);
     return renderView('link', {
