@@ -8,6 +8,7 @@ import { User } from '../../users/entities/user.entity.js';
 @Index(['nameKey', 'lat'])
 @Index('venues_nearby', { synchronize: false })
 @Index('venues_by_name', { synchronize: false })
+@Index('venues_by_character', { synchronize: false })
 export class VenueEntity extends Created {
   @Column('text') name!: string;
   /** The name as `foldText` gives it, for search and the duplicate check. */
