@@ -1,4 +1,4 @@
-import { describeOpening } from '../src/utils/venueText';
+import { describeDay, describeOpening } from '../src/utils/venueText';
 
 const venue = { timeZone: 'Asia/Manila', hours: { fri: { opens: '18:00', closes: '02:00' } } };
 
@@ -10,4 +10,8 @@ test.each([
 ])('at %s, a Manila venue with Friday hours of 18:00 to 02:00 reads %s', (now, expected) => {
   jest.useFakeTimers({ now: new Date(now) });
   expect(describeOpening(venue).text).toMatch(expected);
+});
+
+test('a day with equal opening and closing times reads as 24 hours', () => {
+  expect(describeDay({ opens: '10:00', closes: '10:00' })).toMatch(/^24 hours from 10:00/);
 });

@@ -37,9 +37,12 @@ export function describeOpening({ hours, timeZone }: Venue): { isOpen: boolean; 
   return { isOpen, text: i18n.t(isOpen ? 'venues.opening.until' : 'venues.opening.closed', { time }) };
 }
 
+const formatIsoTime = (time: string) => formatTime(DateTime.fromISO(time, { zone: 'utc' }));
+
 export function describeDay(day?: DayHours): string {
   if (!day) return i18n.t('venues.opening.closedDay');
   if (day.opens === '00:00' && day.closes === '00:00') return i18n.t('venues.opening.always');
-  const clock = (time: string) => formatTime(DateTime.fromISO(time, { zone: 'utc' }));
-  return i18n.t('venues.opening.span', { opens: clock(day.opens), closes: clock(day.closes) });
+  const [opens, closes] = [formatIsoTime(day.opens), formatIsoTime(day.closes)];
+  if (day.opens === day.closes) return i18n.t('venues.opening.fullDay', { opens });
+  return i18n.t('venues.opening.span', { opens, closes });
 }

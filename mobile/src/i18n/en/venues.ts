@@ -21,8 +21,11 @@ export const venues = {
     closed: 'Closed until {{time}}',
     closedDay: 'Closed',
     span: '{{opens}} – {{closes}}',
+    fullDay: '24 hours from {{opens}}',
+    unknown: 'Hours not listed',
   },
   filters: {
+    title: 'Filter',
     type: 'Type',
     anyType: 'All types',
     openNow: 'Open now',
@@ -39,12 +42,13 @@ export const venues = {
     me: 'You are here',
     locate: 'Go to my position',
     addMenu: 'Add a place',
+    loading: 'Looking for places',
     empty: 'No places in this area yet',
     addFirst: 'Add the first',
     nearest: 'Show the nearest',
     filteredEmpty: 'No places in this area match',
     spot: 'Places around here',
-    laterEvents: '+{{count}} more',
+    allEvents: 'See all its events',
   },
   list: {
     search: 'Search by name',
@@ -55,7 +59,7 @@ export const venues = {
   },
   choose: {
     title: 'Choose a venue',
-    clear: 'Remove the venue',
+    clear: 'Unlink the venue',
     emptyText: 'Nothing was found within {{distance}}. Add the venue, or look near another place.',
   },
   detail: {
@@ -83,7 +87,7 @@ export const venues = {
     action: 'Delete venue',
     title: 'Delete {{name}}?',
     message:
-      'It leaves the map, with its list of regulars, and nobody is told. If an event, a team or a business uses it, it stays for them and is no longer yours.',
+      'It leaves the map, with its list of regulars, and nobody is told. If an event, a team or a business uses it, it stays on the map instead, and you can no longer edit it.',
     done: 'Deleted from your venues',
   },
   form: {
@@ -97,15 +101,17 @@ export const venues = {
     address: 'Address (optional)',
     games: 'Games (optional)',
     tables: 'Tables and rates (optional)',
+    tablesHint: 'How many tables of each kind does it have?',
     total: 'Total tables',
     totalHint: 'Leave it empty to add up the kinds above.',
     rate: 'Rate note',
-    ratePlaceholder: '$14 an hour, $9 before 5 PM',
+    rateHint: 'Such as “$14 an hour, $9 before 5 PM”.',
     hours: 'Opening hours (optional)',
     days: 'Days',
     opens: 'Opens',
     closes: 'Closes',
     hoursHint: 'Closing can be after midnight. The same time twice means 24 hours. Days left out are closed.',
+    noHoursHint: 'Without hours, players will not find it under “Open now”.',
     addHours: 'Add opening hours',
     addOtherHours: 'Add hours for other days',
     removeHours: 'Remove these hours',
@@ -120,7 +126,6 @@ export const venues = {
     intro: 'Billiards places in open map data that nobody has added yet. Tap one to add it.',
     attribution: '© OpenStreetMap contributors',
     emptyTitle: 'Nothing to suggest',
-    emptyText:
-      'The map data on this server holds no places that are still to be added. You can place a pin yourself.',
+    emptyText: 'Cuetown has no more places to suggest. Add yours by placing a pin.',
   },
 } as const;

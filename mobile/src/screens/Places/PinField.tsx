@@ -19,7 +19,8 @@ export function PinField({ control, near }: { control: Control<VenueValues>; nea
       fieldRef={field.ref}
       label={t('venues.form.point')}
       hint={problem}
-      fault={fieldState.error?.message}
+      // `fault` hides `hint`, so `problem` replaces the validation message.
+      fault={fieldState.error && (problem ?? fieldState.error.message)}
     >
       <Card style={styles.map}>
         {start && (

@@ -2,7 +2,7 @@ import { TABLE_KINDS, VENUE_LIMITS } from '@cuetown/contract';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldRow, TextField } from '../../components/form';
-import { SectionLabel, Stack } from '../../components/ui';
+import { SectionLabel, Stack, Text } from '../../components/ui';
 import type { VenueValues } from './venueValues';
 
 export function TableFields({ control }: { control: Control<VenueValues> }) {
@@ -10,6 +10,9 @@ export function TableFields({ control }: { control: Control<VenueValues> }) {
   return (
     <Stack gap={12}>
       <SectionLabel>{t('venues.form.tables')}</SectionLabel>
+      <Text variant="small" tone="muted">
+        {t('venues.form.tablesHint')}
+      </Text>
       <FieldRow minFieldWidth={100}>
         {TABLE_KINDS.map((kind) => (
           <TextField
@@ -32,7 +35,7 @@ export function TableFields({ control }: { control: Control<VenueValues> }) {
         control={control}
         name="rateNote"
         label={t('venues.form.rate')}
-        placeholder={t('venues.form.ratePlaceholder')}
+        hint={t('venues.form.rateHint')}
         limit={VENUE_LIMITS.rateNote.max}
       />
     </Stack>

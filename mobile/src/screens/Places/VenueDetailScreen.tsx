@@ -103,6 +103,7 @@ function Upkeep({ venue }: Props) {
         icon="checkmark-circle"
         label={t('venues.detail.confirm')}
         note={describeConfirmation(venue)}
+        hasChevron={false}
         disabled={confirmation.isPending}
         onPress={() => confirmation.run(undefined, () => toast.done(t('venues.detail.confirmDone')))}
       />

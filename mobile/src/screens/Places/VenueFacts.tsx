@@ -26,12 +26,13 @@ interface Props {
 }
 
 export function VenueHeading({ venue }: Props) {
+  const { t } = useTranslation();
   const origin = useBrowsedPlace().point;
   const opening = describeOpening(venue);
   return (
     <Stack align="center">
       <IconTile name={VENUE_ICONS[venue.type]} size={64} />
-      <Stack gap={2}>
+      <Stack gap={2} style={styles.fullWidth}>
         <Text role="heading" variant="heading" centred>
           {venue.name}
         </Text>
@@ -39,7 +40,11 @@ export function VenueHeading({ venue }: Props) {
           {dotted(describeSize(venue), origin && formatMetres(metresBetween(origin, venue.point)))}
         </Text>
       </Stack>
-      {opening && <Tag label={opening.text} tone={opening.isOpen ? 'accent' : 'warning'} />}
+      {opening ? (
+        <Tag label={opening.text} tone={opening.isOpen ? 'accent' : 'warning'} />
+      ) : (
+        <Tag label={t('venues.opening.unknown')} tone="muted" />
+      )}
       <GameTags centred games={venue.gameTypes} />
     </Stack>
   );
@@ -47,7 +52,8 @@ export function VenueHeading({ venue }: Props) {
 
 export function VenueTables({ venue: { tables, rateNote } }: Props) {
   const { t } = useTranslation();
-  const tileWidth = useIsLargeText() ? '45%' : '28%';
+  const isLargeText = useIsLargeText();
+  const tileWidth = isLargeText ? '45%' : '28%';
   const kinds = TABLE_KINDS.filter((kind) => tables[kind]);
   if (kinds.length === 0 && !rateNote) return null;
   return (
@@ -64,7 +70,7 @@ export function VenueTables({ venue: { tables, rateNote } }: Props) {
         ))}
         {!!rateNote && (
           <Card style={styles.rate}>
-            <IconTile name="pricetag" />
+            {!isLargeText && <IconTile name="pricetag" />}
             <Text>{rateNote}</Text>
           </Card>
         )}
@@ -85,14 +91,16 @@ export function VenueHours({ venue: { hours, timeZone } }: Props) {
       </SectionLabel>
       <Card>
         {WEEKDAYS.map((day, index) => {
-          const look =
-            index + 1 === there.weekday
-              ? ({ variant: 'smallStrong', tone: 'accent' } as const)
-              : ({ variant: 'small' } as const);
+          const isToday = index + 1 === there.weekday;
+          const variant = isToday ? 'smallStrong' : 'small';
           return (
             <Inline key={day} accessible wrap justify="space-between" style={styles.day}>
-              <Text {...look}>{t(`common.weekdays.${day}`)}</Text>
-              <Text {...look}>{describeDay(hours[day])}</Text>
+              <Text variant={variant} tone={isToday ? 'accent' : 'muted'}>
+                {t(`common.weekdays.${day}`)}
+              </Text>
+              <Text variant={variant} tone={isToday ? 'accent' : 'text'}>
+                {describeDay(hours[day])}
+              </Text>
             </Inline>
           );
         })}
@@ -117,6 +125,7 @@ export function VenueWhereabouts({ venue: { name, type, point, address } }: Prop
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
   kind: { flexGrow: 1, gap: 0 },
   day: { rowGap: 0 },
   rate: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: 12 },

@@ -33,10 +33,10 @@ interface Props {
 function ExistingVenueLink({ id, onTake }: { id: string; onTake: Props['onTakeExisting'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: existing } = useVenue(id);
+  const { data: existing, isFetching } = useVenue(id);
   const action =
-    onTake && existing
-      ? { label: t('venues.form.useExisting'), onPress: () => onTake(existing) }
+    onTake && (existing || isFetching)
+      ? { label: t('venues.form.useExisting'), busy: !existing, onPress: () => existing && onTake(existing) }
       : { label: t('venues.form.openExisting'), onPress: () => navigation.navigate('VenueDetail', { id }) };
   return <Button small variant="outline" {...action} />;
 }
