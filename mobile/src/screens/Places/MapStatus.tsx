@@ -8,9 +8,19 @@ import { useVenueFilter, venueFilters } from '../../hooks/useVenues';
 import { colors, glass, radius, spacing, TOUCH_TARGET } from '../../theme';
 import { messageOf } from '../../utils/failure';
 
-function StatusMessage({ text, action }: { text: string; action?: ActionProps }) {
+interface StatusMessageProps {
+  text: string;
+  action?: ActionProps;
+  isLoading?: boolean;
+}
+
+function StatusMessage({ text, action, isLoading }: StatusMessageProps) {
+  const { t } = useTranslation();
   return (
     <Inline wrap gap={0} justify="center" style={styles.status}>
+      {isLoading && (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={styles.spinner} />
+      )}
       <PinnedFontScale>
         <Text variant="small" centred style={styles.text}>
           {text}
@@ -22,6 +32,7 @@ function StatusMessage({ text, action }: { text: string; action?: ActionProps })
 }
 
 interface Props {
+  /** No marker is within the map's bounds. */
   isEmpty: boolean;
   query: UseQueryResult;
   /** The venues around the origin that match the map's filters. */
@@ -57,8 +68,9 @@ export function MapStatus({ isEmpty, query, nearby, onMoveTo, onAdd }: Props) {
     );
   if (!isEmpty) return null;
   if (query.isPaused) return <StatusMessage text={t('common.offline.emptyText')} />;
-  if (!query.data || query.isPlaceholderData)
-    return <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />;
+  // `getEmptyAction` depends on `nearby`, so the empty state waits for it too.
+  if (!query.data || query.isPlaceholderData || nearby.query.isLoading)
+    return <StatusMessage isLoading text={t('venues.map.loading')} />;
   return (
     <StatusMessage
       text={t(isFiltered ? 'venues.map.filteredEmpty' : 'venues.map.empty')}
@@ -76,5 +88,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     backgroundColor: colors.surface,
   },
+  spinner: { marginLeft: 14 },
   text: { paddingHorizontal: 14, paddingVertical: spacing.sm },
 });

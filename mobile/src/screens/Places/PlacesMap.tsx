@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, metresBetween, type GeoPoint, type Venue } from '@cuetown/contract';
+import { metresBetween, type GeoPoint, type Venue } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
@@ -9,7 +9,7 @@ import { AppMap } from '../../components/map/AppMap';
 import { IconButton, Stack } from '../../components/ui';
 import { useLocate } from '../../hooks/useOrigin';
 import { useVenueMap } from '../../hooks/useVenues';
-import type { MapBounds, MapCamera, MapMarker } from '../../platform/map';
+import type { MapCamera, MapMarker } from '../../platform/map';
 import { browse, usePositionStore } from '../../store/placeStore';
 import { colors, spacing, tint } from '../../theme';
 import { Failure } from '../../utils/failure';
@@ -18,6 +18,7 @@ import { toast } from '../../utils/toast';
 import { AddPlaceFab } from './AddPlaceFab';
 import { gatherPins, spanThatParts, type PinGroup } from './gatherPins';
 import { MapStatus } from './MapStatus';
+import { getSelectionCamera, isAbsentFromMap, isInBounds, type MapViewport } from './mapViewport';
 import { ClusterPin, PositionDot, VenuePin } from './Pins';
 import { PlacesFilters } from './PlacesFilters';
 import { VenuePreview } from './VenuePreview';
@@ -33,8 +34,6 @@ const TOOLBAR_GRADIENT = [
   tint(colors.background, 0),
 ] as const;
 
-type MapView = MapCamera & { bounds: MapBounds };
-
 const townAround = (centre: GeoPoint): MapCamera => ({ centre, spanKm: TOWN_SPAN_KM });
 
 export function PlacesMap({ origin }: { origin: GeoPoint }) {
@@ -44,7 +43,7 @@ export function PlacesMap({ origin }: { origin: GeoPoint }) {
   const { locate, isLocating, problem } = useLocate();
   const [followed, setFollowed] = useState(origin);
   const [camera, setCamera] = useState(townAround(origin));
-  const [view, setView] = useState<MapView>();
+  const [view, setView] = useState<MapViewport>();
   const { map, query, nearby, filterKey } = useVenueMap(view?.bounds);
   const [selection, setSelection] = useState<{ venue?: Venue; filterKey: string }>();
   // A selection is valid only for its `filterKey`: other filters may exclude the venue.
@@ -65,7 +64,7 @@ export function PlacesMap({ origin }: { origin: GeoPoint }) {
     setCamera(townAround(here ?? origin));
   }
 
-  function venueMarker(venue: Venue, { centre, spanKm }: MapView): MapMarker {
+  function createVenueMarker(venue: Venue, viewport: MapViewport): MapMarker {
     const { id, name, type, point } = venue;
     return {
       key: `${id}:${type}:${id === selected?.id}`,
@@ -74,20 +73,18 @@ export function PlacesMap({ origin }: { origin: GeoPoint }) {
       view: <VenuePin type={type} selected={id === selected?.id} />,
       onPress() {
         selectVenue(venue);
-        // The card would cover a pin in the map's lower half.
-        const lat = point.lat - (spanKm * 1000) / METRES_PER_DEGREE / 4;
-        if (lat < centre.lat) setCamera({ centre: { lat, lon: centre.lon }, spanKm });
+        setCamera(getSelectionCamera(point, viewport));
       },
     };
   }
 
-  const clusterMarker = (group: PinGroup, shown: MapView): MapMarker => ({
+  const createClusterMarker = (group: PinGroup, viewport: MapViewport): MapMarker => ({
     key: `${group.point.lat}:${group.point.lon}:${group.count}`,
     point: group.point,
     label: t('venues.map.cluster', { count: group.count }),
     view: <ClusterPin count={group.count} />,
     onPress() {
-      const spanKm = spanThatParts(group, shown.spanKm);
+      const spanKm = spanThatParts(group, viewport.spanKm);
       selectVenue(undefined);
       if (spanKm) setCamera({ centre: group.point, spanKm });
       else navigation.navigate('VenuesAround', { point: group.point });
@@ -97,8 +94,8 @@ export function PlacesMap({ origin }: { origin: GeoPoint }) {
   const markers = view
     ? gatherPins(map, view.bounds, MARKERS_ACROSS).map((group) =>
         group.count === 1 && group.venues[0]
-          ? venueMarker(group.venues[0], view)
-          : clusterMarker(group, view),
+          ? createVenueMarker(group.venues[0], view)
+          : createClusterMarker(group, view),
       )
     : [];
   const me = position
@@ -121,7 +118,7 @@ export function PlacesMap({ origin }: { origin: GeoPoint }) {
           </Toolbar>
         </LinearGradient>
         <MapStatus
-          isEmpty={markers.length === 0}
+          isEmpty={!view || !markers.some(({ point }) => isInBounds(point, view.bounds))}
           query={query}
           nearby={nearby}
           onMoveTo={(point) => setCamera(townAround(point))}
@@ -132,13 +129,15 @@ export function PlacesMap({ origin }: { origin: GeoPoint }) {
             <IconButton
               icon="locate"
               label={t('venues.map.locate')}
-              disabled={isLocating}
+              busy={isLocating}
               onPress={goToMe}
               style={styles.locate}
             />
             <AddPlaceFab near={view?.centre} style={styles.add} />
           </View>
-          {selected && <VenuePreview venue={selected} metres={metresBetween(origin, selected.point)} />}
+          {selected && !isAbsentFromMap(selected, map) && (
+            <VenuePreview key={selected.id} venue={selected} metres={metresBetween(origin, selected.point)} />
+          )}
         </Stack>
       </View>
     </View>

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { VenueCard } from '../../components/cards/VenueCard';
-import { Divider, PinnedFontScale, Row } from '../../components/ui';
+import { Button, Divider, PinnedFontScale, Row } from '../../components/ui';
 import { useBusinessesAt } from '../../hooks/useBusinesses';
 import { useEventsOf } from '../../hooks/useEvents';
 import { useVenue } from '../../hooks/useVenues';
@@ -18,7 +18,7 @@ export function VenuePreview({ venue, metres }: { venue: Venue; metres: number }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const latest = useVenue(venue.id);
-  const [next, ...later] = useEventsOf({ venueId: venue.id }).items;
+  const [next, ...laterEvents] = useEventsOf({ venueId: venue.id }).items;
   const [business] = useBusinessesAt(venue.id).items;
   const start = next && timesOf(next).start;
   if (isGone(latest.error)) return null;
@@ -33,10 +33,17 @@ export function VenuePreview({ venue, metres }: { venue: Venue; metres: number }
               icon="trophy"
               label={next.title}
               note={dotted(formatDay(start), formatTime(start), describeSeats(next))}
-              value={later.length > 0 ? t('venues.map.laterEvents', { count: later.length }) : undefined}
               onPress={() => navigation.navigate('EventDetail', { id: next.id })}
             />
           </>
+        )}
+        {laterEvents.length > 0 && (
+          <Button
+            small
+            variant="ghost"
+            label={t('venues.map.allEvents')}
+            onPress={() => navigation.navigate('VenueDetail', { id: venue.id })}
+          />
         )}
         {business && (
           <>
@@ -50,6 +57,6 @@ export function VenuePreview({ venue, metres }: { venue: Venue; metres: number }
 }
 
 const styles = StyleSheet.create({
-  card: { ...glass, flexGrow: 0, borderRadius: radius.md, backgroundColor: colors.surface },
+  card: { ...glass, flexGrow: 0, maxHeight: '60%', borderRadius: radius.md, backgroundColor: colors.surface },
   facts: { borderWidth: 0, backgroundColor: colors.surface },
 });

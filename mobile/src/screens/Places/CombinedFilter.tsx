@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, SectionLabel, Sheet, Stack, useGameOptions, type Option } from '../../components/ui';
 import { venueFilters } from '../../hooks/useVenues';
 import { dotted } from '../../utils/format';
+import { useVenueTypeOptions } from './useVenueTypeOptions';
 
 interface GroupProps<Value> {
   title: string;
@@ -33,17 +34,22 @@ function OptionGroup<Value>({ title, options, value, onChange }: GroupProps<Valu
   );
 }
 
-/** `tableKind` and `gameType` share a chip, because a fourth chip does not fit in the toolbar's row. */
-export function TablesAndGamesFilter() {
+/** One chip for the `tableKind` and `gameType` filters. If `isCompact`, it also sets `type` and shows only a count. */
+export function CombinedFilter({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation();
-  const { tableKind, gameType } = venueFilters.useValues();
+  const { type, tableKind, gameType } = venueFilters.useValues();
+  const typeOptions = useVenueTypeOptions();
   const gameOptions = useGameOptions();
   const [isOpen, setIsOpen] = useState(false);
-  const title = t('venues.filters.tablesAndGames');
-  const selectionText = dotted(
+  const title = t(isCompact ? 'venues.filters.title' : 'venues.filters.tablesAndGames');
+  const activeLabels = [
+    isCompact && type && t(`venues.types.${type}`),
     tableKind && t(`venues.kinds.${tableKind}`),
     gameType && t(`common.games.${gameType}`),
-  );
+  ].filter(Boolean);
+  const isActive = activeLabels.length > 0;
+  const activeText = isCompact ? String(activeLabels.length) : dotted(...activeLabels);
+  const inactiveText = isCompact ? title : t('venues.filters.tables');
   const applyFilter = (filter: VenueFilter) => {
     setIsOpen(false);
     venueFilters.set(filter);
@@ -52,14 +58,23 @@ export function TablesAndGamesFilter() {
     <>
       <Chip
         role="button"
-        label={selectionText ? `${title}: ${selectionText}` : title}
-        text={selectionText || t('venues.filters.tables')}
-        selected={!!selectionText}
+        label={isActive ? `${title}: ${dotted(...activeLabels)}` : title}
+        icon={isCompact && isActive ? 'options' : undefined}
+        text={isActive ? activeText : inactiveText}
+        selected={isActive}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
           <Stack gap="md">
+            {isCompact && (
+              <OptionGroup
+                title={t('venues.filters.type')}
+                options={[{ value: undefined, label: t('venues.filters.anyType') }, ...typeOptions]}
+                value={type}
+                onChange={(value) => applyFilter({ type: value })}
+              />
+            )}
             <OptionGroup
               title={t('venues.filters.tables')}
               options={[
