@@ -1,11 +1,12 @@
 import type { Business, BusinessSummary, CreateBusinessDto } from '@cuetown/contract';
-import { useQuery } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { i18n } from '../i18n';
 import { businessesService } from '../services/businesses.service';
 import { patchCached } from './cache';
 import { deleteContent } from './deleteContent';
 import { useClientId } from './useClientId';
 import { useList } from './useList';
+import { useListedItem } from './useListedItem';
 import { useWrite } from './useWrite';
 
 /** Posts and events carry a business's badge. */
@@ -17,16 +18,20 @@ export const useBusinessesAt = (venueId: string) =>
   useList(['businesses', 'at', venueId], (page) => businessesService.list(page, venueId));
 
 export const useBusiness = (id: string) =>
-  useQuery({ queryKey: ['businesses', id], queryFn: () => businessesService.read(id) });
+  useListedItem(['businesses', id], () => businessesService.read(id));
 
 /** Edits the business with this id, or creates one. */
 export function useSaveBusiness(id?: string) {
   const clientId = useClientId();
+  const queryClient = useQueryClient();
   return useWrite({
     send: (dto: CreateBusinessDto) =>
       id ? businessesService.edit(id, dto) : businessesService.create({ ...dto, clientId }),
     refreshes: SHOWN_IN,
-    onSuccess: (saved) => patchCached<Business>('businesses', saved.id, () => saved),
+    onSuccess(saved) {
+      patchCached<Business>('businesses', saved.id, () => saved);
+      queryClient.setQueryData(['businesses', saved.id], saved);
+    },
   });
 }
 

@@ -18,6 +18,7 @@ export const businesses = {
   form: {
     title: 'New business',
     submit: 'Create business',
+    created: 'Business created',
     name: 'Business name',
     category: 'Category',
     description: 'Description',

@@ -5,6 +5,7 @@ import { VenueField } from '../../components/form/VenueField';
 import { useSaveBusiness } from '../../hooks/useBusinesses';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import type { ScreenProps } from '../../utils/routes';
+import { toast } from '../../utils/toast';
 
 export function BusinessFormScreen({ navigation, route }: ScreenProps<'BusinessForm'>) {
   const { t } = useTranslation();
@@ -16,7 +17,11 @@ export function BusinessFormScreen({ navigation, route }: ScreenProps<'BusinessF
     toInput: (values) => ({ ...values, venueId: values.venue?.id ?? null }),
     shownAt: { venueId: 'venue' },
     submit: useSaveBusiness(business?.id).submit,
-    onSaved: ({ id }) => (business ? navigation.goBack() : navigation.replace('BusinessProfile', { id })),
+    onSaved({ id }) {
+      toast.done(t(business ? 'common.saved' : 'businesses.form.created'));
+      if (business) navigation.goBack();
+      else navigation.replace('BusinessProfile', { id });
+    },
   });
   const { control } = form;
   return (

@@ -35,7 +35,6 @@ export function BusinessIntro({ business, isMine }: { business: Business; isMine
           </Text>
         </Inline>
       </Stack>
-      {!!description && <Text>{description}</Text>}
       {isMine && (
         <ButtonRow>
           <Button
@@ -55,6 +54,7 @@ export function BusinessIntro({ business, isMine }: { business: Business; isMine
           />
         </ButtonRow>
       )}
+      {!!description && <Text>{description}</Text>}
       {venue && (
         <RowGroup>
           <VenueLink venue={venue} />
