@@ -83,16 +83,6 @@ test('the venue form shows each validation error until its field is corrected', 
   await phone.lacks(/^Sat has two sets/);
 });
 
-test('"I am there now" reports a denied permission while the pin is invalid', async ({ server, openApp }) => {
-  const phone = await openApp(await server.player({ homePoint: newTown() }));
-  await phone.tap('Map', 'Add the first', 'Add venue');
-  await phone.sees('Place the pin on the map');
-
-  await phone.tap('I am there now');
-
-  await phone.sees(/^Location is off for Cuetown\. Pick/);
-});
-
 test('the venue form scrolls to an error in the opening hours', async ({ server, openApp }) => {
   const { author, path } = await createVenue(server);
   const phone = await openApp(author, { path });

@@ -1,4 +1,4 @@
-import type { Business, BusinessSummary, CreateBusinessDto } from '@cuetown/contract';
+import type { Business, CreateBusinessDto } from '@cuetown/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { i18n } from '../i18n';
 import { businessesService } from '../services/businesses.service';
@@ -35,9 +35,9 @@ export function useSaveBusiness(id?: string) {
   });
 }
 
-export const deleteBusiness = ({ id, name }: BusinessSummary, onConfirmed: () => void) =>
+export const deleteBusiness = (id: string, onConfirmed: () => void) =>
   deleteContent({
-    title: i18n.t('businesses.delete.title', { name }),
+    title: i18n.t('businesses.delete.title'),
     message: i18n.t('businesses.delete.message'),
     ids: [id],
     from: [...SHOWN_IN, 'tonight'],

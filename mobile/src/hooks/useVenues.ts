@@ -8,14 +8,13 @@ import {
   type VenueDetail,
   type VenueFilter,
   type VenueMap,
-  type VenueSummary,
 } from '@cuetown/contract';
 import { hashKey, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { i18n } from '../i18n';
 import type { MapBounds } from '../platform/map';
 import { venuesService } from '../services/venues.service';
 import { rememberedFilters } from '../store/filterStore';
-import type { Resource } from './cache';
+import { patchCached, type Resource } from './cache';
 import { deleteContent } from './deleteContent';
 import { FLEETING, useList } from './useList';
 import { useListedItem } from './useListedItem';
@@ -112,7 +111,10 @@ function useVenueWrite<Input = void>(send: (input: Input) => Promise<VenueDetail
   return useWrite({
     send,
     refreshes: ['venues', ...also],
-    onSuccess: (venue) => cache.setQueryData(['venues', venue.id], venue),
+    onSuccess(venue) {
+      patchCached<Venue>('venues', venue.id, (cached) => ({ ...cached, ...venue }));
+      cache.setQueryData(['venues', venue.id], venue);
+    },
   });
 }
 
@@ -127,9 +129,9 @@ export const useConfirmVenue = (id: string) => useVenueWrite(() => venuesService
 export const usePlaysHere = (id: string) =>
   useVenueWrite((playsHere: boolean) => venuesService.setPlaysHere(id, playsHere), ['players']);
 
-export const deleteVenue = ({ id, name }: VenueSummary, onConfirmed: () => void) =>
+export const deleteVenue = (id: string, onConfirmed: () => void) =>
   deleteContent({
-    title: i18n.t('venues.delete.title', { name }),
+    title: i18n.t('venues.delete.title'),
     message: i18n.t('venues.delete.message'),
     doneText: i18n.t('venues.delete.done'),
     ids: [id],

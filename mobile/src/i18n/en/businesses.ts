@@ -43,7 +43,7 @@ export const businesses = {
     emptyOwnText: 'Create the first one. It is listed for local players under your badge.',
   },
   delete: {
-    title: 'Delete {{name}}?',
+    title: 'Delete this business?',
     message:
       'Its profile and its updates go for good. Its upcoming events are cancelled, and everyone who joined them is told.',
     done: 'Business deleted',

@@ -85,7 +85,7 @@ export const venues = {
   },
   delete: {
     action: 'Delete venue',
-    title: 'Delete {{name}}?',
+    title: 'Delete this venue?',
     message:
       'It leaves the map, with its list of regulars, and nobody is told. If an event, a team or a business uses it, it stays on the map instead, and you can no longer edit it.',
     done: 'Deleted from your venues',

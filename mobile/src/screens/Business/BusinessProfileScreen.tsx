@@ -18,7 +18,7 @@ export function BusinessProfileScreen({ navigation, route }: ScreenProps<'Busine
       of={business}
       isMine={isMine}
       onEdit={() => navigation.navigate('BusinessForm', { business })}
-      onDelete={() => deleteBusiness(business, () => navigation.goBack())}
+      onDelete={() => deleteBusiness(business.id, () => navigation.goBack())}
     />
   );
 

@@ -1,7 +1,7 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotLoaded } from '../../components/layout';
-import { Button, SectionLabel, Stack, Text } from '../../components/ui';
+import { Button, SectionLabel, Skeleton, Stack, Text } from '../../components/ui';
 import type { List } from '../../hooks/useList';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
@@ -40,7 +40,8 @@ export function ListSection<Item extends { id: string }>({
       {items.slice(0, shown).map((item) => (
         <Fragment key={item.id}>{renderItem(item)}</Fragment>
       ))}
-      {!query.data && <NotLoaded query={query} />}
+      {query.isLoading && <Skeleton rows={1} />}
+      {!query.data && !query.isLoading && <NotLoaded query={query} />}
       {!!query.data && items.length === 0 && (
         <Text variant="small" tone="muted">
           {emptyText}

@@ -69,7 +69,7 @@ export function MapStatus({ isEmpty, query, nearby, onMoveTo, onAdd }: Props) {
   if (!isEmpty) return null;
   if (query.isPaused) return <StatusMessage text={t('common.offline.emptyText')} />;
   // `getEmptyAction` depends on `nearby`, so the empty state waits for it too.
-  if (!query.data || query.isPlaceholderData || nearby.query.isLoading)
+  if (!query.data || query.isFetching || nearby.query.isLoading)
     return <StatusMessage isLoading text={t('venues.map.loading')} />;
   return (
     <StatusMessage

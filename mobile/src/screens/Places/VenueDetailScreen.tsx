@@ -121,7 +121,7 @@ function Upkeep({ venue }: Props) {
           icon="trash"
           tone="danger"
           label={t('venues.delete.action')}
-          onPress={() => deleteVenue(venue, () => navigation.goBack())}
+          onPress={() => deleteVenue(id, () => navigation.goBack())}
         />
       ) : (
         <Row

@@ -80,6 +80,7 @@ export function VenueForm({ venue, near, onSaved, onTakeExisting }: Props) {
         <Note icon="lock-closed" text={t('venues.form.fixedPoint')}>
           <Button
             small
+            writes
             variant="glass"
             label={t('venues.form.askToMove')}
             onPress={() => navigation.navigate('Report', { targetKind: 'venue', targetId: id })}
