@@ -49,6 +49,20 @@ test('a shared venue opens for a signed-in user, and Back leads to Home', async 
   await phone.sees('Tonight near you');
 });
 
+test('the legal pages and the 404 page have no serious accessibility fault', async ({ server, openApp }) => {
+  const browser = await openApp(undefined, { path: `${server.url}/open/venues/` });
+  await browser.sees('Page not found');
+  await browser.checkScreen('web-not-found');
+
+  await browser.tap('Terms');
+  await browser.sees('Who can join');
+  await browser.checkScreen('web-terms');
+
+  await browser.tap('Privacy notice');
+  await browser.sees('What we store');
+  await browser.checkScreen('web-privacy');
+});
+
 test('"Add to calendar" exports the start time and a link to the event', async ({ server, openApp }) => {
   const { host, event, path } = await hostedEvent(server, 0);
   const phone = await openApp(host, { path });
