@@ -16,6 +16,7 @@ const withId =
   async () => ({ [paramName]: (await fetchItem(path, name)).id });
 
 const fetchProfileParams = async () => ({ me: await api.get('/users/me') });
+const fetchEmailChangeParams = async () => ({ ...(await fetchProfileParams()), newEmail: 'ann@example.com' });
 const fetchPointParams = async () => ({ point: (await fetchItem('/venues', 'The Rail Bar')).point });
 const fetchBusinessParams = async () => ({
   id: (await fetchItem('/posts', 'Corner Pocket Hall')).business.id,
@@ -47,7 +48,7 @@ const SIGNED_IN_CASES = [
   ['ChoosePlace', 'My home area', undefined],
   ['ChooseVenue', 'The Rail Bar', undefined],
   ['Composer', 'Show to players nearby', undefined],
-  ['ConfirmEmail', /ann@example.com/, EMAIL_PARAMS],
+  ['ConfirmEmail', /ann@example.com/, fetchEmailChangeParams],
   ['Connections', 'Zoe Hartley', { list: 'received' }],
   ['Conversation', 'Always. Corner Pocket?', withId('/conversations', 'Dana Okafor')],
   ['DeleteAccount', /Chalk It Up/, undefined],

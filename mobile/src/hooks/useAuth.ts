@@ -6,8 +6,6 @@ import { sessionService } from '../services/session.service';
 import { confirm } from '../store/dialogStore';
 import { refusalWith } from '../utils/failure';
 import { formatDate } from '../utils/format';
-import { deleteContent } from './deleteContent';
-import { useList } from './useList';
 import { useWrite } from './useWrite';
 
 async function offerToKeep(error: unknown): Promise<SignInReply> {
@@ -32,13 +30,6 @@ const useSignIn = <Dto>(attempt: (dto: Dto) => Promise<SignInReply>) =>
 export const usePasswordSignIn = () => useSignIn(authService.withPassword);
 export const useVerifyEmail = () => useSignIn(authService.verify);
 export const useSendLink = () => useWrite({ send: authService.sendLink, refreshes: [] });
-export const useSendIdentityCode = () => useWrite({ send: authService.sendIdentityCode, refreshes: [] });
-export const useChangePassword = () =>
-  useWrite({ send: authService.changePassword, refreshes: ['me', 'devices'] });
-export const useRequestEmailChange = () => useWrite({ send: authService.requestEmailChange, refreshes: [] });
-export const useConfirmEmailChange = () =>
-  useWrite({ send: authService.confirmEmailChange, refreshes: ['me'] });
-export const useDevices = () => useList(['devices'], authService.devices);
 export const useLegalDocument = (name: LegalDocumentName) =>
   useQuery({ queryKey: ['legal', name], queryFn: () => authService.legal(name) });
 
@@ -49,14 +40,3 @@ export async function signOut(): Promise<void> {
   await authService.signOut().catch(() => undefined);
   await sessionService.forget();
 }
-
-export const signOutDevice = (id: string, name: string) =>
-  deleteContent({
-    title: `${i18n.t('account.devices.end', { name })}?`,
-    message: i18n.t('account.devices.endMessage'),
-    confirmLabel: i18n.t('auth.signOut.action'),
-    doneText: i18n.t('account.devices.ended'),
-    ids: [id],
-    from: ['devices'],
-    send: () => authService.signOutDevice(id),
-  });

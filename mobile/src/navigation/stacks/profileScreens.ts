@@ -28,8 +28,8 @@ declare global {
       BlockedUsers: undefined;
       Devices: undefined;
       ChangePassword: { me: MyProfile };
-      ChangeEmail: { me: MyProfile };
-      ConfirmEmail: { email: string };
+      ChangeEmail: { me: MyProfile; newEmail?: string };
+      ConfirmEmail: { me: MyProfile; newEmail: string };
     }
   }
 }

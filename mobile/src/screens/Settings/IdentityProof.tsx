@@ -1,51 +1,71 @@
 import type { IdentityProofDto, MyProfile } from '@cuetown/contract';
-import { useController, type Control } from 'react-hook-form';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/form';
 import { Button } from '../../components/ui';
-import { useSendIdentityCode } from '../../hooks/useAuth';
+import { useSendIdentityCode } from '../../hooks/useCredentials';
+import type { DtoForm } from '../../hooks/useDtoForm';
 import { toast } from '../../utils/toast';
 
-/** A form that changes one credential to `value`. */
+type ProofMethod = 'password' | 'code';
+
 interface CredentialValues {
-  value: string;
-  byCode: boolean;
+  /** The new password or e-mail address. */
+  newValue: string;
+  proofMethod: ProofMethod;
   currentPassword: string;
   code: string;
 }
 
-export const credentialDefaults = (me: MyProfile): CredentialValues => ({
-  value: '',
-  byCode: !me.hasPassword,
+export const getCredentialDefaults = (me: MyProfile, newValue = ''): CredentialValues => ({
+  newValue,
+  proofMethod: me.hasPassword ? 'password' : 'code',
   currentPassword: '',
   code: '',
 });
 
-export const proofIn = ({ byCode, code, currentPassword }: CredentialValues): IdentityProofDto =>
-  byCode ? { code } : { currentPassword };
+export const getIdentityProof = ({
+  proofMethod,
+  code,
+  currentPassword,
+}: CredentialValues): IdentityProofDto => (proofMethod === 'code' ? { code } : { currentPassword });
 
-/** Asks for the current password, or for a fresh code in its place. */
-export function IdentityProof({ control, email }: { control: Control<CredentialValues>; email: string }) {
+/** Asks for the current password, or for a code that is e-mailed to `me.email`. */
+export function IdentityProof({ form, me }: { form: DtoForm<CredentialValues>; me: MyProfile }) {
   const { t } = useTranslation();
-  const { field: byCode } = useController({ control, name: 'byCode' });
-  const send = useSendIdentityCode();
+  const { control } = form;
+  const proofMethod = useWatch({ control, name: 'proofMethod' });
+  const codeRequest = useSendIdentityCode();
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  function selectMethod(method: ProofMethod) {
+    form.setValue('proofMethod', method);
+    form.clearErrors(['currentPassword', 'code']);
+  }
+
   const sendCode = () =>
-    send.run(undefined, () => {
-      byCode.onChange(true);
+    codeRequest.run(undefined, () => {
+      setIsCodeSent(true);
+      selectMethod('code');
       toast.done(t('account.proof.sent'));
     });
-  return (
-    <>
-      {byCode.value ? (
-        <TextField
-          key="code"
-          control={control}
-          name="code"
-          kind="code"
-          label={t('auth.code.label')}
-          hint={t('account.proof.codeHint', { email })}
-        />
-      ) : (
+
+  const renderSendButton = (label: string) => (
+    <Button
+      small
+      writes
+      variant="glass"
+      icon="mail-outline"
+      label={label}
+      busy={codeRequest.isPending}
+      onPress={sendCode}
+    />
+  );
+
+  if (proofMethod === 'password')
+    return (
+      <>
         <TextField
           key="password"
           control={control}
@@ -53,16 +73,29 @@ export function IdentityProof({ control, email }: { control: Control<CredentialV
           kind="password"
           label={t('account.proof.current')}
         />
-      )}
-      <Button
-        small
-        writes
-        variant="glass"
-        icon="mail-outline"
-        label={t(byCode.value ? 'account.proof.sendCode' : 'account.proof.useCode')}
-        busy={send.isPending}
-        onPress={sendCode}
+        {renderSendButton(t('account.proof.useCode'))}
+      </>
+    );
+
+  return (
+    <>
+      <TextField
+        key="code"
+        control={control}
+        name="code"
+        kind="code"
+        label={t('auth.code.label')}
+        hint={t(isCodeSent ? 'account.proof.codeSentHint' : 'account.proof.codeHint', { email: me.email })}
       />
+      {renderSendButton(t(isCodeSent ? 'account.proof.resendCode' : 'account.proof.sendCode'))}
+      {me.hasPassword && (
+        <Button
+          small
+          variant="ghost"
+          label={t('account.proof.usePassword')}
+          onPress={() => selectMethod('password')}
+        />
+      )}
     </>
   );
 }

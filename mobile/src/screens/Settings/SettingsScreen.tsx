@@ -1,6 +1,8 @@
+import type { MyProfile } from '@cuetown/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ContactRow } from '../../components/cards/ContactRow';
-import { Screen, Scroll } from '../../components/layout';
+import { NotLoaded, Screen, Scroll } from '../../components/layout';
 import { Row, RowGroup } from '../../components/ui';
 import { signOut, useLegalDocument } from '../../hooks/useAuth';
 import { useMe } from '../../hooks/useProfile';
@@ -12,46 +14,12 @@ import { NotificationToggles } from './NotificationToggles';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
-  const { data: me } = useMe();
+  const meQuery = useMe();
   const { data: terms } = useLegalDocument('terms');
   return (
     <Screen title={t('account.settings')}>
       <Scroll>
-        {me && (
-          <>
-            <RowGroup title={t('account.groups.account')}>
-              <Row
-                writes
-                icon="mail"
-                label={t('account.email.change')}
-                note={me.email}
-                onPress={() => navigation.navigate('ChangeEmail', { me })}
-              />
-              <Row
-                writes
-                icon="key"
-                label={t(me.hasPassword ? 'account.password.change' : 'account.password.set')}
-                onPress={() => navigation.navigate('ChangePassword', { me })}
-              />
-              <Row
-                icon="phone-portrait"
-                label={t('account.devices.title')}
-                onPress={() => navigation.navigate('Devices')}
-              />
-            </RowGroup>
-            <RowGroup title={t('account.groups.privacy')}>
-              <DiscoverableRow me={me} />
-              <HomeAreaRow me={me} />
-              <Row
-                icon="ban"
-                tone="info"
-                label={t('players.blocked.title')}
-                onPress={() => navigation.navigate('BlockedUsers')}
-              />
-            </RowGroup>
-            <NotificationToggles me={me} />
-          </>
-        )}
+        {meQuery.data ? <ProfileSettings me={meQuery.data} /> : <NotLoaded query={meQuery} />}
         <RowGroup title={t('account.groups.about')}>
           <Row
             icon="document-text"
@@ -73,5 +41,46 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         </RowGroup>
       </Scroll>
     </Screen>
+  );
+}
+
+/** The rows that need `me`. Sign-out and account deletion stay available if it fails to load. */
+function ProfileSettings({ me }: { me: MyProfile }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <RowGroup title={t('account.groups.account')}>
+        <Row
+          writes
+          icon="mail"
+          label={t('account.email.change')}
+          note={me.email}
+          onPress={() => navigation.navigate('ChangeEmail', { me })}
+        />
+        <Row
+          writes
+          icon="key"
+          label={t(me.hasPassword ? 'account.password.change' : 'account.password.set')}
+          onPress={() => navigation.navigate('ChangePassword', { me })}
+        />
+        <Row
+          icon="phone-portrait"
+          label={t('account.devices.title')}
+          onPress={() => navigation.navigate('Devices')}
+        />
+      </RowGroup>
+      <RowGroup title={t('account.groups.privacy')}>
+        <DiscoverableRow me={me} />
+        <HomeAreaRow me={me} />
+        <Row
+          icon="ban"
+          tone="info"
+          label={t('players.blocked.title')}
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
+      </RowGroup>
+      <NotificationToggles me={me} />
+    </>
   );
 }
