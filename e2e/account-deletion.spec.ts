@@ -22,10 +22,10 @@ test('acceptance check 11: deleting an account signs it out, and its profile no 
   await phone.tap('Profile', 'Settings', 'Request account deletion');
   await phone.sees(
     ownerContent.event.title,
-    /Cancelled\. 2 players are told\./,
+    /Will be cancelled, and 2 players told\./,
     '1 event that you joined',
     'Dana Okafor becomes captain.',
-    /^Deleted, as nobody/,
+    /^Will be deleted, as nobody/,
   );
   await phone.checkScreen('delete-account');
   await phone.tap('Delete my account', 'Delete and sign out');
@@ -48,7 +48,7 @@ test('a suspended user deletes their account, keeps it, and is still suspended',
   await server.setStatus(player, 'suspended');
   const phone = await openApp(player);
   await phone.tap('Profile', 'Settings', 'Request account deletion');
-  await phone.sees('No upcoming events', 'No teams');
+  await phone.sees('No upcoming events', 'No teams', /it will still be suspended/);
   await phone.tap('Delete my account', 'Delete and sign out', 'Done');
 
   await signInByCode(phone, server, player);
@@ -84,7 +84,9 @@ test('an account is deleted on the web page, and its open app signs out', async 
   await browser.tap('E-mail me the link');
   await browser.sees('Check your e-mail');
 
-  await browser.page.goto((await server.mailbox.take(player.email, /Confirm deleting/)).link);
+  await browser.page.setContent((await server.mailbox.take(player.email, /Confirm deleting/)).html);
+  await browser.checkScreen('deletion-email');
+  await browser.tap('Review and confirm');
   await browser.sees(player.email, team.name);
   await browser.checkScreen('web-confirm-deletion');
   await browser.tap('Delete my account');

@@ -1,4 +1,5 @@
 import type { DeleteAccountDto } from '@cuetown/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { i18n } from '../i18n';
@@ -6,13 +7,19 @@ import { ownDataService } from '../services/ownData.service';
 import { sessionService } from '../services/session.service';
 import { inform } from '../store/dialogStore';
 import { formatDate } from '../utils/format';
+import { toast } from '../utils/toast';
 import { useWrite } from './useWrite';
 
 export function useArchiveDownload() {
+  const navigation = useNavigation();
   const [receivedBytes, setReceivedBytes] = useState(0);
   const { mutate, isPending, error, data } = useMutation({
     mutationFn: () => ownDataService.downloadArchive(setReceivedBytes),
     onMutate: () => setReceivedBytes(0),
+    // A user who has left the screen would miss its error, and might delete the account without a copy.
+    onError(downloadError) {
+      if (!navigation.isFocused()) toast.failed(downloadError);
+    },
   });
   return { startDownload: mutate, isPending, receivedBytes, error, savedFileName: data };
 }

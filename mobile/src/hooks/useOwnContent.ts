@@ -6,6 +6,7 @@ import {
   type DeleteContentDto,
   type OwnItem,
 } from '@cuetown/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
@@ -81,13 +82,19 @@ export function deleteSelectedItems(
   return deleteItems({ kind, request: { ids }, count, title, ids, onConfirmed });
 }
 
+type BulkDeletionStatus = 'idle' | 'countingAll' | 'countingOlder' | 'confirming' | 'deleting';
+
 /** Deletes every item of `kind`, or those created before `cutoffDate`. The confirmation shows the server's count. */
 export function useBulkDeletion(kind: ContentKind, loadedItems: OwnItem[]) {
-  const [status, setStatus] = useState<'idle' | 'confirming' | 'deleting'>('idle');
+  const navigation = useNavigation();
+  const [status, setStatus] = useState<BulkDeletionStatus>('idle');
 
   async function countAndDeleteItems(cutoffDate?: string): Promise<void> {
     const cutoffTime = cutoffDate && DateTime.fromISO(cutoffDate).toJSDate().toISOString();
     const { count, before } = await ownDataService.countItems(kind, cutoffTime);
+    // The user can leave while the count loads, and the confirmation must not open over another screen.
+    if (!navigation.isFocused()) return;
+    setStatus('confirming');
     const textValues = {
       count,
       items: formatItemCount(kind, count),
@@ -106,7 +113,7 @@ export function useBulkDeletion(kind: ContentKind, loadedItems: OwnItem[]) {
   }
 
   function startDeletion(cutoffDate?: string): void {
-    setStatus('confirming');
+    setStatus(cutoffDate ? 'countingOlder' : 'countingAll');
     void countAndDeleteItems(cutoffDate)
       .catch(toast.failed)
       .finally(() => setStatus('idle'));

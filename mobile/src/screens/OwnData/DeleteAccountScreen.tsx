@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, Screen, Scroll } from '../../components/layout';
-import { Button, InfoRow, Row, RowGroup, Stack, SwitchRow, Text } from '../../components/ui';
+import { Button, InfoRow, Note, Row, RowGroup, Stack, SwitchRow, Text } from '../../components/ui';
 import { useDeleteAccount, useDeletionPreview } from '../../hooks/useOwnAccount';
-import { useIsOnline } from '../../hooks/useSession';
+import { useIsOnline, useIsReadOnly } from '../../hooks/useSession';
 import { confirm } from '../../store/dialogStore';
 import { formatDate } from '../../utils/format';
 import type { ScreenProps } from '../../utils/routes';
@@ -20,6 +20,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const query = useDeletionPreview();
   const deletion = useDeleteAccount();
   const isOnline = useIsOnline();
+  const isSuspended = useIsReadOnly();
   const [eraseMessages, setEraseMessages] = useState(false);
   const date = query.data ? formatDate(query.data.purgeAt) : '';
   const messagesNote = t(
@@ -90,6 +91,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
                 />
               ))}
             </RowGroup>
+            {isSuspended && <Note tone="warning" text={t('ownData.deleteAccount.suspensionNote')} />}
           </Scroll>
         )}
       </Loaded>

@@ -15,7 +15,10 @@ export function DownloadDataScreen() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { startDownload, isPending, receivedBytes, error, savedFileName } = useArchiveDownload();
-  const megabytes = (receivedBytes / 2 ** 20).toLocaleString(undefined, { maximumFractionDigits: 0 });
+  const megabytes = (receivedBytes / 2 ** 20).toLocaleString(undefined, {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 1,
+  });
   return (
     <Screen
       title={t('ownData.download.title')}

@@ -3,7 +3,7 @@ import { selectionAsync } from 'expo-haptics';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Icon, Stack, Text, Touchable } from '../../components/ui';
+import { Card, Icon, Stack, Text, Touchable, useIsLargeText } from '../../components/ui';
 import { renewExpiredToken, useAuthHeaders } from '../../hooks/useSession';
 import { colors, radius, tint } from '../../theme';
 import { dotted, formatAgo, formatDate } from '../../utils/format';
@@ -19,6 +19,7 @@ interface Props {
 
 export function OwnItemCard({ kind, item, selected, onToggle, onOpen }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const headers = useAuthHeaders();
   const text = item.text || t(`ownData.kinds.${kind}.placeholder`);
   const dateText = dotted(
@@ -29,6 +30,15 @@ export function OwnItemCard({ kind, item, selected, onToggle, onOpen }: Props) {
     void selectionAsync();
     onToggle();
   };
+  const thumbnail = !!item.thumbnailUrl && (
+    <Image
+      source={{ uri: item.thumbnailUrl, headers: kind === 'message' ? headers : undefined }}
+      onError={renewExpiredToken}
+      recyclingKey={item.id}
+      accessibilityLabel=""
+      style={styles.photo}
+    />
+  );
   return (
     <Card style={[styles.card, selected && styles.selected]}>
       <Touchable
@@ -57,16 +67,9 @@ export function OwnItemCard({ kind, item, selected, onToggle, onOpen }: Props) {
           <Text variant="caption" tone="muted">
             {dateText}
           </Text>
+          {isLargeText && thumbnail}
         </Stack>
-        {!!item.thumbnailUrl && (
-          <Image
-            source={{ uri: item.thumbnailUrl, headers: kind === 'message' ? headers : undefined }}
-            onError={renewExpiredToken}
-            recyclingKey={item.id}
-            accessibilityLabel=""
-            style={styles.photo}
-          />
-        )}
+        {!isLargeText && thumbnail}
       </Touchable>
     </Card>
   );

@@ -13,6 +13,7 @@ import {
   useOwnContentCounts,
   useOwnItems,
 } from '../../hooks/useOwnContent';
+import { mapTab } from '../../store/filterStore';
 import type { ScreenProps } from '../../utils/routes';
 import { CONTENT_ICONS, CREATION_ROUTES, DETAIL_SCREENS } from './contentKinds';
 import { OwnItemCard } from './OwnItemCard';
@@ -25,7 +26,9 @@ export function OwnItemsScreen({ navigation, route }: ScreenProps<'OwnItems'>) {
   const { kind } = route.params;
   const creationRoute = CREATION_ROUTES[kind];
   const list = useOwnItems(kind);
-  const itemCount = useOwnContentCounts().data?.[kind];
+  const serverCount = useOwnContentCounts().data?.[kind];
+  // A fully loaded list reflects a deletion before `serverCount` is refetched.
+  const itemCount = list.query.hasNextPage ? serverCount : list.items.length;
   const bulkDeletion = useBulkDeletion(kind, list.items);
   const openTab = useOpenTab();
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
@@ -44,8 +47,9 @@ export function OwnItemsScreen({ navigation, route }: ScreenProps<'OwnItems'>) {
   }
 
   function openCreationRoute() {
-    if ('tab' in creationRoute) openTab(creationRoute.tab);
-    else navigation.navigate(creationRoute.screen);
+    if ('screen' in creationRoute) return navigation.navigate(creationRoute.screen);
+    if (creationRoute.tab === 'Map') mapTab.set({ pane: 'places' });
+    openTab(creationRoute.tab);
   }
 
   function deleteOlderItems(cutoffDate?: string) {
@@ -88,12 +92,14 @@ export function OwnItemsScreen({ navigation, route }: ScreenProps<'OwnItems'>) {
                 {...bulkButtonProps}
                 icon="calendar-outline"
                 label={t('ownData.deleteOlder')}
+                busy={bulkDeletion.status === 'countingOlder'}
                 onPress={() => setIsDateSheetOpen(true)}
               />
               <Button
                 {...bulkButtonProps}
                 icon="trash-outline"
                 label={t('ownData.deleteAll')}
+                busy={bulkDeletion.status === 'countingAll'}
                 onPress={() => bulkDeletion.startDeletion()}
               />
             </ButtonRow>
