@@ -83,6 +83,20 @@ test('a link works once', async () => {
   expect(await getAccountRow(server, user)).toMatchObject({ status: 'active' });
 });
 
+test('submitting the confirmation form twice still says that the account is being deleted', async () => {
+  const { link } = await requestDeletionLink(await server.player());
+  await submitForm(link);
+  expect((await submitForm(link)).html).toContain('your account is being deleted');
+});
+
+test('opening a used link offers a new one', async () => {
+  const { link } = await requestDeletionLink(await server.player());
+  await submitForm(link);
+  const response = await fetch(link);
+  expect(response.status).toBe(400);
+  expect(await response.text()).toContain('href="/delete-account">Ask for a new link');
+});
+
 test('deletion and sign-in tokens are not interchangeable', async () => {
   const user = await server.player();
   const { token: deletionToken } = await requestDeletionLink(user);

@@ -61,6 +61,14 @@ describe('a deletion request', () => {
     expect((await server.mailbox.take(user.email, /being deleted/)).text).toContain('Keep my account');
   });
 
+  test('by a moderator is e-mailed with the contact address', async () => {
+    const user = await server.player();
+    await deleteByModerator(user);
+    expect((await server.mailbox.take(user.email, /moderator deleted/)).text).toContain(
+      server.env.CONTACT_EMAIL,
+    );
+  });
+
   test('makes sign-in fail with account_deleting', async () => {
     const user = await server.player();
     await user.delete('/users/me');

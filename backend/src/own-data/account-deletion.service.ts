@@ -8,6 +8,7 @@ import { EmailCodes } from '../auth/email-codes.service.js';
 import { Contributions } from '../common/contributions/contributions.service.js';
 import { PersonalData } from '../common/contributions/personal-data.js';
 import { Db } from '../common/db.service.js';
+import { Settings } from '../config/settings.js';
 import { MailService } from '../mail/mail.service.js';
 import { buildDeletionEmail } from './deletion-emails.js';
 
@@ -21,6 +22,7 @@ interface Request {
 export class AccountDeletion {
   constructor(
     private readonly db: Db,
+    private readonly settings: Settings,
     private readonly accounts: AccountsService,
     private readonly sessions: SessionsService,
     private readonly codes: EmailCodes,
@@ -52,7 +54,10 @@ export class AccountDeletion {
 
       const reply = { purgeAt: getPurgeTime(deletionRequestedAt), canBeKept: statusIfKept !== null };
       if (isFirstRequest || statusIfKept !== account.statusIfKept)
-        await this.mail.queue({ ...buildDeletionEmail(reply), to: account.email });
+        await this.mail.queue({
+          ...buildDeletionEmail(reply, this.settings.CONTACT_EMAIL),
+          to: account.email,
+        });
       return reply;
     });
   }

@@ -4,15 +4,16 @@ import { DateTime } from 'luxon';
 export const formatDate = (iso: string): string =>
   DateTime.fromISO(iso, { zone: 'utc', locale: 'en' }).toFormat('d MMMM yyyy');
 
-export function buildDeletionEmail({ purgeAt, canBeKept }: AccountDeletionReply) {
-  const closed = `Your profile and content are hidden, and every device is signed out. The account will be erased for good on ${formatDate(purgeAt)} at ${purgeAt.slice(11, 16)} UTC.`;
+export const formatDateTime = (iso: string): string => `${formatDate(iso)} at ${iso.slice(11, 16)} UTC`;
+
+export function buildDeletionEmail({ purgeAt, canBeKept }: AccountDeletionReply, contactEmail: string) {
   return {
     subject: canBeKept ? 'Your Cuetown account is being deleted' : 'A moderator deleted your Cuetown account',
     paragraphs: [
-      closed,
+      `Your profile and content are hidden, and every device is signed out. The account will be erased for good on ${formatDateTime(purgeAt)}.`,
       canBeKept
         ? 'If you change your mind before then, or this was not you, sign in to the app and choose "Keep my account". Event seats, team captaincy and cancelled events do not come back.'
-        : 'Signing in does not bring it back. If you think that this decision was wrong, write to us.',
+        : `Signing in does not bring it back. If you think that this decision was wrong, write to ${contactEmail}.`,
     ],
   };
 }

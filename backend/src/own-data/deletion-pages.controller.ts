@@ -8,10 +8,12 @@ import {
 import { Body, Get, HttpCode, Param, Post, Res } from '@nestjs/common';
 import type { Response } from 'express';
 import { RateLimit } from '../accounts/rate-limit.guard.js';
+import { Refusal } from '../common/refusal.js';
 import { renderView } from '../common/views.js';
+import { Settings } from '../config/settings.js';
 import { WebPages } from '../web/web-pages.js';
 import { DELETION_PAGE_PATH, EmailDeletionService } from './email-deletion.service.js';
-import { buildDeletionEmail, formatDate } from './deletion-emails.js';
+import { buildDeletionEmail, formatDate, formatDateTime } from './deletion-emails.js';
 
 const renderRequestPage = (email = '', error = '') =>
   renderView('delete-account/request', {
@@ -21,9 +23,26 @@ const renderRequestPage = (email = '', error = '') =>
     error,
   });
 
+/** Rethrows any `error` but `link_expired`, which a reload or a double click after confirming also causes. */
+function renderExpiredLinkPage(error: unknown, response: Response): string {
+  if (!(error instanceof Refusal) || error.reply.code !== 'link_expired') throw error;
+  response.status(error.reply.statusCode);
+  return renderView('message', {
+    title: 'Link no longer valid',
+    paragraphs: [
+      'This link has expired or was already used.',
+      'If you have already confirmed, your account is being deleted, and we have e-mailed you the date. Otherwise nothing has changed.',
+    ],
+    action: { label: 'Ask for a new link', url: `/${DELETION_PAGE_PATH}` },
+  });
+}
+
 @WebPages(DELETION_PAGE_PATH)
 export class DeletionPagesController {
-  constructor(private readonly deletion: EmailDeletionService) {}
+  constructor(
+    private readonly settings: Settings,
+    private readonly deletion: EmailDeletionService,
+  ) {}
 
   @Get()
   showRequestPage(): string {
@@ -49,22 +68,42 @@ export class DeletionPagesController {
         `We wrote to ${dto.email}. If that address has an account, the e-mail holds a link that works for ${AUTH_LIMITS.codeMinutes} minutes.`,
         'Nothing is deleted until you confirm it there.',
       ],
+      action: { label: 'Use another address', url: `/${DELETION_PAGE_PATH}` },
     });
   }
 
   /** Does not consume `token`, so a mail scanner that follows the link deletes nothing. */
   @Get(':token')
-  async showConfirmationPage(@Param('token') token: string): Promise<string> {
-    const preview = await this.deletion.getPreview(token);
-    return renderView('delete-account/confirm', { title: 'Delete this account?', formatDate, ...preview });
+  async showConfirmationPage(
+    @Param('token') token: string,
+    @Res({ passthrough: true }) response: Response,
+  ): Promise<string> {
+    try {
+      const preview = await this.deletion.getPreview(token);
+      return renderView('delete-account/confirm', {
+        title: 'Delete this account?',
+        formatDate,
+        formatDateTime,
+        ...preview,
+      });
+    } catch (error) {
+      return renderExpiredLinkPage(error, response);
+    }
   }
 
   @Post(':token')
   @HttpCode(200)
-  async confirmDeletion(@Param('token') token: string, @Body() dto: DeleteAccountDto): Promise<string> {
-    const { subject: title, paragraphs } = buildDeletionEmail(
-      await this.deletion.confirmDeletion(token, dto),
-    );
-    return renderView('message', { title, paragraphs });
+  async confirmDeletion(
+    @Param('token') token: string,
+    @Body() dto: DeleteAccountDto,
+    @Res({ passthrough: true }) response: Response,
+  ): Promise<string> {
+    try {
+      const reply = await this.deletion.confirmDeletion(token, dto);
+      const { subject: title, paragraphs } = buildDeletionEmail(reply, this.settings.CONTACT_EMAIL);
+      return renderView('message', { title, paragraphs });
+    } catch (error) {
+      return renderExpiredLinkPage(error, response);
+    }
   }
 }
