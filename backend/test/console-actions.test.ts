@@ -3,7 +3,7 @@ import { GAME_TYPES, TABLE_KINDS, VENUE_TYPES, WEEKDAYS } from '@cuetown/contrac
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { readVenueForm, toVenueForm } from '../dist/moderation/console/venue-form.js';
-import { openConsole, PASSWORD, playerWithPassword, report } from './support/console.js';
+import { getControlPath, openConsole, PASSWORD, playerWithPassword, report } from './support/console.js';
 import { away, newTown, serverForFile } from './support/index.js';
 
 const server = serverForFile();
@@ -139,6 +139,33 @@ describe('accounts', () => {
     expect([await statusOf(filed), await logged(author)]).toEqual(['actioned', ['delete']]);
   });
 
+  test('a deletion that starts from a report is listed on that report', async () => {
+    const author = await server.player({ displayName: 'Rex Loud' });
+    const { id: reportId } = await report(await server.player(), 'user', author);
+    const reportPage = await moderator.open(`/reports/${reportId}`);
+    const confirmationPage = await moderator.open(getControlPath(reportPage, 'Delete the account'));
+
+    await moderator.submit(getControlPath(confirmationPage, 'Delete for good'));
+
+    expect((await moderator.open(`/reports/${reportId}`)).text).toMatch(/What was done\s*Deleted Rex Loud/);
+  });
+
+  test('cancelling a deletion returns to the report that it started from', async () => {
+    const author = await server.player();
+    const { id: reportId } = await report(await server.player(), 'user', author);
+    const confirmationPage = await moderator.open(`/accounts/${author.id}/delete?reportId=${reportId}`);
+    expect(getControlPath(confirmationPage, 'Cancel')).toBe(`/reports/${reportId}`);
+  });
+
+  test('a deletion is not listed on a report about another account', async () => {
+    const [author, otherUser, reporter] = await server.players(3);
+    const { id: reportId } = await report(reporter, 'user', otherUser);
+    await moderator.submit(`/accounts/${author.id}/delete?reportId=${reportId}`);
+    expect(
+      await server.sql('SELECT report_id FROM moderation_log WHERE account_id = $1', [author.id]),
+    ).toEqual([{ report_id: null }]);
+  });
+
   test('a moderator cannot suspend or delete their own account, and a refused decision changes nothing', async () => {
     const post = await moderator.app.post('/posts', { text: 'Mine' });
     const filed = await report(await server.player(), 'post', post);
@@ -228,6 +255,24 @@ describe('venues', () => {
     expect(await reader.all('/notices')).toMatchObject([{ kind: 'eventCancelled' }]);
     expect(await statusOf(filed)).toBe('actioned');
     expect((await moderator.open('/log')).text).toContain('Removed a venue Mo Derator');
+  });
+
+  async function openRemovalPage() {
+    const { venue, filed } = await reportedVenue();
+    const formPage = await moderator.open(`/venues/${venue.id}?reportId=${filed.id}`);
+    return { reportId: filed.id, page: await moderator.open(getControlPath(formPage, 'Remove the venue')) };
+  }
+
+  test('a removal that starts from a report is listed on that report', async () => {
+    const { reportId, page } = await openRemovalPage();
+    await moderator.submit(getControlPath(page, 'Remove for good'));
+    expect((await moderator.open(`/reports/${reportId}`)).text).toMatch(/What was done\s*Removed a venue/);
+  });
+
+  test('cancelling a removal returns to the form with its report', async () => {
+    const { page } = await openRemovalPage();
+    const formPage = await moderator.open(getControlPath(page, 'Cancel'));
+    expect(formPage.text).toContain('Save and close the report');
   });
 
   test('an untouched form gives back the details that it was filled with', () => {

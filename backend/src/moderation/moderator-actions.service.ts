@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { EditVenueDto, ReportDecision, Venue } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Not } from 'typeorm';
+import { Not, type FindOptionsWhere } from 'typeorm';
 import { AccountsService } from '../accounts/accounts.service.js';
 import { Account } from '../accounts/entities/account.entity.js';
 import { Db } from '../common/db.service.js';
@@ -79,13 +79,13 @@ export class ModeratorActions {
     return this.inTurn(async () => {
       await this.lockAnother(cause, id);
       await this.deletion.request(id, { byModerator: true });
-      await this.log(cause, 'delete', account(id));
+      await this.log(await this.verifyCause(cause, { authorId: id }), 'delete', account(id));
       await this.reports.close({ authorId: id, targetKind: Not('venue') }, 'actioned');
     });
   }
 
   /** Closes the report that asked for the correction, if one did. */
-  correctVenue({ moderatorId, reportId }: Cause, id: string, dto: EditVenueDto): Promise<void> {
+  correctVenue(cause: Cause, id: string, dto: EditVenueDto): Promise<void> {
     return this.inTurn(async () => {
       const before = await this.venues.find(id);
       await this.venueEditing.correct(id, dto);
@@ -95,16 +95,27 @@ export class ModeratorActions {
       if (!corrected && !moved)
         throw new Refusal(400, 'unchanged', 'These are the details that the venue has already');
 
-      const isAnswer = reportId && (await this.db.orm.existsBy(ReportEntity, { id: reportId, ...venue(id) }));
-      const cause = isAnswer ? { moderatorId, reportId } : { moderatorId };
-      if (corrected) await this.log(cause, 'correct', venue(id));
-      if (moved) await this.log(cause, 'move', venue(id));
-      if (isAnswer) await this.reports.close({ id: reportId }, 'actioned');
+      const verifiedCause = await this.verifyCause(cause, venue(id));
+      if (corrected) await this.log(verifiedCause, 'correct', venue(id));
+      if (moved) await this.log(verifiedCause, 'move', venue(id));
+      if (verifiedCause.reportId) await this.reports.close({ id: verifiedCause.reportId }, 'actioned');
     });
   }
 
   removeVenue(cause: Cause, id: string): Promise<void> {
-    return this.inTurn(async () => this.remove(cause, venue((await this.venues.find(id)).id)));
+    return this.inTurn(async () => {
+      const target = venue((await this.venues.find(id)).id);
+      await this.remove(await this.verifyCause(cause, target), target);
+    });
+  }
+
+  /** Drops `reportId`, which comes from a query string, unless that report matches `where`. */
+  private async verifyCause(
+    { moderatorId, reportId }: Cause,
+    where: FindOptionsWhere<ReportEntity>,
+  ): Promise<Cause> {
+    const isMatch = reportId && (await this.db.orm.existsBy(ReportEntity, { ...where, id: reportId }));
+    return isMatch ? { moderatorId, reportId } : { moderatorId };
   }
 
   private async remove(cause: Cause, subject: Subject): Promise<void> {

@@ -61,6 +61,13 @@ export class ConsoleTab {
   decide = (report, decision: string) => this.submit(`/reports/${report.id}`, { decision });
 }
 
+/** Returns the path, after `/moderation`, of the link or single-button form that has this `label`. */
+export function getControlPath({ html }: { html: string }, label: string): string {
+  const link = new RegExp(`href="/moderation([^"]*)">${label}<`);
+  const form = new RegExp(`action="/moderation([^"]*)"><input[^>]*>\\s*<button[^>]*>${label}<`);
+  return (link.exec(html) ?? form.exec(html))[1];
+}
+
 /** A new moderator, signed in to the console. `app` is the same account on a phone. */
 export async function openConsole(server: TestServer, displayName = 'Mo Derator') {
   const app = await playerWithPassword(server, { isModerator: true, displayName });

@@ -58,7 +58,7 @@ export class ReportDecisionDto {
   @OneOf(REPORT_DECISIONS) decision!: ReportDecision;
 }
 
-export class VenueCorrectionQuery {
-  /** The report that a moderator's correction answers. */
+export class ModeratorActionQuery {
+  /** The report from whose page the moderator started the action. */
   @Id({ optional: true }) reportId?: string;
 }

@@ -1,4 +1,4 @@
-import { PageQuery, PURGE_AFTER_DAYS } from '@cuetown/contract';
+import { ModeratorActionQuery, PageQuery, PURGE_AFTER_DAYS } from '@cuetown/contract';
 import { Get, Post, Query, Res } from '@nestjs/common';
 import type { Response } from 'express';
 import { Me, type Caller } from '../../accounts/caller.js';
@@ -53,13 +53,26 @@ export class AccountPages {
   }
 
   @Get(':id/delete')
-  async askToDelete(@IdParam() id: string, @Res() response: Response): Promise<void> {
-    show(response, 'delete-account', { ...(await this.records.account(id)), days: PURGE_AFTER_DAYS });
+  async showDeletionPage(
+    @IdParam() id: string,
+    @Query() { reportId }: ModeratorActionQuery,
+    @Res() response: Response,
+  ): Promise<void> {
+    show(response, 'delete-account', {
+      ...(await this.records.account(id)),
+      reportId,
+      days: PURGE_AFTER_DAYS,
+    });
   }
 
   @Post(':id/delete')
-  async delete(@Me() moderator: Caller, @IdParam() id: string, @Res() response: Response): Promise<void> {
-    await this.actions.deleteAccount({ moderatorId: moderator.id }, id);
+  async deleteAccount(
+    @Me() moderator: Caller,
+    @IdParam() id: string,
+    @Query() { reportId }: ModeratorActionQuery,
+    @Res() response: Response,
+  ): Promise<void> {
+    await this.actions.deleteAccount({ moderatorId: moderator.id, reportId }, id);
     goTo(response, `/accounts/${id}`, 'delete');
   }
 }

@@ -1,4 +1,4 @@
-import { VenueCorrectionQuery } from '@cuetown/contract';
+import { ModeratorActionQuery } from '@cuetown/contract';
 import { Body, Get, Post, Query, Res } from '@nestjs/common';
 import type { Response } from 'express';
 import { Me, type Caller } from '../../accounts/caller.js';
@@ -21,18 +21,18 @@ export class VenuePages {
   @Get(':id')
   async form(
     @IdParam() id: string,
-    @Query() { reportId }: VenueCorrectionQuery,
+    @Query() { reportId }: ModeratorActionQuery,
     @Res() response: Response,
   ): Promise<void> {
-    const subject = await this.subject(id, reportId);
-    show(response, 'venue', { ...subject, values: toVenueForm(subject.venue) });
+    const pageData = await this.getPageData(id, reportId);
+    show(response, 'venue', { ...pageData, values: toVenueForm(pageData.venue) });
   }
 
   @Post(':id')
   async correct(
     @Me() moderator: Caller,
     @IdParam() id: string,
-    @Query() { reportId }: VenueCorrectionQuery,
+    @Query() { reportId }: ModeratorActionQuery,
     @Body() values: VenueForm,
     @Res() response: Response,
   ): Promise<void> {
@@ -44,22 +44,31 @@ export class VenuePages {
       );
       goTo(response, '', 'correct');
     } catch (error) {
-      showRefused(response, 'venue', error, await this.subject(id, reportId));
+      showRefused(response, 'venue', error, await this.getPageData(id, reportId));
     }
   }
 
   @Get(':id/remove')
-  async askToRemove(@IdParam() id: string, @Res() response: Response): Promise<void> {
-    show(response, 'remove-venue', await this.subject(id));
+  async showRemovalPage(
+    @IdParam() id: string,
+    @Query() { reportId }: ModeratorActionQuery,
+    @Res() response: Response,
+  ): Promise<void> {
+    show(response, 'remove-venue', await this.getPageData(id, reportId));
   }
 
   @Post(':id/remove')
-  async remove(@Me() moderator: Caller, @IdParam() id: string, @Res() response: Response): Promise<void> {
-    await this.actions.removeVenue({ moderatorId: moderator.id }, id);
+  async removeVenue(
+    @Me() moderator: Caller,
+    @IdParam() id: string,
+    @Query() { reportId }: ModeratorActionQuery,
+    @Res() response: Response,
+  ): Promise<void> {
+    await this.actions.removeVenue({ moderatorId: moderator.id, reportId }, id);
     goTo(response, '', 'removeVenue');
   }
 
-  private async subject(id: string, reportId?: string) {
+  private async getPageData(id: string, reportId?: string) {
     return {
       venue: await this.venues.find(id),
       report: reportId && (await this.records.report(reportId)).report,
