@@ -8,6 +8,8 @@ import { renewExpiredToken, useAuthHeaders } from '../../hooks/useSession';
 import { colors, radius, tint } from '../../theme';
 import { dotted, formatAgo, formatDate } from '../../utils/format';
 
+const CHECKBOX_WIDTH = 54;
+
 interface Props {
   kind: ContentKind;
   item: OwnItem;
@@ -61,7 +63,12 @@ export function OwnItemCard({ kind, item, selected, onToggle, onOpen }: Props) {
         style={styles.body}
       >
         <Stack grow gap={2}>
-          <Text tone={item.text ? 'text' : 'muted'} numberOfLines={3}>
+          <Text
+            variant="strong"
+            tone={item.text ? 'text' : 'muted'}
+            numberOfLines={3}
+            reservedWidth={CHECKBOX_WIDTH}
+          >
             {text}
           </Text>
           <Text variant="caption" tone="muted">
@@ -78,7 +85,7 @@ export function OwnItemCard({ kind, item, selected, onToggle, onOpen }: Props) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, padding: 0 },
   selected: { backgroundColor: tint(colors.accent, 0.1), borderColor: tint(colors.accent, 0.6) },
-  checkbox: { width: 54, alignItems: 'center', justifyContent: 'center' },
+  checkbox: { width: CHECKBOX_WIDTH, alignItems: 'center', justifyContent: 'center' },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12, paddingLeft: 0 },
   photo: { width: 52, height: 52, borderRadius: radius.sm, backgroundColor: colors.surface },
 });
