@@ -23,7 +23,7 @@ export function cookieText({ cookies }: Request, name: string): string {
 }
 
 const STALE_FORM = {
-  title: 'That form has run out',
+  title: 'That form has expired',
   paragraphs: ['Nothing was changed. Open the console again, and try once more.'],
   action: { label: 'Open the console', url: '/moderation' },
 };
