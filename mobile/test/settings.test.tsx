@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ChangeEmailScreen } from '../src/screens/Settings/ChangeEmailScreen';
 import { ChangePasswordScreen } from '../src/screens/Settings/ChangePasswordScreen';
 import { ConfirmEmailScreen } from '../src/screens/Settings/ConfirmEmailScreen';
@@ -6,7 +6,7 @@ import { SettingsScreen } from '../src/screens/Settings/SettingsScreen';
 import { authService } from '../src/services/auth.service';
 import { usersService } from '../src/services/users.service';
 import { mockFirstResponse } from './support/render-screen';
-import { pressControl, renderStack } from './support/render-stack';
+import { fillField, pressControl, renderStack } from './support/render-stack';
 
 const SCREENS = {
   Settings: SettingsScreen,
@@ -15,8 +15,6 @@ const SCREENS = {
   ChangePassword: ChangePasswordScreen,
 };
 const PROFILE = { id: 'user-1', email: 'old@example.com', hasPassword: true, mutedNotices: [] };
-
-const fillField = async (label, value) => fireEvent.changeText(await screen.findByLabelText(label), value);
 
 function renderSettings(profile = PROFILE) {
   mockFirstResponse(usersService, 'me', profile);

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from './render-screen';
 
 const Stack = createNativeStackNavigator();
@@ -15,4 +15,12 @@ export function renderStack(screens) {
   ));
 }
 
-export const pressControl = async (label) => fireEvent.press(await screen.findByLabelText(label));
+export async function pressControl(label: string | RegExp) {
+  const control = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(control));
+}
+
+export async function fillField(label: string, value: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, value));
+}
