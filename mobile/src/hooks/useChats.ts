@@ -1,3 +1,4 @@
+import type { Conversation } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -33,16 +34,22 @@ export function useStartConversation() {
     refreshes: ['listings'],
     onSuccess: (conversation) => queryClient.setQueryData(['conversations', conversation.id], conversation),
   });
-  const open = (userId: string, listingId?: string) =>
-    run({ userId, listingId }, ({ id }) => {
-      if (navigation.isFocused()) navigation.navigate('Conversation', { id });
-    });
+
+  function showConversation({ id }: Conversation): void {
+    if (!navigation.isFocused()) return;
+    // A thread links to its listing and its player, whose Message button would otherwise stack a second copy of it.
+    const previousParams: { id?: string } | undefined = navigation.getState()?.routes.at(-2)?.params;
+    if (previousParams?.id === id) navigation.goBack();
+    else navigation.navigate('Conversation', { id });
+  }
+
+  const open = (userId: string, listingId?: string) => run({ userId, listingId }, showConversation);
   return { open, isPending };
 }
 
 export function useChatUpdates(): void {
   const refreshConversations = useThrottledCallback(() => void refresh(['conversations']), 500);
-  useEffect(() => outboxService.findKeptPhotos(), []);
+  useEffect(() => outboxService.restorePhotos(), []);
   useSocketEvent('message:new', (message) => threadCache.add(message));
   useSocketEvent('conversation:update', ({ id, hasDeletions }) => {
     if (hasDeletions) threadCache.scrub(id);

@@ -2,79 +2,83 @@ import { randomUUID } from 'expo-crypto';
 import { device } from '../platform/device';
 import { useChatStore, useSendingStore, type Unsent } from '../store/chatStore';
 import { isPassing, messageOf } from '../utils/failure';
+import { runSerially } from '../utils/serialQueue';
 import { toast } from '../utils/toast';
 import { chatService } from './chat.service';
 import { mediaService } from './media.service';
 import { threadCache } from './threadCache';
 
-const waiting = () => useChatStore.getState().outbox;
-const find = (clientId: string) => waiting().find((unsent) => unsent.clientId === clientId);
-const folderOf = (clientId: string) => `message-${clientId}`;
+const getOutbox = () => useChatStore.getState().outbox;
+const getStorageName = (clientId: string) => `message-${clientId}`;
 
-function update(clientId: string, change: Partial<Unsent>): void {
-  const outbox = waiting().map((unsent) =>
+function updateMessage(clientId: string, change: Partial<Unsent>): void {
+  const outbox = getOutbox().map((unsent) =>
     unsent.clientId === clientId ? { ...unsent, ...change } : unsent,
   );
   useChatStore.setState({ outbox });
 }
 
-let queue = Promise.resolve();
-
-/** Work takes turns, so that messages arrive in the order in which they were written. */
-function inTurn(work: () => Promise<void>): void {
-  queue = queue.then(work).catch(toast.failed);
+/** One queue per conversation keeps its messages in order, and lets other conversations pass a slow upload. */
+function enqueueTask({ conversationId }: Unsent, task: () => Promise<void>): void {
+  runSerially(`conversation-${conversationId}`, task).catch(toast.failed);
 }
 
-/** It looks the message up again after each upload, because its sender may have signed out meanwhile. */
-async function deliver(clientId: string): Promise<void> {
-  const unsent = find(clientId);
+/** Reads the message from the outbox again after each upload, because a sign-out may have removed it. */
+async function deliverMessage(clientId: string): Promise<void> {
+  const unsent = getOutbox().find((message) => message.clientId === clientId);
   if (!unsent) return;
   const { conversationId, text, photos, photoUrls } = unsent;
   const photo = photos[photoUrls.length];
   if (photo) {
-    update(clientId, { photoUrls: [...photoUrls, (await mediaService.upload(photo)).url] });
-    return deliver(clientId);
+    updateMessage(clientId, { photoUrls: [...photoUrls, (await mediaService.upload(photo)).url] });
+    return deliverMessage(clientId);
   }
   threadCache.add(await chatService.send({ conversationId, clientId, text, photoUrls }));
   outboxService.discard(unsent);
 }
 
-/** Holds each message, across restarts too, until the server has acknowledged it. */
+/** Persists each message until the server has acknowledged it. */
 export const outboxService = {
   send(message: Pick<Unsent, 'conversationId' | 'text' | 'photos'>): void {
     const unsent = { ...message, clientId: randomUUID(), photoUrls: [] };
-    useChatStore.setState({ outbox: [...waiting(), unsent] });
+    useChatStore.setState({ outbox: [...getOutbox(), unsent] });
     if (unsent.photos.length > 0) {
-      const keeping = device().files.keep(folderOf(unsent.clientId), unsent.photos).catch(toast.failed);
-      inTurn(() => keeping);
+      const copying = device().files.keep(getStorageName(unsent.clientId), unsent.photos).catch(toast.failed);
+      enqueueTask(unsent, () => copying);
     }
     outboxService.resend(unsent);
   },
 
-  resend({ clientId }: Unsent): void {
+  resend(unsent: Unsent): void {
+    const { clientId } = unsent;
     useSendingStore.setState({ [clientId]: true });
-    update(clientId, { refusal: undefined });
-    inTurn(async () => {
-      await deliver(clientId).catch((error: unknown) => {
-        if (!isPassing(error)) update(clientId, { refusal: messageOf(error), photoUrls: [] });
+    updateMessage(clientId, { refusal: undefined });
+    enqueueTask(unsent, async () => {
+      await deliverMessage(clientId).catch((error: unknown) => {
+        if (!isPassing(error)) updateMessage(clientId, { refusal: messageOf(error), photoUrls: [] });
       });
       useSendingStore.setState({ [clientId]: false });
     });
   },
 
-  /** Sends again whatever the network, and not the server, held up. */
+  /** Resends every message that has no `refusal`. */
   resume(): void {
-    for (const unsent of waiting()) if (!unsent.refusal) outboxService.resend(unsent);
+    for (const unsent of getOutbox()) if (!unsent.refusal) outboxService.resend(unsent);
   },
 
-  discard({ clientId, photos }: Unsent): void {
-    useChatStore.setState({ outbox: waiting().filter((unsent) => unsent.clientId !== clientId) });
-    if (photos.length > 0) inTurn(() => device().files.keep(folderOf(clientId), []));
+  discard(unsent: Unsent): void {
+    const { clientId, photos } = unsent;
+    useChatStore.setState({ outbox: getOutbox().filter((message) => message.clientId !== clientId) });
+    if (photos.length > 0) enqueueTask(unsent, () => device().files.keep(getStorageName(clientId), []));
   },
 
-  /** After a restart, photos are no longer where they were picked. */
-  findKeptPhotos(): void {
-    for (const { clientId } of waiting().filter(({ photos }) => photos.length > 0))
-      inTurn(async () => update(clientId, { photos: await device().files.readKept(folderOf(clientId)) }));
+  /** Points `photos` at their persisted copies, because the picker's URIs do not survive a restart. */
+  restorePhotos(): void {
+    for (const unsent of getOutbox().filter(({ photos }) => photos.length > 0)) {
+      enqueueTask(unsent, async () => {
+        const photos = await device().files.readKept(getStorageName(unsent.clientId));
+        updateMessage(unsent.clientId, { photos });
+      });
+    }
   },
 };
