@@ -32,6 +32,25 @@ test('a seller corrects the form errors and publishes a listing', async ({ serve
   ]);
 });
 
+test("a listing's draft survives a failed upload and a restart", async ({ server, openApp }) => {
+  const seller = await server.player({ homePoint: newTown() });
+  const phone = await openApp(seller);
+  await phone.tap('Market', 'Sell something', 'Used', 'Add a photo');
+  await phone.pick('Choose from library', await photoFile());
+  await phone.fill({ Title: 'Carbon break cue', Price: '120' });
+  await phone.field('Category').selectOption('Cues');
+  await phone.page.route('**/media', (route) => route.abort());
+  await phone.tap('Publish');
+  await phone.sees(/^Cannot reach Cuetown/);
+  await phone.page.unrouteAll();
+
+  await phone.restart();
+  await phone.tap('Market', 'Continue draft', 'Publish');
+
+  await phone.sees('Your listing is published');
+  expect(await seller.all('/listings')).toMatchObject([{ title: 'Carbon break cue', photos: [{}] }]);
+});
+
 test("a seller edits a listing's price and photos", async ({ server, openApp }) => {
   const seller = await server.player({ homePoint: newTown() });
   const photoUrls = await uploadPhotos(seller, 2);
@@ -96,6 +115,23 @@ test("acceptance check 8: Message seller opens a conversation that shows the lis
 
   await phone.sees('No messages yet', LONG_NAME, A_CUE.title);
   await phone.checkScreen('listing-chat');
+});
+
+test('Message seller returns to the thread from which the listing was opened', async ({
+  server,
+  openApp,
+}) => {
+  const [seller, buyer] = await server.players(2, { homePoint: newTown() });
+  const sellerChat = await talk(seller, buyer, (await sell(seller)).id);
+  await sellerChat.say('Still for sale');
+  const phone = await openApp(buyer);
+  await phone.tap(/^Chats/, /Still for sale/, CUE_CARD);
+
+  await phone.tap('Message seller');
+  await expect(phone.control('Chat options')).toBeVisible();
+  await phone.tap('Back');
+
+  await expect(phone.control('Market')).toBeVisible();
 });
 
 test("a conversation keeps the listing's title after the listing is deleted", async ({ server, openApp }) => {

@@ -8,24 +8,26 @@ import { refusalWith } from '../utils/failure';
 /** An item of a `MediaField`: still on this device, or on the server already. */
 export type FormMedia = LocalMedia | Media;
 
-/** Stands for an item's URL while a form checks its input, which is before anything is uploaded. */
-export const addressOf = (item: FormMedia): string => ('url' in item ? item.url : item.uri);
+export const isLocalMedia = (item: FormMedia): item is LocalMedia => 'uri' in item;
 
-/** Uploads a form's media. When the form is sent again, files that have already arrived are not sent twice. */
+/** A form validates its input before the upload, so a local item's `uri` substitutes for its `url`. */
+export const getMediaUri = (item: FormMedia): string => (isLocalMedia(item) ? item.uri : item.url);
+
+/** Uploads a form's media. A resubmitted form skips the files that are already uploaded. */
 export function useUploads() {
   const [progress, setProgress] = useState<number>();
-  const [arrived] = useState(() => new Map<string, string>());
+  const [uploadedUrls] = useState(() => new Map<string, string>());
 
-  async function upload(items: FormMedia[]): Promise<string[]> {
+  async function uploadMedia(items: FormMedia[]): Promise<string[]> {
     const ownerId = currentSession()?.userId;
-    const waiting = items.filter((item) => 'uri' in item).filter(({ uri }) => !arrived.has(uri));
-    for (const [done, item] of waiting.entries()) {
-      const show = (fraction: number) => setProgress((done + fraction) / waiting.length);
-      show(0);
-      arrived.set(item.uri, (await mediaService.upload(item, show)).url);
+    const pendingItems = items.filter(isLocalMedia).filter(({ uri }) => !uploadedUrls.has(uri));
+    for (const [index, item] of pendingItems.entries()) {
+      const reportProgress = (fraction: number) => setProgress((index + fraction) / pendingItems.length);
+      reportProgress(0);
+      uploadedUrls.set(item.uri, (await mediaService.upload(item, reportProgress)).url);
       if (currentSession()?.userId !== ownerId) throw new Error('The account changed during an upload.');
     }
-    return items.map(addressOf).map((address) => arrived.get(address) ?? address);
+    return items.map(getMediaUri).map((uri) => uploadedUrls.get(uri) ?? uri);
   }
 
   /** Uploads what is local, then calls `send` with the URL of every item, in order. */
@@ -33,13 +35,13 @@ export function useUploads() {
     items: FormMedia[],
     send: (urls: string[]) => Promise<Result>,
   ): Promise<Result> {
-    const mayHaveExpired = arrived.size > 0;
+    const mayHaveExpired = uploadedUrls.size > 0;
     try {
-      return await send(await upload(items));
+      return await send(await uploadMedia(items));
     } catch (error) {
       if (!mayHaveExpired || !refusalWith('upload_unavailable', error)) throw error;
-      arrived.clear();
-      return await send(await upload(items));
+      uploadedUrls.clear();
+      return await send(await uploadMedia(items));
     } finally {
       setProgress(undefined);
     }

@@ -1,32 +1,28 @@
 import { device } from '../platform/device';
 import type { LocalMedia } from '../platform/files';
-import { useDraftStore, type DraftWords } from '../store/draftStore';
+import { useDraftStore } from '../store/draftStore';
+import { runSerially } from '../utils/serialQueue';
 
-export interface Draft extends DraftWords {
-  media: LocalMedia[];
-}
+/** Copying a video is slow, and a later read or write of the same draft must wait for it. */
+const enqueueFileTask = <Result>(name: string, task: () => Promise<Result>) =>
+  runSerially(`draft-${name}`, task);
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-
-/** Copying a video takes a while, and a later change must not overtake it. */
-const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> =>
-  (lastTurn = lastTurn.then(work, work));
-
-/** Unsent posts, as this device keeps them. */
+/** Persists unsent posts and listings on the device. */
 export const draftsService = {
-  async read(name: string): Promise<Draft | undefined> {
-    const words = useDraftStore.getState()[name];
-    return words && { ...words, media: await inTurn(() => device().files.readKept(name)) };
+  async read(name: string): Promise<object | undefined> {
+    const fields = useDraftStore.getState()[name];
+    return fields && { ...fields, media: await enqueueFileTask(name, () => device().files.readKept(name)) };
   },
 
-  saveWords(name: string, { media, ...words }: Draft): void {
-    useDraftStore.setState({ [name]: words.text.trim() || media.length > 0 ? words : undefined });
+  saveFields(name: string, fields: object | undefined): void {
+    useDraftStore.setState({ [name]: fields });
   },
 
-  saveMedia: (name: string, media: LocalMedia[]) => inTurn(() => device().files.keep(name, media)),
+  saveMedia: (name: string, media: LocalMedia[]) =>
+    enqueueFileTask(name, () => device().files.keep(name, media)),
 
   discard(name: string): Promise<void> {
-    useDraftStore.setState({ [name]: undefined });
+    draftsService.saveFields(name, undefined);
     return draftsService.saveMedia(name, []);
   },
 };

@@ -1,17 +1,12 @@
 import { create } from 'zustand';
 import { createAccountStore } from './accountStore';
 
-export interface DraftWords {
-  /** Kept with the draft, so that not even a try after a restart can post it twice. */
-  clientId: string;
-  text: string;
-  showNearby: boolean;
-}
+/** The player's own post. A business's post uses the business id as its draft name. */
+export const POST_DRAFT_NAME = 'own';
+export const LISTING_DRAFT_NAME = 'listing';
 
-/** A player has one draft under this name, and one under the id of each of their businesses. */
-export const OWN_DRAFT = 'own';
+/** Each draft's form values except `media`, by draft name. Installed apps depend on the storage key. */
+export const useDraftStore = createAccountStore<Record<string, object | undefined>>('postDrafts', {});
 
-export const useDraftStore = createAccountStore<Record<string, DraftWords | undefined>>('postDrafts', {});
-
-/** The drafts that are on their way, which they stay if the composer is closed. */
+/** Whether a draft's request is in flight, by draft name. The request continues after its form closes. */
 export const useSendingStore = create<Record<string, boolean>>(() => ({}));

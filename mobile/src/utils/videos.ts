@@ -19,12 +19,12 @@ export const formatLength = (seconds: number): string =>
 
 function checkVideo(picked: ImagePicker.ImagePickerAsset): LocalMedia {
   // Some pickers let a photo through, which must never be sent as it is.
-  if (picked.type === 'image') throw new Failure(i18n.t('posts.media.notVideo'));
+  if (picked.type === 'image') throw new Failure(i18n.t('media.notVideo'));
   const { seconds, bytes } = device().files.measureVideo(picked);
   if (isVideoTooLong(seconds))
-    throw new Failure(i18n.t('posts.media.tooLong', { ...VIDEO_LIMITS, length: formatLength(seconds) }));
+    throw new Failure(i18n.t('media.tooLong', { ...VIDEO_LIMITS, length: formatLength(seconds) }));
   if (bytes > MEDIA_LIMITS.videoBytes)
-    throw new Failure(i18n.t('posts.media.tooLarge', { ...VIDEO_LIMITS, megabytes: toMegabytes(bytes) }));
+    throw new Failure(i18n.t('media.tooLarge', { ...VIDEO_LIMITS, megabytes: toMegabytes(bytes) }));
   return { uri: picked.uri, kind: 'video', durationSec: seconds };
 }
 

@@ -4,13 +4,13 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { photoChoices } from '../../hooks/photoChoices';
-import { addressOf, type FormMedia } from '../../hooks/useUploads';
+import { getMediaUri, type FormMedia } from '../../hooks/useUploads';
 import type { LocalMedia } from '../../platform/files';
 import { showMenu } from '../../store/dialogStore';
 import { colors, glass, radius, spacing, TOUCH_TARGET } from '../../theme';
 import { messageOf } from '../../utils/failure';
 import { formatLength, pickVideo } from '../../utils/videos';
-import { Icon, Inline, ProgressBar, Text, Touchable } from '../ui';
+import { Icon, Inline, Text, Touchable } from '../ui';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 interface Props<Values extends FieldValues> extends FieldProps<Values> {
@@ -18,8 +18,6 @@ interface Props<Values extends FieldValues> extends FieldProps<Values> {
   limit: number;
   /** Offers one video in place of the photos. */
   allowVideo?: boolean;
-  /** From `useUploads`. */
-  progress?: number;
   /** Says when picked files are being prepared. A form sent meanwhile would go without them. */
   onPreparing?: (isPreparing: boolean) => void;
 }
@@ -30,24 +28,27 @@ export function MediaField<Values extends FieldValues>({
   name,
   limit,
   allowVideo,
-  progress,
   onPreparing,
   ...frame
 }: Props<Values>) {
   const { t } = useTranslation();
-  const { field, fieldState, formState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+    formState,
+  } = useController({ control, name });
   const [picking, setPicking] = useState<{ isBusy?: boolean; fault?: string }>({});
-  const items: FormMedia[] = field.value;
+  const items: FormMedia[] = value;
   const room = items.some(({ kind }) => kind === 'video') ? 0 : limit - items.length;
   const offersVideo = allowVideo && items.length === 0;
-  const addLabel = t(offersVideo ? 'posts.media.addEither' : 'media.addPhoto');
+  const addLabel = t(offersVideo ? 'media.addEither' : 'media.addPhoto');
   const isLocked = formState.isSubmitting || picking.isBusy;
 
   const add = async (picked: Promise<LocalMedia[]>) => {
     setPicking({ isBusy: true });
     onPreparing?.(true);
     try {
-      field.onChange([...items, ...(await picked)]);
+      onChange([...items, ...(await picked)]);
       setPicking({});
     } catch (error) {
       setPicking({ fault: messageOf(error) });
@@ -58,25 +59,29 @@ export function MediaField<Values extends FieldValues>({
     showMenu(addLabel, [
       ...photoChoices(room, add),
       offersVideo && {
-        label: t('posts.media.chooseVideo'),
+        label: t('media.chooseVideo'),
         icon: 'videocam',
         onPress: () => add(pickVideo()),
       },
     ]);
 
   return (
-    <FieldFrame {...frame} fault={[picking.fault, fieldState.error?.message].filter(Boolean).join(' ')}>
+    <FieldFrame
+      {...frame}
+      fieldRef={ref}
+      fault={[picking.fault, fieldState.error?.message].filter(Boolean).join(' ')}
+    >
       <Inline wrap>
         {items.map((item, index) => (
-          <View key={addressOf(item)} style={styles.tile}>
+          <View key={getMediaUri(item)} style={styles.tile}>
             <Preview
               item={item}
               label={t('media.photoOf', { number: String(index + 1), total: String(items.length) })}
             />
             <Touchable
-              label={t(`posts.media.remove.${item.kind}`, { number: String(index + 1) })}
+              label={t(`media.remove.${item.kind}`, { number: String(index + 1) })}
               disabled={isLocked}
-              onPress={() => field.onChange(items.filter((other) => other !== item))}
+              onPress={() => onChange(items.filter((other) => other !== item))}
               style={styles.remove}
             >
               <View style={styles.cross}>
@@ -100,14 +105,6 @@ export function MediaField<Values extends FieldValues>({
           </Touchable>
         )}
       </Inline>
-      {progress !== undefined && (
-        <>
-          <ProgressBar fraction={progress} label={t('posts.media.uploading')} />
-          <Text variant="captionStrong" tone="accent">
-            {t('posts.media.uploaded', { percent: String(Math.round(progress * 100)) })}
-          </Text>
-        </>
-      )}
     </FieldFrame>
   );
 }
@@ -122,7 +119,7 @@ function Preview({ item, label }: { item: FormMedia; label: string }) {
     <>
       <Icon name="videocam" size={24} tone="accent" />
       <Text variant="captionStrong">
-        {item.durationSec ? formatLength(item.durationSec) : t('posts.media.video')}
+        {item.durationSec ? formatLength(item.durationSec) : t('media.video')}
       </Text>
     </>
   );

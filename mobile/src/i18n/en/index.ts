@@ -3,6 +3,7 @@ export { auth } from './auth';
 export { businesses } from './businesses';
 export { chat } from './chat';
 export { common } from './common';
+export { drafts } from './drafts';
 export { events } from './events';
 export { listings } from './listings';
 export { location } from './location';

@@ -38,17 +38,6 @@ export const posts = {
     showNearbyHint: 'Your profile and your connections show it either way.',
     submit: 'Post',
     done: 'Posted',
-    postedBefore:
-      'Your earlier try did get through, without the changes that you made since. Post this one too, or discard it.',
-  },
-  draft: {
-    waiting: 'You have a draft that is not posted yet.',
-    resume: 'Continue draft',
-    sending: 'Your post is on its way. Keep Cuetown open until it is posted.',
-    kept: 'Your draft is kept on this phone.',
-    discard: 'Discard draft',
-    discardTitle: 'Discard this draft?',
-    discardMessage: 'Its text and attachments go. The originals stay in your library.',
   },
   comments: {
     title: 'Comments',
@@ -73,18 +62,5 @@ export const posts = {
       message: 'It disappears for everyone at once, and this cannot be undone. {{name}} is not told.',
       done: 'Comment removed',
     },
-  },
-  media: {
-    addEither: 'Add photos or a video',
-    chooseVideo: 'Choose a video',
-    video: 'Video',
-    remove: { photo: 'Remove photo {{number}}', video: 'Remove the video' },
-    notVideo: 'This file is not a video. Choose another.',
-    tooLong:
-      'This video runs {{length}}, and the limit is {{maxSeconds}} seconds. Trim it and choose it again.',
-    tooLarge:
-      'This video is {{megabytes}} MB, and the limit is {{maxMegabytes}} MB. Trim it and choose it again.',
-    uploading: 'Uploading',
-    uploaded: '{{percent}}% uploaded',
   },
 } as const;

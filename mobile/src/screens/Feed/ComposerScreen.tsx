@@ -1,50 +1,44 @@
 import { POST_LIMITS, type BusinessSummary } from '@cuetown/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { FormScreen, SwitchField, TextField } from '../../components/form';
+import { SwitchField, TextField } from '../../components/form';
+import { DraftFormScreen, PendingDraftScreen } from '../../components/form/DraftFormScreen';
 import { MediaField } from '../../components/form/MediaField';
-import { Screen, Scroll } from '../../components/layout';
-import { IconButton, Note, Stack, Text } from '../../components/ui';
-import { useDraftForm, useDraftStatus, useStartingDraft, type Draft } from '../../hooks/useDraft';
+import { Note } from '../../components/ui';
+import { useInitialDraft } from '../../hooks/useDraft';
+import { usePostForm, type PostValues } from '../../hooks/usePostForm';
+import { useMe } from '../../hooks/useProfile';
+import { POST_DRAFT_NAME } from '../../store/draftStore';
 import type { ScreenProps } from '../../utils/routes';
 import { VIDEO_LIMITS } from '../../utils/videos';
 
 export function ComposerScreen({ route: { params } }: ScreenProps<'Composer'>) {
   const { t } = useTranslation();
   const business = params?.business;
-  const start = useStartingDraft(business?.id);
-  const status = useDraftStatus(business?.id);
+  const draftName = business?.id ?? POST_DRAFT_NAME;
+  const showNearby = useMe().data?.discoverable ?? false;
+  const initialValues = useInitialDraft<PostValues>(draftName, { text: '', media: [], showNearby });
   const title = t(business ? 'posts.composer.businessTitle' : 'posts.composer.title');
-  if (start) return <Composer title={title} start={start} business={business} />;
-  return (
-    <Screen title={title}>
-      <Scroll>{status === 'sending' && <Note icon="cloud-upload" text={t('posts.draft.sending')} />}</Scroll>
-    </Screen>
-  );
+  if (!initialValues) return <PendingDraftScreen title={title} draftName={draftName} />;
+  return <Composer title={title} draftName={draftName} initialValues={initialValues} business={business} />;
 }
 
-function Composer({ title, start, business }: { title: string; start: Draft; business?: BusinessSummary }) {
+interface ComposerProps {
+  title: string;
+  draftName: string;
+  initialValues: PostValues;
+  business?: BusinessSummary;
+}
+
+function Composer({ title, draftName, initialValues, business }: ComposerProps) {
   const { t } = useTranslation();
-  const { form, progress, discard } = useDraftForm(start, business?.id);
-  const isKept = useDraftStatus(business?.id) === 'waiting';
+  const form = usePostForm(draftName, initialValues, business?.id);
   const [isPreparing, setIsPreparing] = useState(false);
   return (
-    <FormScreen
-      leavesFreely
+    <DraftFormScreen
       title={title}
       form={form}
       submit={{ label: t('posts.composer.submit'), disabled: isPreparing }}
-      action={
-        isKept && <IconButton icon="trash-outline" label={t('posts.draft.discard')} onPress={discard} />
-      }
-      footer={
-        isKept && (
-          <Text variant="caption" tone="muted" centred>
-            {t('posts.draft.kept')}
-          </Text>
-        )
-      }
     >
       {business && (
         <Note
@@ -53,39 +47,33 @@ function Composer({ title, start, business }: { title: string; start: Draft; bus
           text={t('posts.composer.asBusiness', { name: business.name })}
         />
       )}
-      {/* A change made while the post is on its way would not be in it. */}
-      <Stack gap="md" style={form.isSaving && styles.held}>
-        <TextField
+      <TextField
+        control={form.control}
+        name="text"
+        kind="prose"
+        autoFocus={!form.isStored}
+        label={t('posts.composer.text')}
+        placeholder={business ? undefined : t('posts.composer.placeholder')}
+        limit={POST_LIMITS.text.max}
+      />
+      <MediaField
+        allowVideo
+        control={form.control}
+        name="media"
+        label={t('posts.composer.media')}
+        hint={t('posts.composer.mediaHint', { ...VIDEO_LIMITS, photos: String(POST_LIMITS.photos) })}
+        limit={POST_LIMITS.photos}
+        onPreparing={setIsPreparing}
+      />
+      {!business && (
+        <SwitchField
           control={form.control}
-          name="text"
-          kind="prose"
-          autoFocus={!isKept}
-          label={t('posts.composer.text')}
-          placeholder={business ? undefined : t('posts.composer.placeholder')}
-          limit={POST_LIMITS.text.max}
+          name="showNearby"
+          icon="location"
+          label={t('posts.composer.showNearby')}
+          hint={t('posts.composer.showNearbyHint')}
         />
-        <MediaField
-          allowVideo
-          control={form.control}
-          name="media"
-          label={t('posts.composer.media')}
-          hint={t('posts.composer.mediaHint', { ...VIDEO_LIMITS, photos: String(POST_LIMITS.photos) })}
-          limit={POST_LIMITS.photos}
-          progress={progress}
-          onPreparing={setIsPreparing}
-        />
-        {!business && (
-          <SwitchField
-            control={form.control}
-            name="showNearby"
-            icon="location"
-            label={t('posts.composer.showNearby')}
-            hint={t('posts.composer.showNearbyHint')}
-          />
-        )}
-      </Stack>
-    </FormScreen>
+      )}
+    </DraftFormScreen>
   );
 }
-
-const styles = StyleSheet.create({ held: { pointerEvents: 'box-only' } });

@@ -1,18 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { PostCard } from '../../components/cards/PostCard';
+import { DraftNote } from '../../components/form/DraftNote';
 import { PagedList, TabScreen } from '../../components/layout';
-import { Button, Fab, Note, SectionLabel } from '../../components/ui';
+import { Fab, SectionLabel } from '../../components/ui';
 import { refresh } from '../../hooks/cache';
 import { useDraftStatus } from '../../hooks/useDraft';
 import { useFeed } from '../../hooks/usePosts';
+import { POST_DRAFT_NAME } from '../../store/draftStore';
 import { Tonight } from './Tonight';
 
 export function FeedScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const feed = useFeed();
-  const draft = useDraftStatus();
+  const draftStatus = useDraftStatus(POST_DRAFT_NAME);
   const compose = () => navigation.navigate('Composer');
   return (
     <TabScreen title={t('common.tabs.Feed')}>
@@ -22,13 +24,7 @@ export function FeedScreen() {
         header={
           <>
             <Tonight />
-            {draft && (
-              <Note icon={draft === 'sending' ? 'cloud-upload' : 'create'} text={t(`posts.draft.${draft}`)}>
-                {draft === 'waiting' && (
-                  <Button small variant="glass" label={t('posts.draft.resume')} onPress={compose} />
-                )}
-              </Note>
-            )}
+            {draftStatus && <DraftNote status={draftStatus} onResume={compose} />}
             <SectionLabel>{t('posts.latest')}</SectionLabel>
           </>
         }

@@ -12,7 +12,7 @@ export function VideoPlayerScreen({ route: { params } }: ScreenProps<'VideoPlaye
   const { t } = useTranslation();
   const [tries, setTries] = useState(0);
   return (
-    <Screen title={t('posts.media.video')}>
+    <Screen title={t('media.video')}>
       <Player key={tries} url={params.url} onRetry={() => setTries(tries + 1)} />
     </Screen>
   );

@@ -1,144 +1,93 @@
-import {
-  CreateListingDto,
-  CURRENCIES,
-  LISTING_CATEGORIES,
-  LISTING_CONDITIONS,
-  LISTING_LIMITS,
-  LISTING_STATUSES,
-  readPrice,
-  writePrice,
-  type Listing,
-} from '@cuetown/contract';
+import type { CreateListingDto, Listing } from '@cuetown/contract';
 import { useState } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipsField, FieldRow, FormScreen, SelectField, TextField } from '../../components/form';
-import { MediaField } from '../../components/form/MediaField';
-import { Note } from '../../components/ui';
-import { useClientId } from '../../hooks/useClientId';
+import { FormScreen } from '../../components/form';
+import { DraftFormScreen, PendingDraftScreen } from '../../components/form/DraftFormScreen';
+import { UploadProgress } from '../../components/form/UploadProgress';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useInitialDraft } from '../../hooks/useDraft';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useCreateListing, useEditListing } from '../../hooks/useListings';
-import { addressOf, useUploads, type FormMedia } from '../../hooks/useUploads';
-import { formatPrice, phoneCurrency, phoneDecimalMark } from '../../utils/prices';
+import { useUploads } from '../../hooks/useUploads';
+import { LISTING_DRAFT_NAME } from '../../store/draftStore';
 import type { ScreenProps } from '../../utils/routes';
 import { toast } from '../../utils/toast';
-
-const valuesOf = (listing?: Listing) => ({
-  photos: (listing?.photos ?? []) as FormMedia[],
-  title: listing?.title ?? '',
-  category: listing?.category ?? '',
-  condition: listing?.condition ?? '',
-  price: listing ? writePrice(listing.priceMinor, listing.currency, phoneDecimalMark()) : '',
-  currency: listing?.currency ?? phoneCurrency(),
-  description: listing?.description ?? '',
-  status: listing?.status ?? 'active',
-});
-
-type Values = ReturnType<typeof valuesOf>;
-
-const priceIn = ({ price, currency }: Pick<Values, 'price' | 'currency'>) =>
-  readPrice(price, currency, phoneDecimalMark());
+import { ListingFields } from './ListingFields';
+import {
+  getListingValues,
+  hasText,
+  LISTING_VALIDATION,
+  matchesRequest,
+  type ListingValues,
+} from './listingValues';
 
 export function ListingFormScreen({ navigation, route }: ScreenProps<'ListingForm'>) {
-  const { t } = useTranslation();
-  const listing = route.params?.listing;
-  const clientId = useClientId();
-  const create = useCreateListing();
-  const edit = useEditListing();
-  const uploads = useUploads();
-  const [isPreparing, setIsPreparing] = useState(false);
-  const save = (dto: CreateListingDto) =>
-    listing ? edit.submit({ ...dto, id: listing.id }) : create.submit({ ...dto, clientId });
-  const form = useDtoForm({
-    dto: CreateListingDto,
-    defaults: valuesOf(listing),
-    check: (values) => ({ price: priceIn(values).fault }),
-    toInput: (values) => ({
-      ...values,
-      priceMinor: priceIn(values).priceMinor,
-      photos: values.photos.map(addressOf),
-    }),
-    shownAt: { priceMinor: 'price' },
-    submit: (dto, { photos }) => uploads.sendWith(photos, (urls) => save({ ...dto, photos: urls })),
-    onSaved({ id }) {
-      toast.done(t(listing ? 'common.saved' : 'listings.form.published'));
-      if (listing) navigation.goBack();
-      else navigation.replace('ListingDetail', { id });
-    },
-  });
-  const { control } = form;
+  if (route.params) return <EditListingForm listing={route.params.listing} />;
+  return <ListingDraftLoader onPublished={({ id }) => navigation.replace('ListingDetail', { id })} />;
+}
 
+interface NewListingProps {
+  onPublished: (listing: Listing) => void;
+}
+
+function ListingDraftLoader({ onPublished }: NewListingProps) {
+  const { t } = useTranslation();
+  const initialValues = useInitialDraft(LISTING_DRAFT_NAME, getListingValues());
+  if (!initialValues)
+    return <PendingDraftScreen title={t('listings.form.title')} draftName={LISTING_DRAFT_NAME} />;
+  return <NewListingForm initialValues={initialValues} onPublished={onPublished} />;
+}
+
+function NewListingForm({ initialValues, onPublished }: NewListingProps & { initialValues: ListingValues }) {
+  const { t } = useTranslation();
+  const createListing = useCreateListing();
+  const [isPreparing, setIsPreparing] = useState(false);
+  const form = useDraftForm<ListingValues, CreateListingDto, Listing>({
+    ...LISTING_VALIDATION,
+    draftName: LISTING_DRAFT_NAME,
+    defaults: initialValues,
+    hasText,
+    create: (dto, photos) => createListing.submit({ ...dto, photos }),
+    matchesRequest,
+    doneText: t('listings.form.published'),
+    onSaved: onPublished,
+  });
   return (
-    <FormScreen
-      title={t(listing ? 'listings.edit' : 'listings.form.title')}
+    <DraftFormScreen
+      title={t('listings.form.title')}
       form={form}
-      submit={{ label: t(listing ? 'common.save' : 'listings.form.publish'), disabled: isPreparing }}
+      submit={{ label: t('listings.form.publish'), disabled: isPreparing }}
     >
-      <MediaField
-        control={control}
-        name="photos"
-        label={t('listings.form.photos')}
-        hint={t('listings.form.photosHint', { count: LISTING_LIMITS.photos.max })}
-        limit={LISTING_LIMITS.photos.max}
-        progress={uploads.progress}
-        onPreparing={setIsPreparing}
-      />
-      <TextField
-        control={control}
-        name="title"
-        label={t('listings.form.name')}
-        limit={LISTING_LIMITS.title.max}
-      />
-      <SelectField
-        control={control}
-        name="category"
-        label={t('listings.category')}
-        options={LISTING_CATEGORIES.map((value) => ({ value, label: t(`listings.categories.${value}`) }))}
-      />
-      <ChipsField
-        control={control}
-        name="condition"
-        label={t('listings.form.condition')}
-        options={LISTING_CONDITIONS.map((value) => ({ value, label: t(`listings.conditions.${value}`) }))}
-      />
-      <PriceFields control={control} />
-      <TextField
-        control={control}
-        name="description"
-        kind="prose"
-        label={t('listings.form.description')}
-        limit={LISTING_LIMITS.description.max}
-      />
-      <ChipsField
-        control={control}
-        name="status"
-        label={t('listings.form.status')}
-        hint={t('listings.offMarket')}
-        options={LISTING_STATUSES.map((value) => ({ value, label: t(`listings.statuses.${value}`) }))}
-      />
-      <Note text={t('listings.form.area')} />
-    </FormScreen>
+      <ListingFields control={form.control} onPreparing={setIsPreparing} />
+    </DraftFormScreen>
   );
 }
 
-/** The hint shows how the typed price was read. */
-function PriceFields({ control }: { control: Control<Values> }) {
+function EditListingForm({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
-  const [price, currency] = useWatch({ control, name: ['price', 'currency'] });
-  const { priceMinor } = priceIn({ price, currency });
-  const hint =
-    priceMinor === undefined
-      ? undefined
-      : t('listings.form.priceHint', { price: formatPrice({ priceMinor, currency }) });
+  const closeScreen = useCloseScreen();
+  const editListing = useEditListing();
+  const uploads = useUploads();
+  const [isPreparing, setIsPreparing] = useState(false);
+  const form = useDtoForm({
+    ...LISTING_VALIDATION,
+    defaults: getListingValues(listing),
+    submit: (dto, { media }) =>
+      uploads.sendWith(media, (photos) => editListing.submit({ ...dto, photos, id: listing.id })),
+    onSaved() {
+      toast.done(t('common.saved'));
+      closeScreen();
+    },
+  });
   return (
-    <FieldRow>
-      <TextField control={control} name="price" kind="decimal" label={t('listings.form.price')} hint={hint} />
-      <SelectField
-        control={control}
-        name="currency"
-        label={t('listings.form.currency')}
-        options={CURRENCIES.map((code) => ({ value: code, label: code }))}
-      />
-    </FieldRow>
+    <FormScreen
+      title={t('listings.edit')}
+      form={form}
+      submit={{ label: t('common.save'), disabled: isPreparing }}
+      footer={<UploadProgress fraction={uploads.progress} />}
+    >
+      <ListingFields control={form.control} onPreparing={setIsPreparing} />
+    </FormScreen>
   );
 }

@@ -1,11 +1,14 @@
 import { LISTING_CATEGORIES, type Listing } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListingCard } from '../../components/cards/ListingCard';
+import { DraftNote } from '../../components/form/DraftNote';
 import { PagedList, TabScreen, Toolbar } from '../../components/layout';
 import { ChipRow, Fab, FilterChip, RadiusFilter, Segments, type ActionProps } from '../../components/ui';
+import { useDraftStatus } from '../../hooks/useDraft';
 import { marketFilters, useMarket, useMyListings } from '../../hooks/useListings';
+import { LISTING_DRAFT_NAME } from '../../store/draftStore';
 
 const PANES = ['browse', 'mine'] as const;
 
@@ -15,6 +18,8 @@ export function MarketScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [pane, setPane] = useState<(typeof PANES)[number]>('browse');
+  const Pane = pane === 'browse' ? Browse : Mine;
+  const draftStatus = useDraftStatus(LISTING_DRAFT_NAME);
   const sell = {
     label: t('listings.empty.action'),
     writes: true,
@@ -29,13 +34,18 @@ export function MarketScreen() {
           onChange={setPane}
         />
       </Toolbar>
-      {pane === 'browse' ? <Browse sell={sell} /> : <Mine sell={sell} />}
+      <Pane sell={sell} header={draftStatus && <DraftNote status={draftStatus} onResume={sell.onPress} />} />
       <Fab label={t('listings.create')} onPress={sell.onPress} />
     </TabScreen>
   );
 }
 
-function Browse({ sell }: { sell: ActionProps }) {
+interface PaneProps {
+  sell: ActionProps;
+  header: ReactNode;
+}
+
+function Browse({ sell, header }: PaneProps) {
   const { t } = useTranslation();
   const filters = marketFilters.useValues();
   const setRadius = (radiusKm: typeof filters.radiusKm) => marketFilters.set({ radiusKm });
@@ -58,6 +68,7 @@ function Browse({ sell }: { sell: ActionProps }) {
       </Toolbar>
       <PagedList
         {...grid}
+        header={header}
         list={useMarket(filters)}
         onWiden={setRadius}
         empty={{
@@ -74,11 +85,12 @@ function Browse({ sell }: { sell: ActionProps }) {
   );
 }
 
-function Mine({ sell }: { sell: ActionProps }) {
+function Mine({ sell, header }: PaneProps) {
   const { t } = useTranslation();
   return (
     <PagedList
       {...grid}
+      header={header}
       list={useMyListings()}
       empty={{
         icon: 'pricetags',

@@ -1,0 +1,124 @@
+import type { CreationDto } from '@cuetown/contract';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { draftsService } from '../services/drafts.service';
+import { confirm } from '../store/dialogStore';
+import { useSendingStore } from '../store/draftStore';
+import { Failure, isGone } from '../utils/failure';
+import { toast } from '../utils/toast';
+import { useCloseScreen } from './useCloseScreen';
+import { useDraftStatus, type DraftValues } from './useDraft';
+import { useDtoForm, type DtoForm } from './useDtoForm';
+import { isLocalMedia, useUploads } from './useUploads';
+
+type FormPlan<Values extends DraftValues, Dto extends CreationDto, Created> = Parameters<
+  typeof useDtoForm<Values, Dto, Created>
+>[0];
+
+interface DraftFormPlan<Values extends DraftValues, Dto extends CreationDto, Created> extends Omit<
+  FormPlan<Values, Dto, Created>,
+  'submit'
+> {
+  draftName: string;
+  /** A draft with neither text nor media is not stored. */
+  hasText: (values: Values) => boolean;
+  create: (dto: Dto, mediaUrls: string[]) => Promise<Created>;
+  matchesRequest: (created: Created, dto: Dto) => boolean;
+  doneText: string;
+}
+
+export interface DraftForm<Values extends DraftValues> extends DtoForm<Values> {
+  isStored: boolean;
+  uploadProgress?: number;
+  confirmDiscard: () => Promise<void>;
+}
+
+/** A creation form with media. It persists every change until the draft is sent or discarded. */
+export function useDraftForm<Values extends DraftValues, Dto extends CreationDto, Created>({
+  draftName,
+  hasText,
+  create,
+  matchesRequest,
+  doneText,
+  ...formPlan
+}: DraftFormPlan<Values, Dto, Created>): DraftForm<Values> {
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+  const uploads = useUploads();
+  const isStored = useDraftStatus(draftName) === 'stored';
+  const clientIdRef = useRef(formPlan.defaults.clientId);
+  const form = useDtoForm({ ...formPlan, submit: sendDraft });
+
+  function saveFields(values: Values): void {
+    const { media, ...fields } = values;
+    const hasContent = hasText(values) || media.length > 0;
+    draftsService.saveFields(
+      draftName,
+      hasContent ? { ...fields, clientId: clientIdRef.current } : undefined,
+    );
+  }
+
+  const handleChange = useEffectEvent((values: Values, fieldName?: string) => {
+    saveFields(values);
+    if (fieldName !== 'media') return;
+    draftsService.saveMedia(draftName, values.media.filter(isLocalMedia)).catch(toast.failed);
+    // Another field's rule can depend on `media`: a post with a photo needs no text.
+    if (form.formState.isSubmitted) void form.trigger();
+  });
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({ formState: { values: true }, callback: ({ values, name }) => handleChange(values, name) }),
+    [subscribe],
+  );
+
+  function renewClientId(): void {
+    clientIdRef.current = randomUUID();
+    saveFields(form.getValues());
+  }
+
+  /**
+   * An earlier request whose response was lost may have used the `clientId`. The server then returns that resource,
+   * whose content can differ from `dto`, or 404 if it has been deleted.
+   */
+  async function createOnce(dto: Dto, mediaUrls: string[]): Promise<Created> {
+    const sendRequest = () => create({ ...dto, clientId: clientIdRef.current }, mediaUrls);
+    const created = await sendRequest().catch((error: unknown) => {
+      if (!isGone(error)) throw error;
+      renewClientId();
+      return sendRequest();
+    });
+    if (matchesRequest(created, dto)) return created;
+    renewClientId();
+    throw new Failure(t('drafts.sentBefore'));
+  }
+
+  const deleteDraft = () => void draftsService.discard(draftName).catch(toast.failed);
+
+  async function sendDraft(dto: Dto, { media }: Values): Promise<Created> {
+    useSendingStore.setState({ [draftName]: true });
+    try {
+      const created = await uploads.sendWith(media, (mediaUrls) => createOnce(dto, mediaUrls));
+      deleteDraft();
+      toast.done(doneText);
+      return created;
+    } finally {
+      useSendingStore.setState({ [draftName]: false });
+    }
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('drafts.discardTitle'),
+      message: t('drafts.discardMessage'),
+      confirmLabel: t('common.discard.confirm'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    deleteDraft();
+    closeScreen();
+  }
+
+  return { ...form, isStored, uploadProgress: uploads.progress, confirmDiscard };
+}

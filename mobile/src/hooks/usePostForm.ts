@@ -1,0 +1,35 @@
+import { CreatePostDto, type Post } from '@cuetown/contract';
+import { useTranslation } from 'react-i18next';
+import { postsService } from '../services/posts.service';
+import { useCloseScreen } from './useCloseScreen';
+import type { DraftValues } from './useDraft';
+import { useDraftForm } from './useDraftForm';
+import { getMediaUri } from './useUploads';
+import { useWrite } from './useWrite';
+
+export interface PostValues extends DraftValues {
+  text: string;
+  showNearby: boolean;
+}
+
+export function usePostForm(draftName: string, initialValues: PostValues, businessId?: string) {
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+  const createPost = useWrite({ send: postsService.create, refreshes: ['posts'] });
+  return useDraftForm<PostValues, CreatePostDto, Post>({
+    draftName,
+    dto: CreatePostDto,
+    defaults: initialValues,
+    toInput: ({ text, media, showNearby }) => ({
+      text,
+      ...(businessId ? { businessId } : { showNearby }),
+      mediaUrls: media.map(getMediaUri),
+    }),
+    shownAt: { mediaUrls: 'media' },
+    hasText: ({ text }) => text.trim() !== '',
+    create: (dto, mediaUrls) => createPost.submit({ ...dto, mediaUrls }),
+    matchesRequest: (post, dto) => post.text === dto.text && post.media.length === dto.mediaUrls?.length,
+    doneText: t('posts.composer.done'),
+    onSaved: closeScreen,
+  });
+}
