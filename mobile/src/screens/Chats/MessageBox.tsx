@@ -15,17 +15,21 @@ export function MessageBox({ onSend }: { onSend: (text: string, photos: LocalMed
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [photos, setPhotos] = useState<LocalMedia[]>([]);
+  const [isPreparingPhotos, setIsPreparingPhotos] = useState(false);
   const text = tidyText(typed, true);
   const length = countCharacters(text);
   const isTooLong = length > MESSAGE_LIMITS.text.max;
   const hasContent = length + photos.length > 0;
-  const room = MESSAGE_LIMITS.photos.max - photos.length;
+  const canSend = hasContent && !isTooLong && !isPreparingPhotos;
+  const remainingPhotoCount = MESSAGE_LIMITS.photos.max - photos.length;
   useDiscardGuard(hasContent, () => false);
 
-  const hold = (picked: LocalMedia[]) =>
-    setPhotos((held) => [...held, ...picked].slice(0, MESSAGE_LIMITS.photos.max));
-  const sources = photoChoices(room, (picking) => picking.then(hold, toast.failed));
-  const addPhotos = () => showMenu(t('media.addPhoto'), sources);
+  async function addPhotos(picking: Promise<LocalMedia[]>) {
+    setIsPreparingPhotos(true);
+    await picking.then((picked) => setPhotos((current) => [...current, ...picked]), toast.failed);
+    setIsPreparingPhotos(false);
+  }
+
   const send = () => {
     onSend(text, photos);
     setTyped('');
@@ -39,7 +43,7 @@ export function MessageBox({ onSend }: { onSend: (text: string, photos: LocalMed
           {photos.map((photo, index) => (
             <Touchable
               key={photo.uri}
-              label={t('chat.removePhoto', { number: String(index + 1) })}
+              label={t('media.remove.photo', { number: String(index + 1) })}
               onPress={() => setPhotos(photos.filter((other) => other !== photo))}
               style={styles.photo}
             >
@@ -68,11 +72,12 @@ export function MessageBox({ onSend }: { onSend: (text: string, photos: LocalMed
             writes
             icon="image-outline"
             label={t('media.addPhoto')}
-            disabled={room === 0}
-            onPress={addPhotos}
+            disabled={remainingPhotoCount === 0}
+            busy={isPreparingPhotos}
+            onPress={() => showMenu(t('media.addPhoto'), photoChoices(remainingPhotoCount, addPhotos))}
           />
         }
-        sendAction={{ label: t('chat.send'), disabled: !hasContent || isTooLong, onPress: send }}
+        sendAction={{ label: t('chat.send'), disabled: !canSend, onPress: send }}
       />
     </>
   );
