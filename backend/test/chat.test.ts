@@ -70,6 +70,25 @@ describe('conversations', () => {
     ]);
   });
 
+  test("a blocked player's messages do not count as unread for the blocker", async () => {
+    const { ann, ben, anns, bens } = await chatting();
+    await bens.say('Answer me');
+
+    await ann.post('/blocks', { userId: ben.id });
+
+    expect(await ann.get('/conversations/unread')).toEqual({ count: 0 });
+    expect(await anns.conversation()).toMatchObject({ unreadCount: 0 });
+  });
+
+  test("a block does not change the blocked player's unread count", async () => {
+    const { ann, ben, anns } = await chatting();
+    await anns.say('Stop writing');
+
+    await ann.post('/blocks', { userId: ben.id });
+
+    expect(await ben.get('/conversations/unread')).toEqual({ count: 1 });
+  });
+
   test('a stranger can neither read nor write in one, nor open its photos', async () => {
     const { ann, ben, anns } = await chatting();
     const stranger = await server.player();

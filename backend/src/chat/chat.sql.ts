@@ -8,6 +8,10 @@ export const conversationsOf = (userId: string): Sql => sql`(
     UNION ALL SELECT *, second_id, first_id FROM conversations
   ) sides WHERE member_id = ${userId})`;
 
+/** This row of `messages` counts as unread for `viewerId`. Messages from a player whom they blocked do not. */
+export const isUnreadBy = (viewerId: string): Sql => sql`
+  unread_by = ${viewerId} AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = sender_id)`;
+
 /** The account in this column is being deleted with "Also erase my messages". Until the purge they are only hidden. */
 export const erasesMessages = (column: string): Sql =>
   raw(

@@ -13,7 +13,7 @@ import { playerOf } from '../users/player.mapper.js';
 import { notBlockedWith, notLeaving } from '../users/visibility.js';
 import { Visibility } from '../users/visibility.service.js';
 import { ChatMapper, type ConversationRow } from './chat.mapper.js';
-import { conversationsOf, MESSAGE_COLUMNS } from './chat.sql.js';
+import { conversationsOf, isUnreadBy, MESSAGE_COLUMNS } from './chat.sql.js';
 import { ConversationEntity } from './entities/conversation.entity.js';
 
 export const cannotMessage = () => new Refusal(403, 'cannot_message', "You can't message this user");
@@ -33,7 +33,7 @@ const conversationRows = (viewerId: string, where: Sql): Sql => sql`
     (SELECT to_json(newest) FROM (
       SELECT ${MESSAGE_COLUMNS} FROM messages m WHERE m.conversation_id = c.id AND m.created_at = c.last_message_at
     ) newest) AS "lastMessage",
-    (SELECT count(*)::int FROM messages WHERE unread_by = ${viewerId} AND conversation_id = c.id) AS "unreadCount"
+    (SELECT count(*)::int FROM messages WHERE ${isUnreadBy(viewerId)} AND conversation_id = c.id) AS "unreadCount"
   FROM ${conversationsOf(viewerId)} c WHERE ${where}`;
 
 @Injectable()
@@ -94,7 +94,7 @@ export class ConversationsService extends BlockEffect {
   }
 
   countUnread(viewerId: string): Promise<number> {
-    return this.db.count(sql`SELECT FROM messages WHERE unread_by = ${viewerId}`);
+    return this.db.count(sql`SELECT FROM messages WHERE ${isUnreadBy(viewerId)}`);
   }
 
   async markRead(viewerId: string, id: string, until = 'infinity'): Promise<void> {

@@ -5,7 +5,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { i18n } from '../i18n';
 import { chatService } from '../services/chat.service';
 import { outboxService } from '../services/outbox.service';
-import { useChatStore } from '../store/chatStore';
+import { useChatStore, useSendingStore } from '../store/chatStore';
 import { patchCached } from './cache';
 import { deleteContent } from './deleteContent';
 import { useList } from './useList';
@@ -36,6 +36,13 @@ export function useThread(conversationId: string) {
     .filter((message) => message.conversationId === conversationId && !stored.has(message.clientId))
     .reverse();
   return { list, unsent };
+}
+
+export function useHasFailedMessage(conversationId: string): boolean {
+  const sending = useSendingStore();
+  return useChatStore((state) =>
+    state.outbox.some((unsent) => unsent.conversationId === conversationId && !sending[unsent.clientId]),
+  );
 }
 
 export function deleteMessage(message: Message): Promise<boolean> {

@@ -15,7 +15,9 @@ import {
 } from '../../components/ui';
 import { useConversations } from '../../hooks/useChats';
 import { useFindPlayers } from '../../hooks/useFindPlayers';
+import { useHasFailedMessage } from '../../hooks/useMessages';
 import { useMyId } from '../../hooks/useSession';
+import type { Tone } from '../../theme';
 import { dotted, formatAgo } from '../../utils/format';
 import { gistOf, otherNameIn, subjectOf } from './chatText';
 
@@ -37,24 +39,38 @@ export function ChatsScreen() {
   );
 }
 
+/** The row's last line. A blocked player's message is never previewed. */
+function usePreview({ id, blockedByMe, lastMessage, unreadCount }: Conversation): {
+  text: string;
+  tone: Tone;
+} {
+  const { t } = useTranslation();
+  const isMine = lastMessage?.senderId === useMyId();
+  const hasFailedMessage = useHasFailedMessage(id);
+  if (blockedByMe) return { text: t('chat.blockedPreview'), tone: 'muted' };
+  if (hasFailedMessage && unreadCount === 0) return { text: t('chat.notSentPreview'), tone: 'danger' };
+  const text = lastMessage ? gistOf(lastMessage) : '';
+  return { text: isMine ? t('chat.mine', { text }) : text, tone: unreadCount > 0 ? 'text' : 'muted' };
+}
+
 function ConversationCard({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const myId = useMyId();
-  const NameAndTime = useIsLargeText() ? Stack : Inline;
+  const isLargeText = useIsLargeText();
+  const NameAndTime = isLargeText ? Stack : Inline;
   const { id, player, lastMessage: last, unreadCount: count } = conversation;
   const name = otherNameIn(conversation);
   const subject = subjectOf(conversation);
-  const preview = last && (last.senderId === myId ? t('chat.mine', { text: gistOf(last) }) : gistOf(last));
+  const preview = usePreview(conversation);
   const time = last && formatAgo(last.createdAt);
-  const label = dotted(name, subject, preview, time);
+  const label = dotted(name, subject, preview.text, time);
   return (
     <CardButton
       label={count ? t('common.withUnread', { label, count }) : label}
       onPress={() => navigation.navigate('Conversation', { id })}
     >
       <Inline gap={12}>
-        <Avatar name={player ? name : '?'} url={player?.thumbnailUrl} size={48} />
+        {!isLargeText && <Avatar name={player ? name : '?'} url={player?.thumbnailUrl} size={48} />}
         <Stack gap={2} grow>
           <NameAndTime gap="xs" justify="space-between">
             <Text variant="strong" numberOfLines={1}>
@@ -73,8 +89,8 @@ function ConversationCard({ conversation }: { conversation: Conversation }) {
             </Inline>
           )}
           <Inline justify="space-between">
-            <Text variant={count ? 'smallStrong' : 'small'} tone={count ? 'text' : 'muted'} numberOfLines={1}>
-              {preview}
+            <Text variant={count ? 'smallStrong' : 'small'} tone={preview.tone} numberOfLines={1}>
+              {preview.text}
             </Text>
             <CountBadge count={count} />
           </Inline>

@@ -1,0 +1,52 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ChatsScreen } from '../src/screens/Chats/ChatsScreen';
+import { MessageBox } from '../src/screens/Chats/MessageBox';
+import { chatService } from '../src/services/chat.service';
+import { noticesService } from '../src/services/notices.service';
+import { usersService } from '../src/services/users.service';
+import { useChatStore } from '../src/store/chatStore';
+import { useDialogStore } from '../src/store/dialogStore';
+import { createPage, mockFirstResponse, renderScreen } from './support/render-screen';
+
+jest.mock('../src/utils/photos', () => ({ pickPhotos: () => new Promise(() => {}) }));
+
+const CONVERSATION = {
+  id: 'conversation',
+  player: { id: 'ben', displayName: 'Ben' },
+  lastMessage: { senderId: 'ben', text: 'Answer me', photos: [], createdAt: new Date().toISOString() },
+  unreadCount: 0,
+};
+
+function renderChats(conversation) {
+  mockFirstResponse(usersService, 'me', { displayName: 'Ann' });
+  mockFirstResponse(noticesService, 'unread', { count: 0 });
+  mockFirstResponse(chatService, 'list', createPage(conversation));
+  renderScreen(ChatsScreen);
+}
+
+test("Chats does not preview a blocked player's message", async () => {
+  renderChats({ ...CONVERSATION, blockedByMe: true });
+
+  await screen.findByText('Blocked');
+
+  expect(screen.queryByText('Answer me')).not.toBeOnTheScreen();
+});
+
+test('Chats marks a conversation that has a failed message', async () => {
+  useChatStore.setState({ outbox: [{ clientId: 'failed', conversationId: CONVERSATION.id }] });
+
+  renderChats(CONVERSATION);
+
+  expect(await screen.findByText('Message not sent')).toBeOnTheScreen();
+});
+
+test('Send is disabled while picked photos are being resized', async () => {
+  renderScreen(MessageBox);
+  fireEvent.changeText(await screen.findByLabelText('Write a message'), 'Look');
+  expect(screen.getByLabelText('Send')).toBeEnabled();
+
+  fireEvent.press(screen.getByLabelText('Add a photo'));
+  act(() => void useDialogStore.getState().menu.items[0].onPress());
+
+  expect(screen.getByLabelText('Send')).toBeDisabled();
+});
