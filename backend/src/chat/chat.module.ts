@@ -3,6 +3,7 @@ import { ListingsModule } from '../listings/listings.module.js';
 import { MediaModule } from '../media/media.module.js';
 import { RealtimeModule } from '../realtime/realtime.module.js';
 import { UsersModule } from '../users/users.module.js';
+import { ChatListingListener } from './chat-listing-listener.js';
 import { ChatController } from './chat.controller.js';
 import { ChatData } from './chat.data.js';
 import { ChatGateway } from './chat.gateway.js';
@@ -18,6 +19,7 @@ import { ReportableMessages } from './reportable-messages.js';
   providers: [
     ChatData,
     ChatGateway,
+    ChatListingListener,
     ChatMapper,
     ConversationsService,
     MessagesService,

@@ -2,6 +2,7 @@ import type { CreateListingDto, EditListingDto, GeoPoint, Listing } from '@cueto
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import type { Viewer } from '../accounts/caller.js';
+import { Contributions } from '../common/contributions/contributions.service.js';
 import { Db } from '../common/db.service.js';
 import { tooLateToUndo, undoable } from '../common/deletion.js';
 import { forbidden, notFound } from '../common/refusal.js';
@@ -11,6 +12,7 @@ import { Attachments } from '../media/attachments.service.js';
 import { AreaFollower } from '../users/home-area.js';
 import { ProfileService } from '../users/profile.service.js';
 import { ListingEntity } from './entities/listing.entity.js';
+import { ListingListener } from './listing-listener.js';
 import { listingOpenTo } from './listing.mapper.js';
 import { MarketService } from './market.service.js';
 
@@ -25,6 +27,7 @@ export class ListingsService extends AreaFollower {
     private readonly attachments: Attachments,
     private readonly profiles: ProfileService,
     private readonly market: MarketService,
+    private readonly contributions: Contributions,
   ) {
     super();
   }
@@ -46,6 +49,7 @@ export class ListingsService extends AreaFollower {
       // Naming the seller keeps the update from being empty, which TypeORM refuses.
       await this.db.orm.update(ListingEntity, id, { ...fields, sellerId: seller.id });
       if (photos) await this.setPhotos(seller.id, id, photos);
+      await this.notifyListeners([id]);
       return this.market.read(seller, id);
     });
   }
@@ -63,22 +67,29 @@ export class ListingsService extends AreaFollower {
       sql`UPDATE listings SET deleted_at = now() WHERE id = ANY(${ids}) AND deleted_at IS NULL`,
     );
     await this.attachments.hide(ids);
+    await this.notifyListeners(ids);
   }
 
   restore(sellerId: string, ids: string[]): Promise<void> {
     return this.db.transaction(async () => {
-      const restored = await this.db.rows<Pick<ListingEntity, 'photos'>>(sql`
+      const restored = await this.db.rows<Pick<ListingEntity, 'id' | 'photos'>>(sql`
         UPDATE listings SET deleted_at = NULL
         WHERE id = ANY(${ids}) AND seller_id = ${sellerId} AND NOT taken_down AND ${undoable('deleted_at')}
-        RETURNING photos`);
+        RETURNING id, photos`);
       if (restored.length === 0) throw tooLateToUndo();
       await this.attachments.restore(restored.flatMap(({ photos }) => photos));
+      await this.notifyListeners(restored.map(({ id }) => id));
     });
   }
 
   async onAreaMoved(sellerId: string, centre: GeoPoint): Promise<void> {
     const listings = await this.db.orm.find(ListingEntity, { select: { id: true }, where: { sellerId } });
     for (const { id } of listings) await this.db.orm.update(ListingEntity, id, placeColumns(id, centre));
+  }
+
+  private async notifyListeners(listingIds: string[]): Promise<void> {
+    for (const listener of this.contributions.of(ListingListener))
+      await listener.onListingsChanged(listingIds);
   }
 
   private async holdOwn(viewerId: string, id: string): Promise<void> {
