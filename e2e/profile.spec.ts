@@ -143,5 +143,6 @@ test('two players connect through a notice; one silences requests, blocks the ot
   await anns.tap('Profile', 'Settings', 'Blocked users');
   await anns.checkScreen('blocked-users');
   await anns.tap('Unblock');
+  await anns.confirm('Unblock');
   await anns.sees('Nobody is blocked');
 });

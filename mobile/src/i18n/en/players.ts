@@ -42,6 +42,9 @@ export const players = {
     title: 'Blocked users',
     since: 'Blocked {{date}}',
     unblock: 'Unblock',
+    confirmTitle: 'Unblock {{name}}?',
+    confirmMessage:
+      'They can see your profile, posts and listings again, and message you. They are not told.',
     done: '{{name}} is unblocked',
     emptyTitle: 'Nobody is blocked',
     emptyText: 'You can block anyone from their profile or your chat with them.',

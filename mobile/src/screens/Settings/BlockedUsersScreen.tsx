@@ -1,39 +1,45 @@
 import type { Block } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
 import { PagedList, Screen } from '../../components/layout';
-import { Avatar, Button, Card, Inline, Stack, Text, useIsLargeText } from '../../components/ui';
+import { Button, Card, Inline, Stack, Text, useIsLargeText } from '../../components/ui';
+import { dropCached } from '../../hooks/cache';
 import { useBlocks, useUnblock } from '../../hooks/usePlayers';
+import { confirm } from '../../store/dialogStore';
 import { formatDate } from '../../utils/format';
 
-function BlockedUserCard({ block: { blockedId, displayName, createdAt } }: { block: Block }) {
+function BlockedUserCard({ block: { id, blockedId, displayName, createdAt } }: { block: Block }) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const Layout = isLargeText ? Stack : Inline;
   const unblock = useUnblock();
-  const unblockButton = (
-    <Button
-      small
-      writes
-      variant="glass"
-      label={t('players.blocked.unblock')}
-      busy={unblock.pendingInput?.id === blockedId}
-      onPress={() => unblock.run({ id: blockedId, displayName })}
-    />
-  );
+
+  async function confirmUnblock() {
+    const isConfirmed = await confirm({
+      title: t('players.blocked.confirmTitle', { name: displayName }),
+      message: t('players.blocked.confirmMessage'),
+      confirmLabel: t('players.blocked.unblock'),
+    });
+    if (isConfirmed) unblock.run({ id: blockedId, displayName }, () => dropCached(['blocks'], [id]));
+  }
+
   return (
     <Card>
-      <Inline gap={12}>
-        <Avatar name={displayName} />
-        <Stack grow gap={0}>
-          <Text variant="strong" numberOfLines={3}>
-            {displayName}
-          </Text>
+      <Layout>
+        <Stack grow={!isLargeText} gap={0}>
+          <Text variant="strong">{displayName}</Text>
           <Text variant="caption" tone="muted">
             {t('players.blocked.since', { date: formatDate(createdAt) })}
           </Text>
         </Stack>
-        {!isLargeText && unblockButton}
-      </Inline>
-      {isLargeText && unblockButton}
+        <Button
+          small
+          writes
+          variant="glass"
+          label={t('players.blocked.unblock')}
+          busy={unblock.pendingInput?.id === blockedId}
+          onPress={confirmUnblock}
+        />
+      </Layout>
     </Card>
   );
 }
