@@ -22,6 +22,7 @@ export const reports = {
   note: 'Note (optional)',
   noteHint: 'Only moderators read this.',
   messageContext: 'Moderators will see this message and the few before it.',
+  reportAuthor: 'You can still report its author from their profile.',
   send: 'Send report',
   sent: {
     title: 'Report sent',

@@ -2,7 +2,7 @@ import type { ReportReason } from '@cuetown/contract';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame, type FieldProps } from '../../components/form/FieldFrame';
-import { ChoiceCard, IconTile, Stack, type IconName } from '../../components/ui';
+import { ChoiceCard, IconTile, Stack, Text, type IconName } from '../../components/ui';
 
 const ICONS: Record<ReportReason, IconName> = {
   wrongDetails: 'create',
@@ -25,7 +25,13 @@ export function ReasonField<Values extends FieldValues>({
     fieldState,
   } = useController({ control, name });
   return (
-    <FieldFrame label={label} fault={fieldState.error?.message} fieldRef={ref}>
+    <FieldFrame label={label} fieldRef={ref}>
+      {/* The list can be taller than the screen, so the error is above it. */}
+      {fieldState.error && (
+        <Text role="alert" variant="small" tone="danger">
+          {fieldState.error.message}
+        </Text>
+      )}
       <Stack role="radiogroup" aria-label={label}>
         {reasons.map((reason) => (
           <ChoiceCard

@@ -1,13 +1,22 @@
-import { CreateReportDto, REPORT_LIMITS, reportReasonsFor, type Report } from '@cuetown/contract';
+import {
+  CreateReportDto,
+  REPORT_LIMITS,
+  reportReasonsFor,
+  type Report,
+  type ReportTargetKind,
+} from '@cuetown/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen, TextField } from '../../components/form';
 import { Screen, Scroll } from '../../components/layout';
-import { Button, EmptyState, Note, Stack } from '../../components/ui';
+import { Button, EmptyState, Note, Stack, Text } from '../../components/ui';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useSendReport } from '../../hooks/useReports';
+import { isGone } from '../../utils/failure';
 import type { ScreenProps } from '../../utils/routes';
 import { ReasonField } from './ReasonField';
+
+const KINDS_WITH_AUTHOR: ReportTargetKind[] = ['post', 'comment', 'listing', 'message'];
 
 export function ReportScreen({ navigation, route: { params: target } }: ScreenProps<'Report'>) {
   const { t } = useTranslation();
@@ -38,8 +47,20 @@ export function ReportScreen({ navigation, route: { params: target } }: ScreenPr
     );
   }
 
+  const isContentDeleted = isGone(form.failure) && KINDS_WITH_AUTHOR.includes(target.targetKind);
   return (
-    <FormScreen title={title} form={form} submit={{ label: t('reports.send') }}>
+    <FormScreen
+      title={title}
+      form={form}
+      submit={{ label: t('reports.send') }}
+      footer={
+        isContentDeleted && (
+          <Text variant="caption" tone="muted" centred>
+            {t('reports.reportAuthor')}
+          </Text>
+        )
+      }
+    >
       {target.targetKind === 'message' && <Note text={t('reports.messageContext')} />}
       <ReasonField
         control={form.control}
