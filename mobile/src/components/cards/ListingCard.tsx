@@ -7,7 +7,7 @@ import { useMyId } from '../../hooks/useSession';
 import { colors, radius, spacing } from '../../theme';
 import { dotted, formatKm } from '../../utils/format';
 import { formatPrice } from '../../utils/prices';
-import { CardButton, Icon, Stack, Tag, Text } from '../ui';
+import { CardButton, Icon, Stack, Tag, Text, useIsLargeText } from '../ui';
 
 /** A listing's photo, or a price tag where it has none. */
 export function ListingPicture({ url, style }: { url?: string | null; style: StyleProp<ViewStyle> }) {
@@ -37,6 +37,7 @@ export function ListingStatusTag({ status, style }: { status: ListingStatus; sty
 export function ListingCard({ listing }: { listing: Listing }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isSingleColumn = useIsLargeText();
   const { id, title, status, condition, distanceKm } = listing;
   const isMine = listing.sellerId === useMyId();
   const price = formatPrice(listing);
@@ -47,7 +48,7 @@ export function ListingCard({ listing }: { listing: Listing }) {
       onPress={() => navigation.navigate('ListingDetail', { id })}
       style={styles.card}
     >
-      <ListingPicture url={listing.thumbnailUrl} style={styles.cover} />
+      <ListingPicture url={listing.thumbnailUrl} style={isSingleColumn ? styles.wideCover : styles.cover} />
       <ListingStatusTag status={status} style={styles.corner} />
       <Stack gap={2} style={styles.words}>
         <Text variant="strong" tone="accent">
@@ -73,6 +74,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   cover: { aspectRatio: 1.15 },
+  wideCover: { aspectRatio: 2 },
   status: { borderRadius: radius.pill, backgroundColor: colors.background },
   corner: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   words: { paddingHorizontal: 12, paddingVertical: 10 },

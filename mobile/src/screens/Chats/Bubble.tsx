@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Inline, Text, Touchable } from '../../components/ui';
+import { Inline, Text, Touchable, useIsLargeText } from '../../components/ui';
 import { renewExpiredToken, useAuthHeaders } from '../../hooks/useSession';
 import { showMenu, type MenuItem } from '../../store/dialogStore';
 import { colors, glass, radius, spacing, tint, TOUCH_TARGET } from '../../theme';
@@ -42,6 +42,7 @@ const Photo = memo(function Photo({ uri, isPrivate }: { uri: string; isPrivate?:
 export function Bubble({ from, isPrivate, note, hasFailed, options, ...message }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { photos } = message;
   const text = gistOf(message);
   const label = dotted(from ? t('chat.from', { name: from, text }) : t('chat.mine', { text }), note);
@@ -66,7 +67,8 @@ export function Bubble({ from, isPrivate, note, hasFailed, options, ...message }
         styles.bubble,
         from ? styles.theirs : styles.mine,
         hasFailed && styles.failed,
-        photos.length > 0 && styles.pictured,
+        isLargeText && styles.wide,
+        photos.length > 0 && (isLargeText ? styles.widePictured : styles.pictured),
       ]}
     >
       <Inline wrap gap={2}>
@@ -110,7 +112,9 @@ const styles = StyleSheet.create({
     backgroundColor: tint(colors.accentDeep, 0.22),
   },
   failed: { borderColor: tint(colors.danger, 0.5), backgroundColor: tint(colors.danger, 0.1) },
+  wide: { maxWidth: '96%' },
   pictured: { width: 240 },
+  widePictured: { width: '96%' },
   photo: { flexGrow: 1, width: '45%', height: 118, backgroundColor: colors.glass },
   lonePhoto: { height: 200 },
   words: {

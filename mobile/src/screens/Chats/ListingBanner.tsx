@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListingPicture } from '../../components/cards/ListingCard';
-import { Card, CardButton, Icon, PinnedFontScale, Stack, Text } from '../../components/ui';
+import { Card, CardButton, Icon, PinnedFontScale, Stack, Text, useIsLargeText } from '../../components/ui';
 import { radius, spacing, TOUCH_TARGET } from '../../theme';
 import { dotted } from '../../utils/format';
 import { formatPrice } from '../../utils/prices';
@@ -13,6 +13,7 @@ import { subjectOf } from './chatText';
 export function ListingBanner({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { listing } = conversation;
   const title = subjectOf(conversation);
   if (!title) return null;
@@ -21,9 +22,9 @@ export function ListingBanner({ conversation }: { conversation: Conversation }) 
     : t('chat.listingGone');
   const content = (
     <PinnedFontScale>
-      <ListingPicture url={listing?.thumbnailUrl} style={styles.picture} />
+      {!isLargeText && <ListingPicture url={listing?.thumbnailUrl} style={styles.picture} />}
       <Stack gap={0} grow>
-        <Text variant="smallStrong" numberOfLines={2}>
+        <Text variant="smallStrong" numberOfLines={isLargeText ? 1 : 2}>
           {title}
         </Text>
         <Text variant="small" tone={listing ? 'accent' : 'muted'}>

@@ -138,7 +138,7 @@ function UnsentMessage({ unsent }: { unsent: Unsent }) {
         options={hasFailed ? options : []}
       />
       {hasFailed && (
-        <Text role="alert" variant="captionStrong" tone="danger">
+        <Text role="alert" variant="captionStrong" tone="danger" style={styles.error}>
           {unsent.refusal ?? t('chat.notSentHint')}
         </Text>
       )}
@@ -149,5 +149,6 @@ function UnsentMessage({ unsent }: { unsent: Unsent }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   row: { paddingVertical: 3 },
+  error: { textAlign: 'right' },
   day: { marginTop: 12 },
 });

@@ -66,9 +66,12 @@ function Details({ listing, isMine }: { listing: Listing; isMine: boolean }) {
     <Scroll>
       <ListingPhotos photos={listing.photos} />
       <Stack gap="xs">
-        <Text variant="title" tone="accent">
-          {formatPrice(listing)}
-        </Text>
+        <Inline wrap>
+          <Text variant="title" tone="accent">
+            {formatPrice(listing)}
+          </Text>
+          <ListingStatusTag status={listing.status} />
+        </Inline>
         <Text role="heading" variant="subheading">
           {listing.title}
         </Text>
@@ -77,7 +80,6 @@ function Details({ listing, isMine }: { listing: Listing; isMine: boolean }) {
         </Text>
       </Stack>
       <Inline wrap>
-        <ListingStatusTag status={listing.status} />
         <Tag label={t(`listings.categories.${listing.category}`)} />
         <Tag label={t(`listings.conditions.${listing.condition}`)} />
       </Inline>

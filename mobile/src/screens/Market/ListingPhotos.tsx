@@ -1,4 +1,4 @@
-import type { Media } from '@cuetown/contract';
+import { LISTING_LIMITS, type Media } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,8 +12,9 @@ export function ListingPhotos({ photos }: { photos: Media[] }) {
   const navigation = useNavigation();
   if (photos.length === 0) return null;
   const urls = photos.map(({ url }) => url);
+  const isRowFull = photos.length === LISTING_LIMITS.photos.max;
   return (
-    <Inline wrap>
+    <Inline wrap justify={isRowFull ? 'space-between' : 'flex-start'}>
       {photos.map(({ url, thumbnailUrl }, index) => (
         <Touchable
           key={url}

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../components/ui';
+import { EmptyState, PinnedFontScale } from '../../components/ui';
 import { renewExpiredToken, useAuthHeaders } from '../../hooks/useSession';
 import { colors } from '../../theme';
 
@@ -45,13 +45,15 @@ export function FullSizePhoto({
         <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} />
       )}
       {status === 'failed' && (
-        <EmptyState
-          icon="image"
-          tone="danger"
-          title={t('media.failedTitle')}
-          text={t('media.failedText')}
-          actions={[{ label: t('common.retry'), onPress: retryLoading }]}
-        />
+        <PinnedFontScale>
+          <EmptyState
+            icon="image"
+            tone="danger"
+            title={t('media.failedTitle')}
+            text={t('media.failedText')}
+            actions={[{ label: t('common.retry'), onPress: retryLoading }]}
+          />
+        </PinnedFontScale>
       )}
     </View>
   );

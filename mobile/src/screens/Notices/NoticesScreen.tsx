@@ -1,13 +1,14 @@
 import { NOTICE_GROUP_OF, type Notice } from '@cuetown/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CardBody } from '../../components/cards/CardLayout';
 import { PagedList, Screen } from '../../components/layout';
 import { Avatar, CardButton, IconTile, Inline, Stack, Tag, Text } from '../../components/ui';
 import { useFindPlayers } from '../../hooks/useFindPlayers';
 import { markNoticesRead, useNotices } from '../../hooks/useNotices';
 import { dotted, formatAgo } from '../../utils/format';
 import { describeNotice } from '../../utils/noticeText';
-import type { ScreenProps } from '../../utils/routes';
 
 const SUBJECTS = {
   connections: { screen: 'PlayerProfile', icon: 'person-add' },
@@ -16,7 +17,39 @@ const SUBJECTS = {
   teams: { screen: 'TeamDetail', icon: 'people' },
 } as const;
 
-export function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
+function NoticeCard({ notice }: { notice: Notice }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { actor, read: isRead } = notice;
+  const { screen, icon } = SUBJECTS[NOTICE_GROUP_OF[notice.kind]];
+  const text = describeNotice(notice);
+  const age = formatAgo(notice.createdAt);
+  const picture = actor ? (
+    <Avatar name={actor.displayName} url={actor.thumbnailUrl} />
+  ) : (
+    <IconTile name={icon} size={44} />
+  );
+  return (
+    <CardButton
+      label={dotted(text, age, !isRead && t('notices.unread'))}
+      onPress={() => navigation.navigate(screen, { id: notice.subjectId })}
+    >
+      <CardBody picture={picture}>
+        <Stack gap={2}>
+          <Text variant="smallStrong">{text}</Text>
+          <Inline wrap>
+            <Text variant="small" tone="muted">
+              {age}
+            </Text>
+            {!isRead && <Tag label={t('notices.unread')} tone="accent" />}
+          </Inline>
+        </Stack>
+      </CardBody>
+    </CardButton>
+  );
+}
+
+export function NoticesScreen() {
   const { t } = useTranslation();
   const notices = useNotices();
   const newestUnread = notices.items.find(({ read }) => !read)?.id;
@@ -24,39 +57,11 @@ export function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
     if (newestUnread) markNoticesRead();
   }, [newestUnread]);
 
-  function renderNotice(notice: Notice) {
-    const { screen, icon } = SUBJECTS[NOTICE_GROUP_OF[notice.kind]];
-    const [text, when] = [describeNotice(notice), formatAgo(notice.createdAt)];
-    return (
-      <CardButton
-        label={dotted(text, when, !notice.read && t('notices.unread'))}
-        onPress={() => navigation.navigate(screen, { id: notice.subjectId })}
-      >
-        <Inline gap={12}>
-          {notice.actor ? (
-            <Avatar name={notice.actor.displayName} url={notice.actor.thumbnailUrl} />
-          ) : (
-            <IconTile name={icon} size={44} />
-          )}
-          <Stack grow gap={2}>
-            <Text variant="smallStrong">{text}</Text>
-            <Inline wrap>
-              <Text variant="small" tone="muted">
-                {when}
-              </Text>
-              {!notice.read && <Tag label={t('notices.unread')} tone="accent" />}
-            </Inline>
-          </Stack>
-        </Inline>
-      </CardButton>
-    );
-  }
-
   return (
     <Screen title={t('notices.title')}>
       <PagedList
         list={notices}
-        renderItem={renderNotice}
+        renderItem={(notice) => <NoticeCard notice={notice} />}
         empty={{
           icon: 'notifications',
           title: t('notices.emptyTitle'),
