@@ -9,12 +9,8 @@ import { Failure, isGone } from '../utils/failure';
 import { toast } from '../utils/toast';
 import { useCloseScreen } from './useCloseScreen';
 import { useDraftStatus, type DraftValues } from './useDraft';
-import { useDtoForm, type DtoForm } from './useDtoForm';
+import { useDtoForm, type DtoForm, type FormPlan } from './useDtoForm';
 import { isLocalMedia, useUploads } from './useUploads';
-
-type FormPlan<Values extends DraftValues, Dto extends CreationDto, Created> = Parameters<
-  typeof useDtoForm<Values, Dto, Created>
->[0];
 
 interface DraftFormPlan<Values extends DraftValues, Dto extends CreationDto, Created> extends Omit<
   FormPlan<Values, Dto, Created>,

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDraftStatus, type DraftValues } from '../../hooks/useDraft';
 import type { DraftForm } from '../../hooks/useDraftForm';
 import { Screen, Scroll } from '../layout';
-import { IconButton, Stack, Text, type ButtonProps } from '../ui';
+import { IconButton, Text, type ButtonProps } from '../ui';
 import { SendingDraftNote } from './DraftNote';
 import { FormScreen } from './FormScreen';
 import { UploadProgress } from './UploadProgress';
@@ -43,10 +42,7 @@ export function DraftFormScreen<Values extends DraftValues>({
         )
       }
     >
-      {/* A change made while the request is in flight would be lost. */}
-      <Stack gap="md" style={form.isSaving && styles.locked}>
-        {children}
-      </Stack>
+      {children}
     </FormScreen>
   );
 }
@@ -60,5 +56,3 @@ export function PendingDraftScreen({ title, draftName }: { title: string; draftN
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ locked: { pointerEvents: 'box-only' } });

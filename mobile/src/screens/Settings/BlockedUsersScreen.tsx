@@ -2,12 +2,11 @@ import type { Block } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
 import { PagedList, Screen } from '../../components/layout';
 import { Button, Card, Inline, Stack, Text, useIsLargeText } from '../../components/ui';
-import { dropCached } from '../../hooks/cache';
 import { useBlocks, useUnblock } from '../../hooks/usePlayers';
 import { confirm } from '../../store/dialogStore';
 import { formatDate } from '../../utils/format';
 
-function BlockedUserCard({ block: { id, blockedId, displayName, createdAt } }: { block: Block }) {
+function BlockedUserCard({ block: { blockedId, displayName, createdAt } }: { block: Block }) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const Layout = isLargeText ? Stack : Inline;
@@ -19,7 +18,7 @@ function BlockedUserCard({ block: { id, blockedId, displayName, createdAt } }: {
       message: t('players.blocked.confirmMessage'),
       confirmLabel: t('players.blocked.unblock'),
     });
-    if (isConfirmed) unblock.run({ id: blockedId, displayName }, () => dropCached(['blocks'], [id]));
+    if (isConfirmed) unblock.run({ id: blockedId, displayName });
   }
 
   return (
