@@ -1,16 +1,11 @@
-import { createCipheriv, createDecipheriv, randomBytes, type KeyObject } from 'node:crypto';
+import type { KeyObject } from 'node:crypto';
 import { PAGE_SIZE, type Page, type PageQuery } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
+import { decryptCursor, encryptCursor } from './cursor.js';
 import { Db, type PlanOptions } from './db.service.js';
 import { invalid } from './refusal.js';
 import { Secrets } from './secrets.service.js';
-
-const CIPHER = 'aes-256-gcm';
-const IV_BYTES = 12;
-const TAG_BYTES = 16;
-/** Cursors are padded, so that not even their length says anything about a distance. */
-const PADDED_LENGTH = 160;
 
 export interface PagedList<Row, Item> extends PlanOptions {
   /** Names the list, whose cursors no other list accepts. */
@@ -61,7 +56,7 @@ export class Paging {
     return raw(String(limit + 1));
   }
 
-  /** For a list with its own query shape: cuts the fetched rows to a page, and seals where it ends. */
+  /** For a list with its own query shape: cuts the fetched rows to a page, and makes its cursor. */
   pageOf<Row, Item>(
     { list, query, toItem }: Omit<PagedList<Row, Item>, 'rows'>,
     found: Row[],
@@ -71,30 +66,17 @@ export class Paging {
     const last = found.length > rows.length ? rows.at(-1) : undefined;
     return {
       items: rows.map((row) => toItem(row)),
-      nextCursor: last ? this.seal(list, positionOf(last)) : null,
+      nextCursor: last ? encryptCursor(this.key, list, positionOf(last)) : null,
     };
   }
 
-  /** The position sealed in the query's cursor, if it has one. */
+  /** The position in the query's cursor, if it has one. */
   open<Position>({ list, query }: { list: string; query: PageQuery }): Position | undefined {
     if (!query.cursor) return undefined;
     try {
-      const sealed = Buffer.from(query.cursor, 'base64url');
-      const decipher = createDecipheriv(CIPHER, this.key, sealed.subarray(0, IV_BYTES), {
-        authTagLength: TAG_BYTES,
-      });
-      decipher.setAAD(Buffer.from(list)).setAuthTag(sealed.subarray(-TAG_BYTES));
-      const text = Buffer.concat([decipher.update(sealed.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()]);
-      return JSON.parse(text.toString()) as Position;
+      return decryptCursor(this.key, list, query.cursor) as Position;
     } catch {
       throw invalid({ cursor: 'This cursor is not from this list. Start from the first page.' });
     }
-  }
-
-  private seal(list: string, position: unknown): string {
-    const iv = randomBytes(IV_BYTES);
-    const cipher = createCipheriv(CIPHER, this.key, iv).setAAD(Buffer.from(list));
-    const body = cipher.update(JSON.stringify(position).padEnd(PADDED_LENGTH));
-    return Buffer.concat([iv, body, cipher.final(), cipher.getAuthTag()]).toString('base64url');
   }
 }

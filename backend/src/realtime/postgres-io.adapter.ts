@@ -4,7 +4,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool } from 'pg';
 import type { Server, ServerOptions } from 'socket.io';
 import { BackgroundPool } from '../common/background-pool.service.js';
-import { BODY_LIMIT_KB } from '../common/http/error-reply.js';
+import { BODY_LIMIT_KB } from '../common/http/input-limits.js';
 
 /**
  * The two methods of `pool` that the adapter uses. It calls `connect` for its LISTEN connection, and again when that

@@ -1,8 +1,7 @@
 import type { ErrorReply } from '@cuetown/contract';
 import { HttpException, HttpStatus, Logger } from '@nestjs/common';
 import { Refusal } from '../refusal.js';
-
-export const BODY_LIMIT_KB = 100;
+import { BODY_LIMIT_KB } from './input-limits.js';
 
 const DATABASE_AWAY =
   /^(08...|53...|55000|57P0.|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH)$/;

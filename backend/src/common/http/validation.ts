@@ -3,6 +3,7 @@ import { Param, ValidationPipe, type ArgumentMetadata, type Type } from '@nestjs
 import { Transform } from 'class-transformer';
 import { ValidateBy, type ValidationArguments, type ValidationError } from 'class-validator';
 import { invalid, notFound } from '../refusal.js';
+import { assertBoundedInput } from './input-limits.js';
 
 type Input = Record<string, unknown>;
 
@@ -17,23 +18,6 @@ for (const { target, name, tidy, fault } of declaredFields) {
 
 const toFault = ({ property, constraints }: ValidationError) =>
   [property || 'body', constraints?.rule ?? 'Send a JSON object'] as const;
-
-const MAX_INPUT_DEPTH = 8;
-const MAX_INPUT_VALUE_COUNT = 5000;
-
-function assertBoundedInput(input: unknown): void {
-  let valueCount = 0;
-  const visitValue = (value: unknown, depth: number): void => {
-    valueCount += 1;
-    if (valueCount > MAX_INPUT_VALUE_COUNT)
-      throw invalid({ body: `Send at most ${MAX_INPUT_VALUE_COUNT} values` });
-    if (depth > MAX_INPUT_DEPTH)
-      throw invalid({ body: `Nest values at most ${MAX_INPUT_DEPTH} levels deep` });
-    if (typeof value !== 'object' || value === null) return;
-    for (const child of Object.values(value)) visitValue(child, depth + 1);
-  };
-  visitValue(input, 0);
-}
 
 /** `ValidationPipe` copies its whole input recursively, which overflows the stack on deeply nested JSON. */
 class BoundedValidationPipe extends ValidationPipe {
