@@ -5,6 +5,7 @@ import { serverForFile } from './support/index.js';
 
 const server = serverForFile();
 
+// TypeORM's schema builder sends concurrent queries on one connection, so pg prints a DeprecationWarning here.
 test('the migrations build exactly the schema that the entities declare', async () => {
   const { upQueries } = await server.app.get(DataSource).driver.createSchemaBuilder().log();
   expect(upQueries.map(({ query }) => query)).toEqual([]);
