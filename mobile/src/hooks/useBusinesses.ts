@@ -4,6 +4,7 @@ import { i18n } from '../i18n';
 import { businessesService } from '../services/businesses.service';
 import { patchCached } from './cache';
 import { deleteContent } from './deleteContent';
+import { prependCached } from './prependCached';
 import { useClientId } from './useClientId';
 import { useList } from './useList';
 import { useListedItem } from './useListedItem';
@@ -29,7 +30,8 @@ export function useSaveBusiness(id?: string) {
       id ? businessesService.edit(id, dto) : businessesService.create({ ...dto, clientId }),
     refreshes: SHOWN_IN,
     onSuccess(saved) {
-      patchCached<Business>('businesses', saved.id, () => saved);
+      if (id) patchCached<Business>('businesses', id, () => saved);
+      else prependCached(['businesses', 'mine'], saved);
       queryClient.setQueryData(['businesses', saved.id], saved);
     },
   });
