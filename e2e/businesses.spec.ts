@@ -58,7 +58,8 @@ test("an update reaches a local player's feed, where its badge opens the busines
 });
 
 test('an event created from a business carries a badge that opens it', async ({ server, openApp }) => {
-  const { owner } = await addBusinessAtVenue(server, { contactNote: CONTACT_NOTE });
+  const description = 'Twelve tables, a bar and a weekly league. '.repeat(40);
+  const { owner } = await addBusinessAtVenue(server, { contactNote: CONTACT_NOTE, description });
   const phone = await openOwnBusiness(openApp, owner);
 
   await phone.tap('Create event');
@@ -66,7 +67,7 @@ test('an event created from a business carries a badge that opens it', async ({ 
   await phone.tap('Create event', BUSINESS_BADGE);
   await phone.sees(CONTACT_NOTE);
   await phone.tap('Events');
-  await phone.sees('Friday doubles');
+  await expect(phone.text('Friday doubles')).toBeInViewport();
 });
 
 test("a venue's card on the map links to its business", async ({ server, openApp }) => {
