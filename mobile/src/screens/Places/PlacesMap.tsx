@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Toolbar } from '../../components/layout';
 import { AppMap } from '../../components/map/AppMap';
 import { IconButton, Stack } from '../../components/ui';
@@ -11,7 +11,7 @@ import { useLocate } from '../../hooks/useOrigin';
 import { useVenueMap } from '../../hooks/useVenues';
 import type { MapCamera, MapMarker } from '../../platform/map';
 import { browse, usePositionStore } from '../../store/placeStore';
-import { colors, spacing, tint } from '../../theme';
+import { colors, spacing, tint, TOUCH_TARGET } from '../../theme';
 import { Failure } from '../../utils/failure';
 import { dotted } from '../../utils/format';
 import { toast } from '../../utils/toast';
@@ -24,7 +24,6 @@ import { PlacesFilters } from './PlacesFilters';
 import { VenuePreview } from './VenuePreview';
 
 const TOWN_SPAN_KM = 16;
-const MARKERS_ACROSS = 9;
 /** A position drifts, and the map should not jump back each time that it does. */
 const DRIFT_M = 1000;
 
@@ -39,6 +38,7 @@ const townAround = (centre: GeoPoint): MapCamera => ({ centre, spanKm: TOWN_SPAN
 export function PlacesMap({ origin }: { origin: GeoPoint }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width: windowWidth } = useWindowDimensions();
   const { position } = usePositionStore();
   const { locate, isLocating, problem } = useLocate();
   const [followed, setFollowed] = useState(origin);
@@ -92,7 +92,7 @@ export function PlacesMap({ origin }: { origin: GeoPoint }) {
   });
 
   const markers = view
-    ? gatherPins(map, view.bounds, MARKERS_ACROSS).map((group) =>
+    ? gatherPins(map, view.bounds, windowWidth / TOUCH_TARGET).map((group) =>
         group.count === 1 && group.venues[0]
           ? createVenueMarker(group.venues[0], view)
           : createClusterMarker(group, view),
