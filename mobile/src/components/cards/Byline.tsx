@@ -52,4 +52,6 @@ export function Byline({ of, note, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 } });
+const styles = StyleSheet.create({
+  link: { flex: 1, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
+});
