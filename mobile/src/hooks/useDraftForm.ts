@@ -59,8 +59,6 @@ export function useDraftForm<Values extends DraftValues, Dto extends CreationDto
     saveFields(values);
     if (fieldName !== 'media') return;
     draftsService.saveMedia(draftName, values.media.filter(isLocalMedia)).catch(toast.failed);
-    // Another field's rule can depend on `media`: a post with a photo needs no text.
-    if (form.formState.isSubmitted) void form.trigger();
   });
   const { subscribe } = form;
   useEffect(
