@@ -130,6 +130,19 @@ test('an invited player accepts from the notice', async ({ server, openApp }) =>
   await phone.sees('Members · 2 of 30', 'Leave team');
 });
 
+test("an accepted invitation appears on the captain's open team", async ({ server, openApp }) => {
+  const [captain, invitee] = await server.players(2);
+  const team = await addTeam(captain);
+  await captain.post(`${team.path}/invitations`, { userId: invitee.id });
+  const phone = await openTeam(openApp, captain, team);
+  await phone.sees('Invited');
+
+  await invitee.post(`${team.path}/invitations/accept`);
+
+  await phone.sees('Members · 2 of 30');
+  await phone.lacks('Invited');
+});
+
 test('a captain removes a member', async ({ server, openApp }) => {
   const captain = await server.player();
   const member = await server.player({ displayName: 'Tomás Silva' });
