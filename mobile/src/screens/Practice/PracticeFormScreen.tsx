@@ -1,6 +1,4 @@
 import { LogPracticeDto, PRACTICE_LIMITS } from '@cuetown/contract';
-import { useEffect } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipsField, DateField, FieldRow, FormScreen, TextField } from '../../components/form';
 import { useGameOptions } from '../../components/ui';
@@ -27,14 +25,7 @@ export function PracticeFormScreen({ navigation, route }: ScreenProps<'PracticeF
     submit: useSavePractice(session?.id).submit,
     onSaved: () => navigation.goBack(),
   });
-  const { control, getFieldState, trigger } = form;
-  const attempts = useWatch({ control, name: 'attempts' });
-
-  // An error on `potted` can also be corrected by editing `attempts`.
-  useEffect(() => {
-    if (getFieldState('potted').invalid) void trigger('potted');
-  }, [attempts, getFieldState, trigger]);
-
+  const { control } = form;
   return (
     <FormScreen
       title={t(session ? 'practice.edit' : 'practice.log')}
