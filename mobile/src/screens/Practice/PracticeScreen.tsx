@@ -12,8 +12,8 @@ import { WeekCard } from './WeekCard';
 
 const VIEWS = ['sessions', 'weeks'] as const;
 
-/** The total above the list comes from the other query. */
-const reload = () => refresh(['practice']);
+/** Both views share one header, so they reload together, and switching between them keeps the scroll offset. */
+const LIST_OVERRIDES = { reload: () => refresh(['practice']), queryHash: 'practice' };
 
 export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
     <Screen title={t('practice.title')}>
       {view === 'sessions' ? (
         <PagedList
-          list={{ ...sessions, reload }}
+          list={{ ...sessions, ...LIST_OVERRIDES }}
           header={header}
           renderItem={(session) => <SessionCard session={session} />}
           sectionOf={({ date }) => describeWeekOf(date)}
@@ -50,7 +50,7 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
         />
       ) : (
         <PagedList
-          list={{ ...weeks, reload }}
+          list={{ ...weeks, ...LIST_OVERRIDES }}
           header={header}
           renderItem={(week) => <WeekCard week={week} mostMinutes={mostMinutes} />}
           empty={empty}
