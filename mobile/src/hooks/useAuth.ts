@@ -6,19 +6,22 @@ import { sessionService } from '../services/session.service';
 import { confirm } from '../store/dialogStore';
 import { refusalWith } from '../utils/failure';
 import { formatDate } from '../utils/format';
+import { toast } from '../utils/toast';
 import { useWrite } from './useWrite';
 
 async function offerToKeep(error: unknown): Promise<SignInReply> {
   const deleting = refusalWith<AccountDeletingReply>('account_deleting', error);
   if (!deleting?.keepToken) throw error;
-  const keeps = await confirm({
+  const isConfirmed = await confirm({
     title: deleting.message,
     message: i18n.t('auth.keep.message', { date: formatDate(deleting.purgeAt) }),
     confirmLabel: i18n.t('auth.keep.confirm'),
     cancelLabel: i18n.t('auth.keep.cancel'),
   });
-  if (!keeps) throw error;
-  return authService.keepAccount(deleting.keepToken);
+  if (!isConfirmed) throw error;
+  const session = await authService.keepAccount(deleting.keepToken);
+  toast.done(i18n.t('auth.keep.done'));
+  return session;
 }
 
 const useSignIn = <Dto>(attempt: (dto: Dto) => Promise<SignInReply>) =>
