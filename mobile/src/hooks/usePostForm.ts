@@ -1,11 +1,10 @@
 import { CreatePostDto, type Post } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
-import { postsService } from '../services/posts.service';
 import { useCloseScreen } from './useCloseScreen';
 import type { DraftValues } from './useDraft';
 import { useDraftForm } from './useDraftForm';
+import { useCreatePost } from './usePosts';
 import { getMediaUri } from './useUploads';
-import { useWrite } from './useWrite';
 
 export interface PostValues extends DraftValues {
   text: string;
@@ -15,7 +14,7 @@ export interface PostValues extends DraftValues {
 export function usePostForm(draftName: string, initialValues: PostValues, businessId?: string) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const createPost = useWrite({ send: postsService.create, refreshes: ['posts'] });
+  const createPost = useCreatePost();
   return useDraftForm<PostValues, CreatePostDto, Post>({
     draftName,
     dto: CreatePostDto,

@@ -6,9 +6,11 @@ import { queryClient } from '../services/queryCache';
 import { toast } from '../utils/toast';
 import { patchCached, refresh } from './cache';
 import { deleteContent } from './deleteContent';
+import { prependCached } from './prependCached';
 import { useList } from './useList';
 import { useListedItem } from './useListedItem';
 import { useOrigin } from './useOrigin';
+import { useWrite } from './useWrite';
 
 type Writer = { authorId: string } | { businessId: string };
 
@@ -27,6 +29,16 @@ export function usePost(id: string) {
   const origin = useOrigin();
   return useListedItem(['posts', id, origin.key], async () => postsService.read(id, await origin.resolve()));
 }
+
+export const useCreatePost = () =>
+  useWrite({
+    send: postsService.create,
+    refreshes: ['posts'],
+    onSuccess(post) {
+      prependCached(['posts', 'feed'], post);
+      if (post.businessId) prependCached(['posts', { businessId: post.businessId }], post);
+    },
+  });
 
 type Liking = Pick<Post, 'id' | 'liked'>;
 

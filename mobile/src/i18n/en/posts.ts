@@ -35,7 +35,7 @@ export const posts = {
     mediaHint:
       'Up to {{photos}} photos, or one video of up to {{maxSeconds}} seconds and {{maxMegabytes}} MB. Their location data is removed.',
     showNearby: 'Show to players nearby',
-    showNearbyHint: 'Your profile and your connections show it either way.',
+    showNearbyHint: 'It always shows on your profile and to your connections.',
     submit: 'Post',
     done: 'Posted',
   },

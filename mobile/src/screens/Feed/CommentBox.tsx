@@ -11,13 +11,14 @@ export function CommentBox({ form }: { form: DtoForm<{ text: string }> }) {
     fieldState,
   } = useController({ control: form.control, name: 'text' });
   useDiscardGuard(form.hasChanges && !form.isSaving, () => false);
+  const errorMessage = fieldState.error?.message ?? form.generalFault;
   return (
     <SendBox
       ref={ref}
       label={t('posts.comments.add')}
       value={value}
       onChangeText={onChange}
-      errorMessage={fieldState.error?.message ?? form.generalFault}
+      errorMessage={form.hasChanges ? errorMessage : undefined}
       sendAction={{
         label: t('posts.comments.send'),
         busy: form.isSaving,
