@@ -9,13 +9,19 @@ const SHIPPED_AS_SOURCE = [
   'standard-navigation',
 ];
 
+/** Every test runs under the iOS preset. Those that reach platform-specific code also run under the Android preset. */
+const TEST_NAME_PATTERNS = {
+  ios: '*',
+  android: '@(screens|native-*|calendar|links|phone-map|position|set-up|tokens)',
+};
+
 module.exports = {
   maxWorkers: 2,
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+    testMatch: [`<rootDir>/test/${TEST_NAME_PATTERNS[platform]}.test.ts?(x)`],
     setupFiles: [
       '<rootDir>/test/support/hermes-globals.ts',
       'react-native-gesture-handler/jestSetup',
