@@ -7,7 +7,7 @@ import { api } from '../src/services/api';
 import { queryClient } from '../src/services/queryCache';
 import { sessionService } from '../src/services/session.service';
 import { mapTab } from '../src/store/filterStore';
-import { currentSession } from '../src/store/sessionStore';
+import { currentSession, useSessionStore } from '../src/store/sessionStore';
 
 const session = { accessToken: 'old', refreshToken: 'r1', userId: 'ann', readOnly: false, hasProfile: true };
 const unauthorized = { statusCode: 401, code: 'unauthorized', message: 'Sign in to continue' };
@@ -79,4 +79,13 @@ test("a call is not repeated under the next user's sign-in", async () => {
   answerRefresh = (reply) => sessionService.adopt(ben).then(() => reply({ ...session, accessToken: 'new' }));
   await expect(api.post('/things')).rejects.toThrow('Sign in to continue');
   expect(currentSession()).toEqual(ben);
+});
+
+test('a response is rejected if another account has signed in since its request', async () => {
+  useSessionStore.setState({ session: { ...session, accessToken: 'valid' } });
+  const response = api.post('/things');
+
+  useSessionStore.setState({ session: { ...session, userId: 'ben' } });
+
+  await expect(response).rejects.toThrow('userId changed from ann to ben');
 });

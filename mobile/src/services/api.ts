@@ -61,15 +61,23 @@ export async function renewTokens(refusedToken: string | undefined): Promise<voi
   await (renewal ??= trade(session).finally(() => (renewal = undefined)));
 }
 
+/** Throws if an account other than `userId` is signed in, whose cache and drafts a response would otherwise change. */
+function assertNoAccountSwitch(userId: string | undefined): void {
+  const currentUserId = currentSession()?.userId;
+  if (userId && currentUserId && currentUserId !== userId)
+    throw new Error(`The session's userId changed from ${userId} to ${currentUserId} during a request`);
+}
+
 async function request<Reply>(config: AxiosRequestConfig): Promise<Reply> {
   const sentAs = currentSession();
+  const sendRequest = () => send<Reply>(config).finally(() => assertNoAccountSwitch(sentAs?.userId));
   try {
-    return await send<Reply>(config);
+    return await sendRequest();
   } catch (error) {
     if (!sentAs || !refusalWith('unauthorized', error)) throw error;
     await renewTokens(sentAs.accessToken);
     if (currentSession()?.userId !== sentAs.userId) throw error;
-    return send<Reply>(config);
+    return sendRequest();
   }
 }
 
