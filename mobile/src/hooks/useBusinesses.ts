@@ -2,6 +2,7 @@ import type { Business, CreateBusinessDto } from '@cuetown/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { i18n } from '../i18n';
 import { businessesService } from '../services/businesses.service';
+import { AFFECTED_RESOURCES } from './affectedResources';
 import { patchCached } from './cache';
 import { deleteContent } from './deleteContent';
 import { prependCached } from './prependCached';
@@ -42,7 +43,7 @@ export const deleteBusiness = (id: string, onConfirmed: () => void) =>
     title: i18n.t('businesses.delete.title'),
     message: i18n.t('businesses.delete.message'),
     ids: [id],
-    from: [...SHOWN_IN, 'tonight'],
+    from: AFFECTED_RESOURCES.business,
     send: () => businessesService.delete(id),
     doneText: i18n.t('businesses.delete.done'),
     onConfirmed,

@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { i18n } from '../i18n';
 import { commentsService } from '../services/posts.service';
 import { toast } from '../utils/toast';
+import { AFFECTED_RESOURCES } from './affectedResources';
 import { patchCached } from './cache';
 import { deleteContent } from './deleteContent';
 import { prependCached } from './prependCached';
@@ -52,7 +53,7 @@ export const deleteComment = ({ id, author }: PostComment, how: 'delete' | 'remo
     confirmLabel: i18n.t(`common.${how}`),
     doneText: i18n.t(`posts.comments.${how}.done`),
     ids: [id],
-    from: ['comments', 'posts', 'notices'],
+    from: AFFECTED_RESOURCES.comment,
     send: () => commentsService.delete(id),
     undo: how === 'delete' ? () => commentsService.restore(id) : undefined,
   });

@@ -13,6 +13,7 @@ import { eventsService, type SeatAction } from '../services/events.service';
 import { queryClient } from '../services/queryCache';
 import { rememberedFilters } from '../store/filterStore';
 import { statusOf } from '../utils/eventText';
+import { AFFECTED_RESOURCES } from './affectedResources';
 import { patchCached, refresh } from './cache';
 import { deleteContent } from './deleteContent';
 import { useList } from './useList';
@@ -107,7 +108,7 @@ export const deleteEvent = (event: DisplayedEvent, onConfirmed: () => void) =>
     title: i18n.t(event.seriesId ? 'events.delete.dateTitle' : 'events.delete.title'),
     message: i18n.t('events.delete.message', { told: describeWhoIsTold(event) }),
     ids: [event.id],
-    from: SHOWN_IN,
+    from: AFFECTED_RESOURCES.event,
     send: () => eventsService.delete(event.id),
     doneText: i18n.t('events.delete.done'),
     onConfirmed,

@@ -8,6 +8,7 @@ import {
 import { i18n } from '../i18n';
 import { listingsService } from '../services/listings.service';
 import { rememberedFilters } from '../store/filterStore';
+import { AFFECTED_RESOURCES } from './affectedResources';
 import { patchCached } from './cache';
 import { deleteContent } from './deleteContent';
 import { useList } from './useList';
@@ -46,7 +47,7 @@ export const useCreateListing = () => useWrite({ send: listingsService.create, r
 export const useEditListing = () =>
   useWrite({
     send: ({ id, ...dto }: EditListingDto & { id: string }) => listingsService.edit(id, dto),
-    refreshes: ['listings', 'conversations'],
+    refreshes: AFFECTED_RESOURCES.listing,
     onSuccess: (saved) =>
       patchCached<Listing>('listings', saved.id, ({ distanceKm }) => ({ ...saved, distanceKm })),
   });
@@ -57,7 +58,7 @@ export const deleteListing = (id: string, onConfirmed: () => void) =>
     message: i18n.t('listings.delete.message'),
     doneText: i18n.t('listings.delete.done'),
     ids: [id],
-    from: ['listings', 'conversations'],
+    from: AFFECTED_RESOURCES.listing,
     send: () => listingsService.delete(id),
     undo: () => listingsService.restore(id),
     onConfirmed,

@@ -6,6 +6,7 @@ import { i18n } from '../i18n';
 import { chatService } from '../services/chat.service';
 import { outboxService } from '../services/outbox.service';
 import { useChatStore, useSendingStore } from '../store/chatStore';
+import { AFFECTED_RESOURCES } from './affectedResources';
 import { patchCached } from './cache';
 import { deleteContent } from './deleteContent';
 import { useList } from './useList';
@@ -52,8 +53,8 @@ export function deleteMessage(message: Message): Promise<boolean> {
     message: i18n.t('chat.delete.message'),
     doneText: i18n.t('chat.delete.done'),
     ids: [message.id],
-    from: ['conversations'],
-    // It keeps its place in the thread, as "Message deleted".
+    // The message stays in its thread, as "Message deleted".
+    from: AFFECTED_RESOURCES.message.filter((resource) => resource !== 'messages'),
     send() {
       show({ ...message, text: '', photos: [], deleted: true });
       return chatService.deleteMessage(message.id).catch((error: unknown) => {

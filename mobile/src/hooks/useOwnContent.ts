@@ -14,24 +14,9 @@ import { i18n } from '../i18n';
 import { ownDataService } from '../services/ownData.service';
 import { formatDate } from '../utils/format';
 import { toast } from '../utils/toast';
-import type { Resource } from './cache';
+import { AFFECTED_RESOURCES } from './affectedResources';
 import { deleteContent, type Deletion } from './deleteContent';
 import { useList } from './useList';
-
-/** The resources that list, quote or count each kind. */
-const AFFECTED_RESOURCES: Record<ContentKind, Resource[]> = {
-  post: ['posts', 'comments', 'notices'],
-  comment: ['comments', 'posts'],
-  like: ['posts'],
-  listing: ['listings', 'conversations'],
-  message: ['messages', 'conversations'],
-  event: ['events', 'teams', 'notices', 'tonight'],
-  venue: ['venues', 'tonight'],
-  regular: ['venues', 'players'],
-  team: ['teams', 'notices'],
-  business: ['businesses', 'posts', 'events', 'tonight'],
-  practice: ['practice'],
-};
 
 const COUNTS_QUERY = { queryKey: ['ownContent', 'counts'], queryFn: ownDataService.getCounts };
 

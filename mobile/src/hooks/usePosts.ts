@@ -4,6 +4,7 @@ import { i18n } from '../i18n';
 import { postsService } from '../services/posts.service';
 import { queryClient } from '../services/queryCache';
 import { toast } from '../utils/toast';
+import { AFFECTED_RESOURCES } from './affectedResources';
 import { patchCached, refresh } from './cache';
 import { deleteContent } from './deleteContent';
 import { prependCached } from './prependCached';
@@ -75,7 +76,7 @@ export const deletePost = (id: string, onConfirmed?: () => void) =>
     message: i18n.t('posts.delete.message'),
     doneText: i18n.t('posts.delete.done'),
     ids: [id],
-    from: ['posts', 'notices'],
+    from: AFFECTED_RESOURCES.post,
     send: () => postsService.delete(id),
     undo: () => postsService.restore(id),
     onConfirmed,

@@ -2,6 +2,7 @@ import type { LogPracticeDto, PracticeSession, PracticeWeek } from '@cuetown/con
 import { i18n } from '../i18n';
 import { practiceService } from '../services/practice.service';
 import { today, weeksAgo } from '../utils/weeks';
+import { AFFECTED_RESOURCES } from './affectedResources';
 import { refresh } from './cache';
 import { deleteContent } from './deleteContent';
 import { useClientId } from './useClientId';
@@ -39,7 +40,7 @@ export const deletePractice = ({ id, minutes }: PracticeSession) =>
     title: i18n.t('practice.delete.title'),
     message: i18n.t('practice.delete.message', { count: minutes }),
     ids: [id],
-    from: ['practice'],
+    from: AFFECTED_RESOURCES.practice,
     send: () => practiceService.delete(id),
     doneText: i18n.t('practice.delete.done'),
   });

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { i18n } from '../i18n';
 import { queryClient } from '../services/queryCache';
 import { teamsService } from '../services/teams.service';
+import { AFFECTED_RESOURCES } from './affectedResources';
 import { refresh, type ResourceKey } from './cache';
 import { deleteContent } from './deleteContent';
 import { useClientId } from './useClientId';
@@ -13,8 +14,6 @@ import { useWrite } from './useWrite';
 /** `leave` also withdraws a request, and refuses an invitation. */
 export type MemberStep = 'request' | 'accept' | 'leave';
 type CaptainStep = 'invite' | 'uninvite' | 'approve' | 'decline' | 'remove' | 'transfer';
-
-const TEAM_RESOURCES = ['teams', 'notices'] as const;
 
 /** The teams that I play in, am invited to, or have asked to join: `myStatus` says which. */
 export const useMyTeams = () => useList(['teams', 'mine'], teamsService.mine);
@@ -36,18 +35,18 @@ export function useSaveTeam(id?: string) {
   return useWrite({
     send: (dto: CreateTeamDto) =>
       id ? teamsService.edit(id, dto) : teamsService.create({ ...dto, clientId }),
-    refreshes: TEAM_RESOURCES,
+    refreshes: AFFECTED_RESOURCES.team,
     onSuccess: (team) => queryClient.setQueryData(['teams', team.id], team),
   });
 }
 
 export const useMemberStep = (teamId: string) =>
-  useWrite({ send: (step: MemberStep) => teamsService[step](teamId), refreshes: TEAM_RESOURCES });
+  useWrite({ send: (step: MemberStep) => teamsService[step](teamId), refreshes: AFFECTED_RESOURCES.team });
 
 export const useCaptainStep = (teamId: string) =>
   useWrite({
     send: ({ step, userId }: { step: CaptainStep; userId: string }) => teamsService[step](teamId, userId),
-    refreshes: TEAM_RESOURCES,
+    refreshes: AFFECTED_RESOURCES.team,
   });
 
 export const useEventStep = (teamId: string, step: 'link' | 'unlink') =>
@@ -63,7 +62,7 @@ export const deleteTeam = ({ id, name, memberCount }: TeamSummary, onConfirmed: 
     title: i18n.t('teams.delete.title', { name }),
     message: i18n.t('teams.delete.message', { count: memberCount }),
     ids: [id],
-    from: TEAM_RESOURCES,
+    from: AFFECTED_RESOURCES.team,
     send: () => teamsService.delete(id),
     doneText: i18n.t('teams.delete.done'),
     onConfirmed,

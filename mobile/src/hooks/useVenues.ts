@@ -14,6 +14,7 @@ import { i18n } from '../i18n';
 import type { MapBounds } from '../platform/map';
 import { venuesService } from '../services/venues.service';
 import { rememberedFilters } from '../store/filterStore';
+import { AFFECTED_RESOURCES } from './affectedResources';
 import { patchCached, type Resource } from './cache';
 import { deleteContent } from './deleteContent';
 import { FLEETING, useList } from './useList';
@@ -135,7 +136,7 @@ export const deleteVenue = (id: string, onConfirmed: () => void) =>
     message: i18n.t('venues.delete.message'),
     doneText: i18n.t('venues.delete.done'),
     ids: [id],
-    from: ['venues', 'tonight'],
+    from: AFFECTED_RESOURCES.venue,
     send: () => venuesService.remove(id),
     onConfirmed,
   });
