@@ -59,6 +59,20 @@ export function patchCached<Item extends Identified>(
     );
 }
 
+/** Applies `change` to each page of every cached list whose key starts with `queryKey`. */
+export function updateCachedLists<Item>(
+  queryKey: ResourceKey,
+  change: (items: Item[], pageIndex: number) => Item[],
+): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey }))
+    updateQueryData(query, (data) => mapItems(data, change));
+}
+
+/** Inserts `item` at the start of every cached list whose key starts with `queryKey`. */
+export function prependCached<Item>(queryKey: ResourceKey, item: Item): void {
+  updateCachedLists<Item>(queryKey, (items, pageIndex) => (pageIndex === 0 ? [item, ...items] : items));
+}
+
 type Rollback = () => void;
 
 /** Removes `ids` from one paged query. Its rollback reinserts only those items, so concurrent changes survive. */

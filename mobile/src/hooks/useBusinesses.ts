@@ -1,11 +1,10 @@
 import type { Business, CreateBusinessDto } from '@cuetown/contract';
-import { useQueryClient } from '@tanstack/react-query';
 import { i18n } from '../i18n';
 import { businessesService } from '../services/businesses.service';
+import { queryClient } from '../services/queryCache';
 import { AFFECTED_RESOURCES } from './affectedResources';
-import { patchCached } from './cache';
+import { patchCached, prependCached } from './cache';
 import { deleteContent } from './deleteContent';
-import { prependCached } from './prependCached';
 import { useClientId } from './useClientId';
 import { useList } from './useList';
 import { useListedItem } from './useListedItem';
@@ -25,7 +24,6 @@ export const useBusiness = (id: string) =>
 /** Edits the business with this id, or creates one. */
 export function useSaveBusiness(id?: string) {
   const clientId = useClientId();
-  const queryClient = useQueryClient();
   return useWrite({
     send: (dto: CreateBusinessDto) =>
       id ? businessesService.edit(id, dto) : businessesService.create({ ...dto, clientId }),

@@ -8,9 +8,8 @@ import type {
 import { useQuery } from '@tanstack/react-query';
 import { i18n } from '../i18n';
 import { connectionsService } from '../services/connections.service';
-import { mapItems, queryClient } from '../services/queryCache';
 import { toast } from '../utils/toast';
-import { patchCached } from './cache';
+import { patchCached, updateCachedLists } from './cache';
 import { useList } from './useList';
 import { useWrite } from './useWrite';
 
@@ -31,8 +30,8 @@ export const useConnectionCounts = () =>
 
 /** Every step moves the pair out of its current list, whose row would otherwise offer the step until the refetch. */
 function removeFromCachedLists(userId: string): void {
-  queryClient.setQueriesData({ queryKey: ['connections'] }, (data) =>
-    mapItems<Connection>(data, (connections) => connections.filter(({ player }) => player.id !== userId)),
+  updateCachedLists<Connection>(['connections'], (connections) =>
+    connections.filter(({ player }) => player.id !== userId),
   );
 }
 
