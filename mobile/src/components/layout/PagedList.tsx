@@ -32,6 +32,8 @@ interface Props<Item> {
   empty: EmptyStateProps;
   /** Scrolls with the rows, and shows in every state. */
   header?: ReactNode;
+  /** For a `header` whose controls switch `list`. By default, a change of `list.queryHash` scrolls to the top. */
+  keepsScrollOffset?: boolean;
   /** Puts a label above each run of rows that share one. */
   sectionOf?: (item: Item) => string;
   /** Large text always gets one column. */
@@ -46,6 +48,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  keepsScrollOffset,
   sectionOf,
   columns,
   onWiden,
@@ -59,7 +62,9 @@ export function PagedList<Item extends { id: string }>({
   useRefetchOnFocus(query);
 
   const listRef = useRef<FlashListRef<Item>>(null);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [list.queryHash]);
+  useEffect(() => {
+    if (!keepsScrollOffset) listRef.current?.scrollToTop({ animated: false });
+  }, [list.queryHash, keepsScrollOffset]);
 
   const reload = () => {
     setIsReloading(true);

@@ -5,7 +5,6 @@ import { PostCard } from '../../components/cards/PostCard';
 import { PagedList } from '../../components/layout';
 import { Segments, type EmptyStateProps } from '../../components/ui';
 import { useEventsOf } from '../../hooks/useEvents';
-import type { List } from '../../hooks/useList';
 import { usePostsOf } from '../../hooks/usePosts';
 
 const LISTS = ['updates', 'events'] as const;
@@ -25,16 +24,6 @@ export function BusinessNews({ businessId, isMine, children, onReload }: Props) 
   const [shown, setShown] = useState<(typeof LISTS)[number]>('updates');
   const updates = usePostsOf({ businessId });
   const events = useEventsOf({ businessId });
-
-  function toProfileList<Item>(list: List<Item>): List<Item> {
-    return {
-      ...list,
-      // `PagedList` scrolls to the top when `queryHash` changes, which would move the segments off screen.
-      queryHash: businessId,
-      reload: () => Promise.all([list.reload(), onReload()]),
-    };
-  }
-
   const header = (
     <>
       {children}
@@ -53,14 +42,16 @@ export function BusinessNews({ businessId, isMine, children, onReload }: Props) 
   };
   return shown === 'updates' ? (
     <PagedList
-      list={toProfileList(updates)}
+      keepsScrollOffset
+      list={{ ...updates, reload: () => Promise.all([updates.reload(), onReload()]) }}
       header={header}
       empty={empty}
       renderItem={(post) => <PostCard post={post} />}
     />
   ) : (
     <PagedList
-      list={toProfileList(events)}
+      keepsScrollOffset
+      list={{ ...events, reload: () => Promise.all([events.reload(), onReload()]) }}
       header={header}
       empty={empty}
       renderItem={(event) => <EventCard hideBusiness event={event} />}

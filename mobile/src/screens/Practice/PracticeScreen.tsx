@@ -12,8 +12,8 @@ import { WeekCard } from './WeekCard';
 
 const VIEWS = ['sessions', 'weeks'] as const;
 
-/** Both views share one header, so they reload together, and switching between them keeps the scroll offset. */
-const LIST_OVERRIDES = { reload: () => refresh(['practice']), queryHash: 'practice' };
+/** Both views share one header, so they reload together. */
+const reloadLists = () => refresh(['practice']);
 
 export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
   const { t } = useTranslation();
@@ -42,7 +42,8 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
     <Screen title={t('practice.title')}>
       {view === 'sessions' ? (
         <PagedList
-          list={{ ...sessions, ...LIST_OVERRIDES }}
+          keepsScrollOffset
+          list={{ ...sessions, reload: reloadLists }}
           header={header}
           renderItem={(session) => <SessionCard session={session} />}
           sectionOf={({ date }) => describeWeekOf(date)}
@@ -50,7 +51,8 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
         />
       ) : (
         <PagedList
-          list={{ ...weeks, ...LIST_OVERRIDES }}
+          keepsScrollOffset
+          list={{ ...weeks, reload: reloadLists }}
           header={header}
           renderItem={(week) => <WeekCard week={week} mostMinutes={mostMinutes} />}
           empty={empty}
