@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { expect, newAddress, newTown, plainPhoto, test } from './support/index.js';
 
-test('a player edits their profile and photo, sees it as others do, and says they are up for a game', async ({
+test('a player edits their profile, adds a photo and a game offer, views them as others do, and removes the photo', async ({
   server,
   openApp,
 }) => {
@@ -51,7 +51,7 @@ test('a player edits their profile and photo, sees it as others do, and says the
   expect(await maya.status('GET', photoUrl)).toBe(404);
 });
 
-test('a player corrects a mistyped address, changes their password and signs another device out', async ({
+test('a player changes a mistyped address by password, changes the password by code, and signs another device out', async ({
   server,
   openApp,
 }) => {
@@ -105,7 +105,7 @@ test('a player corrects a mistyped address, changes their password and signs ano
   await tablet.sees('Create account');
 });
 
-test('two players connect through a notice; one silences requests, blocks the other and unblocks them', async ({
+test('two players connect and disconnect; then one mutes requests, and the other blocks and unblocks them', async ({
   server,
   openApp,
 }) => {

@@ -1,8 +1,11 @@
 import { metresBetween, RADII_KM } from '@cuetown/contract';
 import fc from 'fast-check';
+import { DataSource } from 'typeorm';
 import { describe, expect, test } from 'vitest';
+import { NameCharacterIndexes1799474401000 } from '../dist/migrations/1799474401000-NameCharacterIndexes.js';
 import { areaCentre, toDistanceKm } from '../dist/users/home-area.js';
 import { away, idsOf, newTown, serverForFile } from './support/index.js';
+import { addVenue } from './support/venues.js';
 
 const server = serverForFile();
 
@@ -142,6 +145,21 @@ test.each([
   const players = await viewer.all('/users/nearby', { q });
 
   expect(players.map(({ displayName }) => displayName).sort()).toEqual(expectedNames);
+});
+
+test('a one-character search finds names stored before the NameCharacterIndexes migration', async () => {
+  const migration = new NameCharacterIndexes1799474401000();
+  const dataSource = server.app.get(DataSource);
+  const homePoint = newTown();
+  const viewer = await server.player({ homePoint });
+  await dataSource.transaction(({ queryRunner }) => migration.down(queryRunner));
+  const player = await server.player({ homePoint, displayName: '王小明' });
+  const venue = await addVenue(player, homePoint, { name: '王记台球' });
+
+  await dataSource.transaction(({ queryRunner }) => migration.up(queryRunner));
+
+  expect(idsOf(await viewer.all('/users/nearby', { q: '王' }))).toEqual([player.id]);
+  expect(idsOf(await viewer.all('/venues', { q: '王' }))).toEqual([venue.id]);
 });
 
 test('filters by skill, by name without case or accents, and by who is up for a game', async () => {
