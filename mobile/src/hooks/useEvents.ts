@@ -93,7 +93,7 @@ export const useCancelEvent = (id: string) =>
 export const useSeat = (id: string) => useEventWrite((action: SeatAction) => eventsService.seat(id, action));
 
 export const useRemovePlayer = (id: string) =>
-  useEventWrite((userId: string) => eventsService.removePlayer(id, userId));
+  useWrite({ send: (userId: string) => eventsService.removePlayer(id, userId), refreshes: SHOWN_IN });
 
 /** Who hears of it if the organiser cancels, as a sentence. */
 export function describeWhoIsTold(event: DisplayedEvent): string {

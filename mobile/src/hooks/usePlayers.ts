@@ -54,24 +54,23 @@ type NamedPlayer = Pick<PlayerSummary, 'id' | 'displayName'>;
 export function useUnblock() {
   const { t } = useTranslation();
   return useWrite({
-    send: ({ id }: NamedPlayer) => usersService.unblock(id),
+    async send({ id, displayName }: NamedPlayer) {
+      await usersService.unblock(id);
+      toast.done(t('players.blocked.done', { name: displayName }));
+    },
     refreshes: 'all',
-    onSuccess: (_, { displayName }) => toast.done(t('players.blocked.done', { name: displayName })),
   });
 }
 
 /** Asks, blocks, and clears the player from everything cached. */
 export function useBlock() {
   const { t } = useTranslation();
-  const block = useWrite({
-    send: usersService.block,
-    refreshes: 'all',
-    onSuccess: () => forgetUnshown('all'),
-  });
+  const block = useWrite({ send: usersService.block, refreshes: 'all' });
   async function confirmBlock({ id, displayName: name }: NamedPlayer, onDone?: () => void) {
     const question = { title: t('players.block.title', { name }), message: t('players.block.message') };
     if (!(await confirm({ ...question, confirmLabel: t('players.block.action'), destructive: true }))) return;
     block.run(id, () => {
+      forgetUnshown('all');
       toast.done(t('players.block.done', { name }));
       onDone?.();
     });

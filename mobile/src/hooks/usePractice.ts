@@ -3,7 +3,6 @@ import { i18n } from '../i18n';
 import { practiceService } from '../services/practice.service';
 import { today, weeksAgo } from '../utils/weeks';
 import { AFFECTED_RESOURCES } from './affectedResources';
-import { refresh } from './cache';
 import { deleteContent } from './deleteContent';
 import { useClientId } from './useClientId';
 import { useList } from './useList';
@@ -29,9 +28,8 @@ export function useSavePractice(id?: string) {
   return useWrite({
     send: (dto: LogPracticeDto) =>
       id ? practiceService.edit(id, dto) : practiceService.log({ ...dto, clientId }),
-    refreshes: [],
-    // The write awaits this, so the form closes onto a log and a weekly total that include the session.
-    onSuccess: () => refresh(['practice']),
+    refreshes: AFFECTED_RESOURCES.practice,
+    awaitsRefresh: true,
   });
 }
 

@@ -4,7 +4,7 @@ import { i18n } from '../i18n';
 import { queryClient } from '../services/queryCache';
 import { teamsService } from '../services/teams.service';
 import { AFFECTED_RESOURCES } from './affectedResources';
-import { refresh, type ResourceKey } from './cache';
+import { refresh } from './cache';
 import { deleteContent } from './deleteContent';
 import { useClientId } from './useClientId';
 import { FLEETING, useList } from './useList';
@@ -24,10 +24,8 @@ export const useTeamSearch = (q: string) =>
 export const useTeam = (id: string) =>
   useQuery({ queryKey: ['teams', id], queryFn: () => teamsService.read(id) });
 
-const getEventsKey = (teamId: string): ResourceKey => ['events', 'ofTeam', teamId];
-
 export const useTeamEvents = (id: string) =>
-  useList(getEventsKey(id), (page) => teamsService.events(page, id));
+  useList(['events', 'ofTeam', id], (page) => teamsService.events(page, id));
 
 /** Edits the team with this id, or creates one. */
 export function useSaveTeam(id?: string) {
@@ -53,8 +51,7 @@ export const useEventStep = (teamId: string, step: 'link' | 'unlink') =>
   useWrite({
     send: (eventId: string) => teamsService[step](teamId, eventId),
     refreshes: ['events'],
-    // The write awaits this, so the team's screen is up to date when the user returns to it.
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: getEventsKey(teamId) }),
+    awaitsRefresh: true,
   });
 
 export const deleteTeam = ({ id, name, memberCount }: TeamSummary, onConfirmed: () => void) =>

@@ -6,12 +6,19 @@ interface Write<Input, Result> {
   send: (input: Input) => Promise<Result>;
   /** What the write can change. My content is always among them. */
   refreshes: readonly Resource[] | 'all';
-  /** Puts the result into the cache, ahead of the refresh. */
+  /** Puts the result into the cache. Without it, `isPending` stays true until the refresh is complete. */
   onSuccess?: (result: Result, input: Input) => unknown;
+  /** Delays `submit` and `onDone` until the refresh is complete, for a screen that closes onto the changed list. */
+  awaitsRefresh?: boolean;
 }
 
 /** A write to the server. A button calls `run`, which shows a failure as a toast; a form calls `submit`, which throws it. */
-export function useWrite<Input = void, Result = void>({ send, refreshes, onSuccess }: Write<Input, Result>) {
+export function useWrite<Input = void, Result = void>({
+  send,
+  refreshes,
+  onSuccess,
+  awaitsRefresh,
+}: Write<Input, Result>) {
   const refreshMutation = useMutation({
     mutationFn: () => refresh(refreshes === 'all' ? refreshes : [...refreshes, 'ownContent']),
   });
@@ -24,9 +31,11 @@ export function useWrite<Input = void, Result = void>({ send, refreshes, onSucce
     mutationFn: (input: Input) => send(input),
     onSuccess,
     // A refusal often means that what the screen showed was out of date.
-    onSettled: () => refreshMutation.mutate(),
+    async onSettled(_, error) {
+      if (awaitsRefresh && !error) await refreshMutation.mutateAsync();
+      else refreshMutation.mutate();
+    },
   });
-  // Without `onSuccess`, the screen offers the same action until the refresh is complete.
   const isPending = isSending || (isSuccess && !onSuccess && refreshMutation.isPending);
   return {
     isPending,
