@@ -17,15 +17,15 @@ const CONVERSATION = {
   unreadCount: 0,
 };
 
-function renderChats(conversation) {
+async function renderChats(conversation) {
   mockFirstResponse(usersService, 'me', { displayName: 'Ann' });
   mockFirstResponse(noticesService, 'unread', { count: 0 });
   mockFirstResponse(chatService, 'list', createPage(conversation));
-  renderScreen(ChatsScreen);
+  await renderScreen(ChatsScreen);
 }
 
 test("Chats does not preview a blocked player's message", async () => {
-  renderChats({ ...CONVERSATION, blockedByMe: true });
+  await renderChats({ ...CONVERSATION, blockedByMe: true });
 
   await screen.findByText('Blocked');
 
@@ -35,13 +35,13 @@ test("Chats does not preview a blocked player's message", async () => {
 test('Chats marks a conversation that has a failed message', async () => {
   useChatStore.setState({ outbox: [{ clientId: 'failed', conversationId: CONVERSATION.id }] });
 
-  renderChats(CONVERSATION);
+  await renderChats(CONVERSATION);
 
   expect(await screen.findByText('Message not sent')).toBeOnTheScreen();
 });
 
 test('Send is disabled while picked photos are being resized', async () => {
-  renderScreen(MessageBox);
+  await renderScreen(MessageBox);
   fireEvent.changeText(await screen.findByLabelText('Write a message'), 'Look');
   expect(screen.getByLabelText('Send')).toBeEnabled();
 

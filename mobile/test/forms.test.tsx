@@ -6,8 +6,8 @@ import { useDtoForm } from '../src/hooks/useDtoForm';
 import { Failure } from '../src/utils/failure';
 import { renderScreen } from './support/render-screen';
 
-function renderForm({ submit, check, onFieldPress = () => {} }) {
-  renderScreen(function TestForm() {
+async function renderForm({ submit, check, onFieldPress = () => {} }) {
+  await renderScreen(function TestForm() {
     const form = useDtoForm({
       dto: EmailLinkDto,
       defaults: { email: 'ann@example.com', repeatedEmail: '' },
@@ -27,7 +27,7 @@ function renderForm({ submit, check, onFieldPress = () => {} }) {
 
 test('the fields ignore touches while the form is saving', async () => {
   const onFieldPress = jest.fn();
-  renderForm({ submit: () => new Promise(() => {}), onFieldPress });
+  await renderForm({ submit: () => new Promise(() => {}), onFieldPress });
   fireEvent.press(screen.getByText('Send'));
   await screen.findByRole('button', { name: 'Send', busy: true });
 
@@ -37,7 +37,7 @@ test('the fields ignore touches while the form is saving', async () => {
 });
 
 test('editing a field clears the error of the last attempt', async () => {
-  renderForm({ submit: () => Promise.reject(new Error('Request failed')) });
+  await renderForm({ submit: () => Promise.reject(new Error('Request failed')) });
   fireEvent.press(screen.getByText('Send'));
   await screen.findByRole('alert');
 
@@ -47,7 +47,9 @@ test('editing a field clears the error of the last attempt', async () => {
 });
 
 test("editing a field clears another field's error that the edit fixes", async () => {
-  renderForm({ check: ({ email, repeatedEmail }) => ({ email: email !== repeatedEmail && 'They differ' }) });
+  await renderForm({
+    check: ({ email, repeatedEmail }) => ({ email: email !== repeatedEmail && 'They differ' }),
+  });
   fireEvent.press(screen.getByText('Send'));
   await screen.findByText('They differ');
 
@@ -57,7 +59,9 @@ test("editing a field clears another field's error that the edit fixes", async (
 });
 
 test("editing a field keeps the server's error on another field", async () => {
-  renderForm({ submit: () => Promise.reject(new Failure('Refused', { fields: { email: 'It is taken' } })) });
+  await renderForm({
+    submit: () => Promise.reject(new Failure('Refused', { fields: { email: 'It is taken' } })),
+  });
   fireEvent.press(screen.getByText('Send'));
   await screen.findByText('It is taken');
 

@@ -12,9 +12,9 @@ beforeAll(() => {
   jest.spyOn(positionService, 'requestPosition').mockResolvedValue(null);
 });
 
-function renderHomeArea() {
+async function renderHomeArea() {
   mockFirstResponse(usersService, 'me', { homePoint: { lat: 60.39, lon: 5.32 }, homeLabel: 'Bergen' });
-  renderScreen(HomeAreaScreen);
+  await renderScreen(HomeAreaScreen);
 }
 
 async function continueToStep(stepNumber: number) {
@@ -23,7 +23,7 @@ async function continueToStep(stepNumber: number) {
 }
 
 async function renderHomeStep() {
-  renderScreen(SetUpScreen);
+  await renderScreen(SetUpScreen);
   fireEvent.changeText(await screen.findByLabelText('Display name'), 'Maya');
   await continueToStep(2);
   await continueToStep(3);
@@ -39,7 +39,7 @@ async function searchForOslo() {
 }
 
 test('choosing a city clears the location permission message', async () => {
-  renderHomeArea();
+  await renderHomeArea();
   fireEvent.press(await screen.findByLabelText('My position'));
   await screen.findByText(/^Location is off/);
 
@@ -50,7 +50,7 @@ test('choosing a city clears the location permission message', async () => {
 });
 
 test('Save is disabled while a city is typed but not chosen', async () => {
-  renderHomeArea();
+  await renderHomeArea();
 
   await searchForOslo();
 

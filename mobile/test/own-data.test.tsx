@@ -7,8 +7,13 @@ import { usersService } from '../src/services/users.service';
 import { useDialogStore } from '../src/store/dialogStore';
 import { mapTab } from '../src/store/filterStore';
 import { toast } from '../src/utils/toast';
-import { createPage, mockFirstResponse } from './support/render-screen';
-import { pressControl, renderStack } from './support/render-stack';
+import {
+  answerQuestion,
+  createPage,
+  mockFirstResponse,
+  pressControl,
+  renderStack,
+} from './support/render-screen';
 
 const CREATED_AT = '2024-03-05T12:00:00.000Z';
 const POSTS = ['First', 'Second'].map((text) => ({ id: text, text, createdAt: CREATED_AT }));
@@ -27,7 +32,7 @@ async function openFromMyContent(rowLabel: string, items = POSTS) {
   mockFirstResponse(usersService, 'me', { id: 'user-1' });
   mockFirstResponse(api, 'get', COUNTS);
   jest.spyOn(ownDataService, 'listItems').mockResolvedValue(createPage(...items));
-  renderStack({ ...ownDataScreens, Home: () => null });
+  await renderStack({ ...ownDataScreens, Home: () => null });
   await pressControl(rowLabel);
 }
 
@@ -38,7 +43,7 @@ test('the title counts a deletion before the server responds', async () => {
   await openFromMyContent('Posts, 2');
   await pressControl('Select: First');
   await pressControl('Delete 1 post');
-  await act(async () => useDialogStore.getState().question.answer(true));
+  await answerQuestion(true);
   expect(await screen.findByText('1 post')).toBeOnTheScreen();
 });
 

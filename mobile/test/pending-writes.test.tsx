@@ -1,5 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useCreateEvent } from '../src/hooks/useEvents';
 import { usePracticeSessions, useSavePractice } from '../src/hooks/usePractice';
 import { useEventStep, useSaveTeam, useTeamEvents } from '../src/hooks/useTeams';
@@ -12,7 +11,14 @@ import { queryClient } from '../src/services/queryCache';
 import { teamsService } from '../src/services/teams.service';
 import { useDialogStore } from '../src/store/dialogStore';
 import { useSessionStore } from '../src/store/sessionStore';
-import { createPage, mockFirstResponse, renderScreen } from './support/render-screen';
+import {
+  answerQuestion,
+  createPage,
+  mockFirstResponse,
+  mockPendingResponse,
+  renderQueryHook,
+  renderScreen,
+} from './support/render-screen';
 
 const ANN = { id: 'ann', displayName: 'Ann' };
 const BEN = { id: 'ben', displayName: 'Ben' };
@@ -33,38 +39,28 @@ const EVENT = {
 };
 const JOINED_EVENT = { ...EVENT, participantCount: 1, attendance: 'going' };
 
-const mockPendingResponse = (service, method: string) =>
-  jest.spyOn(service, method).mockReturnValue(new Promise(() => {}));
-
-function renderQueryHook(useHook) {
-  queryClient.clear();
-  const wrapper = ({ children }) => (
-    <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-  );
-  return renderHook(useHook, { wrapper }).result;
-}
-
-function renderEventDetail(event, ...participants) {
+async function renderEventDetail(event, ...participants) {
   mockFirstResponse(eventsService, 'event', event);
   mockFirstResponse(eventsService, 'roster', createPage(...participants));
-  renderScreen(EventDetailScreen, { id: event.id });
+  await renderScreen(EventDetailScreen, { id: event.id });
 }
 
 beforeAll(() => useSessionStore.setState({ session: { userId: 'me' } }));
+beforeEach(() => queryClient.clear());
 
 describe('events', () => {
   test('a created event is cached for its detail screen', async () => {
     mockFirstResponse(eventsService, 'create', EVENT);
     const write = renderQueryHook(useCreateEvent);
 
-    write.current.run({});
+    await act(() => write.current.submit({}));
 
-    await waitFor(() => expect(queryClient.getQueryData(['events', EVENT.id])).toEqual(EVENT));
+    expect(queryClient.getQueryData(['events', EVENT.id])).toEqual(EVENT);
   });
 
   test('the roster shows a skeleton until it includes the first participant', async () => {
     mockFirstResponse(eventsService, 'seat', JOINED_EVENT);
-    renderEventDetail(EVENT);
+    await renderEventDetail(EVENT);
 
     fireEvent.press(await screen.findByLabelText('Join'));
 
@@ -74,7 +70,7 @@ describe('events', () => {
 
   test('the roster is empty as soon as the last participant has left', async () => {
     mockFirstResponse(eventsService, 'seat', EVENT);
-    renderEventDetail(JOINED_EVENT, { id: 'me', displayName: 'Maya', attendance: 'going' });
+    await renderEventDetail(JOINED_EVENT, { id: 'me', displayName: 'Maya', attendance: 'going' });
     await screen.findByText('Maya');
 
     fireEvent.press(screen.getByLabelText('Leave'));
@@ -85,14 +81,25 @@ describe('events', () => {
 
   test('the menu button is busy while a cancellation is pending', async () => {
     mockPendingResponse(eventsService, 'cancel');
-    renderEventDetail(EVENT);
+    await renderEventDetail(EVENT);
     fireEvent.press(await screen.findByLabelText('More'));
     const cancelItem = useDialogStore.getState().menu.items.find(({ label }) => label === 'Cancel event');
 
     cancelItem.onPress();
-    useDialogStore.getState().question.answer(true);
+    await answerQuestion(true);
 
-    await waitFor(() => expect(screen.getByLabelText('More')).toBeBusy());
+    expect(screen.getByLabelText('More')).toBeBusy();
+  });
+
+  test("a removed player's button stays busy until the roster has reloaded", async () => {
+    const participants = [ANN, BEN].map((player) => ({ ...player, attendance: 'going' }));
+    mockFirstResponse(eventsService, 'removePlayer', { ...EVENT, participantCount: 1 });
+    await renderEventDetail({ ...EVENT, participantCount: 2 }, ...participants);
+    fireEvent.press(await screen.findByLabelText('Remove Ann'));
+
+    await answerQuestion(true);
+
+    expect(screen.getByLabelText('Remove Ann')).toBeBusy();
   });
 });
 
@@ -101,9 +108,9 @@ describe('teams', () => {
     mockFirstResponse(teamsService, 'create', TEAM);
     const write = renderQueryHook(() => useSaveTeam());
 
-    write.current.run({});
+    await act(() => write.current.submit({}));
 
-    await waitFor(() => expect(queryClient.getQueryData(['teams', TEAM.id])).toEqual(TEAM));
+    expect(queryClient.getQueryData(['teams', TEAM.id])).toEqual(TEAM);
   });
 
   test('an invitation stays busy when a second one is sent', async () => {
@@ -114,7 +121,7 @@ describe('teams', () => {
       createPage({ id: '1', player: ANN }, { id: '2', player: BEN }),
     );
     mockPendingResponse(teamsService, 'invite');
-    renderScreen(InvitePlayersScreen, { teamId: TEAM.id });
+    await renderScreen(InvitePlayersScreen, { teamId: TEAM.id });
 
     fireEvent.press(await screen.findByLabelText('Invite Ann'));
     fireEvent.press(screen.getByLabelText('Invite Ben'));
@@ -124,29 +131,45 @@ describe('teams', () => {
   });
 
   test("linking an event stays pending until the team's events have reloaded", async () => {
-    const fetchTeamEvents = mockFirstResponse(teamsService, 'events', createPage());
+    mockFirstResponse(teamsService, 'events', createPage());
     mockFirstResponse(teamsService, 'link', undefined);
     const hooks = renderQueryHook(() => ({
       events: useTeamEvents(TEAM.id),
       write: useEventStep(TEAM.id, 'link'),
     }));
     await waitFor(() => expect(hooks.current.events.query.isSuccess).toBe(true));
+    const onDone = jest.fn();
 
-    hooks.current.write.run(EVENT.id);
+    await act(async () => hooks.current.write.run(EVENT.id, onDone));
 
-    await waitFor(() => expect(fetchTeamEvents).toHaveBeenCalledTimes(2));
-    expect(queryClient.isMutating()).toBe(1);
+    expect(queryClient.isFetching()).toBe(1);
+    expect(onDone).not.toHaveBeenCalled();
   });
 });
 
-test('saving a practice session stays pending until the log has reloaded', async () => {
-  const fetchSessions = mockFirstResponse(practiceService, 'list', createPage());
-  mockFirstResponse(practiceService, 'log', { id: 'session' });
-  const hooks = renderQueryHook(() => ({ sessions: usePracticeSessions(), write: useSavePractice() }));
-  await waitFor(() => expect(hooks.current.sessions.query.isSuccess).toBe(true));
+describe('practice', () => {
+  async function saveSession(onDone?: () => void) {
+    mockFirstResponse(practiceService, 'list', createPage());
+    const hooks = renderQueryHook(() => ({ sessions: usePracticeSessions(), write: useSavePractice() }));
+    await waitFor(() => expect(hooks.current.sessions.query.isSuccess).toBe(true));
+    await act(async () => hooks.current.write.run({}, onDone));
+  }
 
-  hooks.current.write.run({});
+  test('saving a session stays pending until the log has reloaded', async () => {
+    const onDone = jest.fn();
+    mockFirstResponse(practiceService, 'log', { id: 'session' });
 
-  await waitFor(() => expect(fetchSessions).toHaveBeenCalledTimes(2));
-  expect(queryClient.isMutating()).toBe(1);
+    await saveSession(onDone);
+
+    expect(queryClient.isFetching()).toBe(1);
+    expect(onDone).not.toHaveBeenCalled();
+  });
+
+  test('a failed save reloads the log', async () => {
+    jest.spyOn(practiceService, 'log').mockRejectedValue(new Error('Request timed out'));
+
+    await saveSession();
+
+    expect(queryClient.isFetching()).toBe(1);
+  });
 });

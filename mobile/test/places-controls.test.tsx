@@ -41,7 +41,7 @@ test('an invalid pin field reports a denied location permission', async () => {
   mockFirstResponse(usersService, 'me', {});
   jest.spyOn(positionService, 'getPermission').mockResolvedValue({ granted: false, canAskAgain: true });
   jest.spyOn(positionService, 'requestPosition').mockResolvedValue(null);
-  renderScreen(InvalidPinField);
+  await renderScreen(InvalidPinField);
   await screen.findByText(PIN_ERRORS.point.message);
 
   fireEvent.press(screen.getByLabelText('I am there now'));

@@ -24,10 +24,10 @@ const EXPIRED_OFFER = { until: '2020-01-01T21:00:00Z', note: 'Race to 7?' };
 
 beforeAll(() => browse({ kind: 'home' }));
 
-function renderProfile(player) {
+async function renderProfile(player) {
   mockFirstResponse(usersService, 'player', player);
   mockFirstResponse(postsService, 'list', createPage());
-  renderScreen(PlayerProfileScreen, { id: player.id });
+  await renderScreen(PlayerProfileScreen, { id: player.id });
 }
 
 test.each([
@@ -38,7 +38,7 @@ test.each([
   const request = { id: 'request', status: 'pending', createdAt: new Date().toISOString(), player: PLAYER };
   mockFirstResponse(connectionsService, 'list', createPage(request));
   mockFirstResponse(connectionsService, method, {});
-  renderScreen(ConnectionsScreen, { list });
+  await renderScreen(ConnectionsScreen, { list });
 
   fireEvent.press(await screen.findByLabelText(buttonLabel));
 
@@ -46,7 +46,7 @@ test.each([
 });
 
 test("refreshing a player's profile reloads the player", async () => {
-  renderProfile(PLAYER);
+  await renderProfile(PLAYER);
   const refreshButton = await screen.findByLabelText('Refresh');
   mockFirstResponse(usersService, 'player', { ...PLAYER, bio: 'New in town' });
 
@@ -56,7 +56,7 @@ test("refreshing a player's profile reloads the player", async () => {
 });
 
 test("a player's profile omits an expired offer", async () => {
-  renderProfile({ ...PLAYER, upForGame: EXPIRED_OFFER });
+  await renderProfile({ ...PLAYER, upForGame: EXPIRED_OFFER });
   await screen.findByText('No posts yet');
 
   expect(screen.queryByText(/Race to 7/)).not.toBeOnTheScreen();
@@ -64,7 +64,7 @@ test("a player's profile omits an expired offer", async () => {
 
 test('an expired offer cannot be withdrawn', async () => {
   mockFirstResponse(usersService, 'me', { ...PLAYER, discoverable: false, upForGame: EXPIRED_OFFER });
-  renderScreen(UpForGameScreen);
+  await renderScreen(UpForGameScreen);
   await screen.findByText(/^You are not discoverable/);
 
   expect(screen.queryByLabelText('Switch off')).not.toBeOnTheScreen();
@@ -73,7 +73,7 @@ test('an expired offer cannot be withdrawn', async () => {
 test('the filters scroll with the list during a name search', async () => {
   mockFirstResponse(usersService, 'me', PLAYER);
   mockFirstResponse(usersService, 'nearby', createPage(PLAYER));
-  renderScreen(PlayersPane);
+  await renderScreen(PlayersPane);
   await screen.findByText('Ann Archer');
 
   fireEvent.press(screen.getByLabelText('Search by name'));

@@ -1,14 +1,18 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { VideoView } from 'expo-video';
 import { useCreatePost, useFeed } from '../src/hooks/usePosts';
 import { PostDetailScreen } from '../src/screens/Feed/PostDetailScreen';
 import { VideoPlayerScreen } from '../src/screens/Feed/VideoPlayerScreen';
 import { commentsService, postsService } from '../src/services/posts.service';
-import { queryClient } from '../src/services/queryCache';
 import { browse } from '../src/store/placeStore';
-import { createPage, mockFirstResponse, renderScreen } from './support/render-screen';
-import { fillField, pressControl } from './support/render-stack';
+import {
+  createPage,
+  fillField,
+  mockFirstResponse,
+  pressControl,
+  renderQueryHook,
+  renderScreen,
+} from './support/render-screen';
 
 const AUTHOR = { id: 'ann', displayName: 'Ann Archer' };
 const CREATED_AT = '2026-01-01T20:00:00Z';
@@ -31,18 +35,16 @@ async function sendComment(text: string) {
   await pressControl('Send comment');
 }
 
-function renderPost() {
+async function renderPost() {
   mockFirstResponse(postsService, 'read', POST);
   mockFirstResponse(commentsService, 'list', createPage());
-  renderScreen(PostDetailScreen, { id: POST.id });
+  await renderScreen(PostDetailScreen, { id: POST.id });
 }
 
 test('a new post is in the feed before the feed is refetched', async () => {
   mockFirstResponse(postsService, 'list', createPage());
   mockFirstResponse(postsService, 'create', POST);
-  const { result } = renderHook(() => ({ feed: useFeed(), createPost: useCreatePost() }), {
-    wrapper: ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>,
-  });
+  const result = renderQueryHook(() => ({ feed: useFeed(), createPost: useCreatePost() }));
   await waitFor(() => expect(result.current.feed.query.data).toBeDefined());
 
   await act(() => result.current.createPost.submit({ text: POST.text }));
@@ -52,7 +54,7 @@ test('a new post is in the feed before the feed is refetched', async () => {
 
 test('a new comment is listed and counted before the post is refetched', async () => {
   mockFirstResponse(commentsService, 'create', COMMENT);
-  renderPost();
+  await renderPost();
 
   await sendComment(COMMENT.text);
 
@@ -61,7 +63,7 @@ test('a new comment is listed and counted before the post is refetched', async (
 });
 
 test('clearing a rejected comment clears its error', async () => {
-  renderPost();
+  await renderPost();
   await sendComment('x'.repeat(501));
   await screen.findByText('Use at most 500 characters');
 
@@ -71,7 +73,7 @@ test('clearing a rejected comment clears its error', async () => {
 });
 
 test('the video player shows a spinner while it buffers', async () => {
-  renderScreen(VideoPlayerScreen, { url: 'https://cuetown.test/clip.mp4' });
+  await renderScreen(VideoPlayerScreen, { url: 'https://cuetown.test/clip.mp4' });
   await screen.findByText('Video');
   const { player } = screen.UNSAFE_getByType(VideoView).props;
 

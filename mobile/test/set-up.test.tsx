@@ -12,7 +12,7 @@ const goBack = () =>
   );
 
 test("going back, by Android's key too, returns a step with its answer, and then offers to sign out", async () => {
-  renderScreen(SetUpScreen);
+  await renderScreen(SetUpScreen);
   fireEvent.changeText(await screen.findByLabelText('Display name'), 'Maya');
   fireEvent.press(screen.getByLabelText('Continue'));
   await screen.findByText('Step 2 of 6');

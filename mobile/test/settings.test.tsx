@@ -5,8 +5,13 @@ import { ConfirmEmailScreen } from '../src/screens/Settings/ConfirmEmailScreen';
 import { SettingsScreen } from '../src/screens/Settings/SettingsScreen';
 import { authService } from '../src/services/auth.service';
 import { usersService } from '../src/services/users.service';
-import { mockFirstResponse } from './support/render-screen';
-import { fillField, pressControl, renderStack } from './support/render-stack';
+import {
+  fillField,
+  mockFirstResponse,
+  mockPendingResponse,
+  pressControl,
+  renderStack,
+} from './support/render-screen';
 
 const SCREENS = {
   Settings: SettingsScreen,
@@ -16,13 +21,13 @@ const SCREENS = {
 };
 const PROFILE = { id: 'user-1', email: 'old@example.com', hasPassword: true, mutedNotices: [] };
 
-function renderSettings(profile = PROFILE) {
+async function renderSettings(profile = PROFILE) {
   mockFirstResponse(usersService, 'me', profile);
-  renderStack(SCREENS);
+  await renderStack(SCREENS);
 }
 
 async function requestEmailChange(newEmail: string) {
-  renderSettings();
+  await renderSettings();
   await pressControl(/^Change e-mail address/);
   await fillField('New e-mail address', newEmail);
   await fillField('Current password', 'first password');
@@ -36,8 +41,8 @@ beforeEach(() => {
 });
 
 test('Settings shows a skeleton, and offers sign-out, while the profile loads', async () => {
-  jest.spyOn(usersService, 'me').mockReturnValue(new Promise(() => {}));
-  renderStack(SCREENS);
+  mockPendingResponse(usersService, 'me');
+  await renderStack(SCREENS);
   await screen.findByText('help@example.com');
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   expect(screen.getByLabelText('Sign out')).toBeEnabled();
@@ -51,7 +56,7 @@ test('Settings shows a confirmed address before the profile is refetched', async
 });
 
 test('Settings offers to change a first password before the profile is refetched', async () => {
-  renderSettings({ ...PROFILE, hasPassword: false });
+  await renderSettings({ ...PROFILE, hasPassword: false });
   await pressControl('Set a password');
   await fillField('New password', 'first password');
   await fillField('Code', '123456');
@@ -71,7 +76,7 @@ test('"Ask for a new code" returns to the form with the new address filled in', 
 });
 
 test('the identity proof switches from a code back to the password', async () => {
-  renderSettings();
+  await renderSettings();
   await pressControl('Change password');
   await pressControl('E-mail me a code instead');
   await pressControl('Use my password instead');
@@ -79,7 +84,7 @@ test('the identity proof switches from a code back to the password', async () =>
 });
 
 test('switching the identity proof clears the error of the hidden field', async () => {
-  renderSettings();
+  await renderSettings();
   await pressControl('Change password');
   await fillField('New password', 'second password');
   await pressControl('Save');

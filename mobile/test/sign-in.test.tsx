@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { OpenedLinkScreen } from '../src/screens/Auth/OpenedLinkScreen';
 import { authService } from '../src/services/auth.service';
 import { sessionService } from '../src/services/session.service';
@@ -6,16 +6,16 @@ import { useDialogStore } from '../src/store/dialogStore';
 import { useSessionStore } from '../src/store/sessionStore';
 import { Failure } from '../src/utils/failure';
 import { toast } from '../src/utils/toast';
-import { renderScreen } from './support/render-screen';
+import { answerQuestion, renderScreen } from './support/render-screen';
 
-function renderRejectedLink({ session, errorReply }) {
+async function renderRejectedLink({ session, errorReply }) {
   useSessionStore.setState({ session });
   jest.spyOn(authService, 'verify').mockRejectedValue(new Failure('Rejected', errorReply));
-  renderScreen(OpenedLinkScreen, { token: 'token', resetPassword: false });
+  await renderScreen(OpenedLinkScreen, { token: 'token', resetPassword: false });
 }
 
 test('an expired link tells a signed-in player where to request another', async () => {
-  renderRejectedLink({ session: { userId: 'ann' }, errorReply: { code: 'link_expired' } });
+  await renderRejectedLink({ session: { userId: 'ann' }, errorReply: { code: 'link_expired' } });
 
   fireEvent.press(await screen.findByLabelText('Continue'));
 
@@ -29,10 +29,10 @@ test('keeping an account confirms that its deletion is cancelled', async () => {
     .mockImplementation(async (session) => useSessionStore.setState({ session }));
   jest.spyOn(toast, 'done');
   const errorReply = { code: 'account_deleting', keepToken: 'token', purgeAt: '2030-01-01T00:00:00Z' };
-  renderRejectedLink({ session: null, errorReply });
+  await renderRejectedLink({ session: null, errorReply });
   await waitFor(() => expect(useDialogStore.getState().question).toBeDefined());
 
-  await act(async () => useDialogStore.getState().question.answer(true));
+  await answerQuestion(true);
 
   expect(toast.done).toHaveBeenCalledWith('Your account is no longer being deleted');
 });

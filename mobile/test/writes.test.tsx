@@ -1,22 +1,20 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Button } from '../src/components/ui';
 import { useList } from '../src/hooks/useList';
 import { useWrite } from '../src/hooks/useWrite';
-import { createPage, mockFirstResponse, renderScreen } from './support/render-screen';
+import { createPage, mockFirstResponse, pressControl, renderScreen } from './support/render-screen';
 
 /** Runs a write that succeeds, and returns once its refetch is pending. */
 async function runWriteWithSlowRefetch(onSuccess?: () => void) {
   const service = { list: () => {} };
   const fetchPage = mockFirstResponse(service, 'list', createPage());
-  renderScreen(function TestScreen() {
+  await renderScreen(function TestScreen() {
     const { query } = useList(['connections'], service.list);
     const write = useWrite({ send: async () => {}, refreshes: ['connections'], onSuccess });
     return query.data && <Button label="Accept" busy={write.isPending} onPress={() => write.run()} />;
   });
-  fireEvent.press(await screen.findByText('Accept'));
-  await waitFor(() => expect(fetchPage).toHaveBeenCalledTimes(2));
-  // TanStack Query notifies components from a timer.
-  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+  await pressControl('Accept');
+  expect(fetchPage).toHaveBeenCalledTimes(2);
 }
 
 test('a write that does not update the cache is pending until the refetch completes', async () => {
