@@ -1,3 +1,4 @@
+import { formatMetres } from '../src/utils/format';
 import { describeDay, describeOpening } from '../src/utils/venueText';
 
 const venue = { timeZone: 'Asia/Manila', hours: { fri: { opens: '18:00', closes: '02:00' } } };
@@ -14,4 +15,11 @@ test.each([
 
 test('a day with equal opening and closing times reads as 24 hours', () => {
   expect(describeDay({ opens: '10:00', closes: '10:00' })).toMatch(/^24 hours from 10:00/);
+});
+
+test.each([
+  { measuredMetres: 804.6, serverMetres: 805 },
+  { measuredMetres: 1049.6, serverMetres: 1050 },
+])("$measuredMetres m reads the same as the server's $serverMetres m", ({ measuredMetres, serverMetres }) => {
+  expect(formatMetres(measuredMetres)).toBe(formatMetres(serverMetres));
 });

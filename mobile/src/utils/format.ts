@@ -8,7 +8,9 @@ export const dotted = (...parts: (string | false | null | undefined)[]): string 
 export const formatKm = (km: number): string => i18n.t('common.km', { km: km.toLocaleString() });
 
 /** An exact distance, as venues and events have. */
-export function formatMetres(metres: number): string {
+export function formatMetres(exactMetres: number): string {
+  // The server sends whole metres, and a distance measured on the device must round to the same text.
+  const metres = Math.round(exactMetres);
   if (metres < 995) return i18n.t('common.metres', { metres: String(Math.round(metres / 10) * 10) });
   return formatKm(metres < 10_000 ? Math.round(metres / 100) / 10 : Math.round(metres / 1000));
 }
