@@ -1,25 +1,25 @@
 import { expect, newTown, test } from './support/index.js';
 
-/** Submits a new listing, and leaves its form while the returned `route` is still pending. */
+/** Submits a new business, and leaves its form while the returned `route` is still pending. */
 async function leaveFormDuringSave(server, openApp) {
   const phone = await openApp(await server.player({ homePoint: newTown() }));
-  await phone.tap('Market', 'Sell something');
-  await phone.fill({ Title: 'Carbon break cue', Price: '120' });
-  await phone.field('Category').selectOption('Cues');
-  const pendingRoute = new Promise((resolve) => phone.page.route(`${server.url}/listings`, resolve));
-  await phone.tap('Used', 'Publish');
+  await phone.tap('Profile', /^My business/, 'Create a business');
+  await phone.fill({ 'Business name': 'Corner Pocket' });
+  await phone.field('Category').selectOption('Pool hall');
+  const pendingRoute = new Promise((resolve) => phone.page.route(`${server.url}/businesses`, resolve));
+  await phone.tap('Create business');
   const route = await pendingRoute;
   await phone.tap('Back');
   await phone.confirm('Leave');
-  await phone.sees('Nothing for sale nearby');
+  await phone.sees('No business yet');
   return { phone, route };
 }
 
 test('a save that succeeds after its form was left does not navigate', async ({ server, openApp }) => {
   const { phone, route } = await leaveFormDuringSave(server, openApp);
   await route.continue();
-  await phone.sees('Carbon break cue');
-  await expect(phone.control('Create listing')).toBeVisible();
+  await phone.sees('Corner Pocket');
+  await expect(phone.control('Create a business')).toBeVisible();
 });
 
 test('a save that fails after its form was left shows the error', async ({ server, openApp }) => {
