@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { fillerVideo } from '../../dev/filler-video.js';
 import { PostsData } from '../dist/posts/posts.data.js';
 import { openConsole, report } from './support/console.js';
 import { away, idsOf, newTown, serverForFile } from './support/index.js';
@@ -83,6 +84,19 @@ async function pairOfFans() {
   }
   return [...pair, ...posts];
 }
+
+test.each(['post', 'like'])('GET /own-content/%s sets hasVideo only for a video post', async (kind) => {
+  const author = await server.player();
+  const video = await author.upload(await fillerVideo(2));
+  for (const body of [{ text: 'Text only' }, { text: 'Clip', mediaUrls: [video.url] }]) {
+    const post = await author.post('/posts', body);
+    await author.put(`/posts/${post.id}/like`);
+  }
+  expect(await author.all(`/own-content/${kind}`)).toMatchObject([
+    { text: 'Clip', hasVideo: true },
+    { text: 'Text only', hasVideo: false },
+  ]);
+});
 
 test('My content lists and deletes posts, comments and likes, also behind a block, and only my own', async () => {
   const [ann, bob, byAnn, byBob] = await pairOfFans();

@@ -47,6 +47,14 @@ test('the title counts a deletion before the server responds', async () => {
   expect(await screen.findByText('1 post')).toBeOnTheScreen();
 });
 
+test('only a video post shows the video thumbnail', async () => {
+  await openFromMyContent('Posts, 2', [
+    { id: 'Clip', text: '', createdAt: CREATED_AT, hasVideo: true },
+    POSTS[1],
+  ]);
+  expect(await screen.findAllByTestId('video-thumbnail')).toHaveLength(1);
+});
+
 test('"Delete all" is busy while its count loads', async () => {
   deferResponse('countItems');
   await openFromMyContent('Posts, 2');

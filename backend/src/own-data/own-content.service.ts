@@ -21,7 +21,7 @@ import { allOf } from '../common/sql.js';
 import type { StoredMedia } from '../media/entities/upload.entity.js';
 import { MediaLinks } from '../media/media-links.service.js';
 
-type ItemRow = Pick<OwnItem, 'id' | 'text' | 'date' | 'opensId'> & {
+type ItemRow = Pick<OwnItem, 'id' | 'text' | 'date' | 'hasVideo' | 'opensId'> & {
   createdAt: Date;
   photo: StoredMedia | null;
 };
@@ -54,12 +54,13 @@ export class OwnContentService {
       list: `own-${kind}`,
       query,
       rows: this.contentOf(kind).rows(userId),
-      toItem: ({ id, createdAt, text, date, photo, opensId }: ItemRow) => ({
+      toItem: ({ id, createdAt, text, date, photo, hasVideo, opensId }: ItemRow) => ({
         id,
         createdAt: createdAt.toISOString(),
         text,
         date,
         thumbnailUrl: photo && this.links.toMedia(photo).thumbnailUrl,
+        hasVideo,
         opensId,
       }),
     });

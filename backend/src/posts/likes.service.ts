@@ -4,7 +4,7 @@ import { OwnContent } from '../common/contributions/own-content.js';
 import { Db } from '../common/db.service.js';
 import { LikeEntity } from './entities/like.entity.js';
 import { PostsService } from './posts.service.js';
-import { FIRST_PHOTO, postShownTo } from './posts.sql.js';
+import { FIRST_PHOTO, HAS_VIDEO, postShownTo } from './posts.sql.js';
 
 @Injectable()
 export class LikesService extends OwnContent {
@@ -33,9 +33,11 @@ export class LikesService extends OwnContent {
   /** A like is known by its post, which it shows for as long as the user may see that. */
   rows(userId: string): Sql {
     return sql`
-      SELECT l.id, l.created_at AS "createdAt", coalesce(shown.text, '') AS text, shown.photo, l.post_id AS "opensId"
+      SELECT l.id, l.created_at AS "createdAt", coalesce(shown.text, '') AS text, shown.photo,
+        shown.has_video IS TRUE AS "hasVideo", l.post_id AS "opensId"
       FROM likes l JOIN posts p ON p.id = l.post_id AND p.deleted_at IS NULL
-      LEFT JOIN LATERAL (SELECT p.text, ${FIRST_PHOTO} AS photo) shown ON ${postShownTo(userId)}
+      LEFT JOIN LATERAL (SELECT p.text, ${FIRST_PHOTO} AS photo, ${HAS_VIDEO} AS has_video) shown
+        ON ${postShownTo(userId)}
       WHERE l.user_id = ${userId}`;
   }
 

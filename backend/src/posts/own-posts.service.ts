@@ -5,7 +5,7 @@ import { OwnContent } from '../common/contributions/own-content.js';
 import { forbidden } from '../common/refusal.js';
 import { Bin } from './bin.service.js';
 import { PostsService } from './posts.service.js';
-import { FIRST_PHOTO } from './posts.sql.js';
+import { FIRST_PHOTO, HAS_VIDEO } from './posts.sql.js';
 
 @Injectable()
 export class OwnPosts extends OwnContent {
@@ -26,7 +26,8 @@ export class OwnPosts extends OwnContent {
 
   rows(userId: string): Sql {
     return sql`
-      SELECT id, created_at AS "createdAt", text, ${FIRST_PHOTO} AS photo, id AS "opensId"
+      SELECT id, created_at AS "createdAt", text, ${FIRST_PHOTO} AS photo, ${HAS_VIDEO} AS "hasVideo",
+        id AS "opensId"
       FROM posts p WHERE author_id = ${userId} AND deleted_at IS NULL`;
   }
 

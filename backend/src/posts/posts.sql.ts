@@ -12,3 +12,6 @@ export const commentShownTo = (viewerId: string): Sql => sql`
 
 /** The first stored photo of `posts p`, or null. */
 export const FIRST_PHOTO = sql`jsonb_path_query_first(p.media, '$[*] ? (@.kind == "photo")')`;
+
+/** Whether `posts p` has a video. */
+export const HAS_VIDEO = sql`p.media @> '[{"kind": "video"}]'`;

@@ -36,6 +36,8 @@ export interface OwnItem {
   /** The calendar date of an event or a practice entry. */
   date?: string;
   thumbnailUrl: string | null;
+  /** For a post or a like: whether the post has a video, which has no thumbnail. */
+  hasVideo?: boolean;
   /** The post, conversation or other thing that a tap opens. */
   opensId: string | null;
 }

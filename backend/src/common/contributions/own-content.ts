@@ -9,7 +9,7 @@ export abstract class OwnContent {
    * Selects the user's undeleted items, whoever has blocked whom, with these columns:
    * `id`, `"createdAt"`, `text` (its title or text, or ''), `photo` (a stored photo as jsonb, or null),
    * `"opensId"` (the post, conversation or other thing that a tap opens, or null)
-   * and, for events and practice entries, their calendar `date` as text.
+   * and, for events and practice entries, their calendar `date` as text. Posts and likes add `"hasVideo"`.
    */
   abstract rows(userId: string): Sql;
 

@@ -1,12 +1,11 @@
 import type { ContentKind, OwnItem } from '@cuetown/contract';
 import { selectionAsync } from 'expo-haptics';
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, Stack, Text, Touchable, useIsLargeText } from '../../components/ui';
-import { renewExpiredToken, useAuthHeaders } from '../../hooks/useSession';
-import { colors, radius, tint } from '../../theme';
+import { colors, tint } from '../../theme';
 import { dotted, formatAgo, formatDate } from '../../utils/format';
+import { OwnItemThumbnail } from './OwnItemThumbnail';
 
 const CHECKBOX_WIDTH = 54;
 
@@ -22,7 +21,6 @@ interface Props {
 export function OwnItemCard({ kind, item, selected, onToggle, onOpen }: Props) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const headers = useAuthHeaders();
   const text = item.text || t(`ownData.kinds.${kind}.placeholder`);
   const dateText = dotted(
     formatAgo(item.createdAt),
@@ -32,15 +30,7 @@ export function OwnItemCard({ kind, item, selected, onToggle, onOpen }: Props) {
     void selectionAsync();
     onToggle();
   };
-  const thumbnail = !!item.thumbnailUrl && (
-    <Image
-      source={{ uri: item.thumbnailUrl, headers: kind === 'message' ? headers : undefined }}
-      onError={renewExpiredToken}
-      recyclingKey={item.id}
-      accessibilityLabel=""
-      style={styles.photo}
-    />
-  );
+  const thumbnail = <OwnItemThumbnail kind={kind} item={item} />;
   return (
     <Card style={[styles.card, selected && styles.selected]}>
       <Touchable
@@ -87,5 +77,4 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: tint(colors.accent, 0.1), borderColor: tint(colors.accent, 0.6) },
   checkbox: { width: CHECKBOX_WIDTH, alignItems: 'center', justifyContent: 'center' },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12, paddingLeft: 0 },
-  photo: { width: 52, height: 52, borderRadius: radius.sm, backgroundColor: colors.surface },
 });
