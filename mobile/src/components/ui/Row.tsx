@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing, tint, type Tone } from '../../theme';
 import { Card } from './Card';
@@ -9,6 +9,7 @@ import { Text } from './Text';
 import { Touchable, type ActionProps } from './Touchable';
 
 const SWITCH_WIDTH = 48;
+const ROW_PADDING = { paddingHorizontal: 14, paddingVertical: 10 };
 
 interface RowLook {
   label: string;
@@ -28,19 +29,26 @@ export function SectionLabel({ children }: { children: string }) {
 
 /** Rows in one card, under a small label. */
 export function RowGroup({ title, children }: { title?: string; children: ReactNode }) {
+  const rows = Children.toArray(children);
   return (
     <Stack>
       {!!title && <SectionLabel>{title}</SectionLabel>}
       <Card style={styles.group}>
-        {Children.toArray(children).map((row, index) => (
-          <Fragment key={index}>
+        {/* `Children.map` preserves each row's key, so a row keeps its state when another is removed. */}
+        {Children.map(rows, (row, index) => (
+          <>
             {index > 0 && <Divider />}
             {row}
-          </Fragment>
+          </>
         ))}
       </Card>
     </Stack>
   );
+}
+
+/** Gives other content in a `RowGroup`, such as a `Byline`, the padding of a row. */
+export function RowCell({ children }: { children: ReactNode }) {
+  return <View style={ROW_PADDING}>{children}</View>;
 }
 
 export function Divider() {
@@ -135,12 +143,11 @@ const styles = StyleSheet.create({
   group: { gap: 0, padding: 0 },
   divider: { height: 1, marginHorizontal: 14, backgroundColor: colors.glass },
   row: {
+    ...ROW_PADDING,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
   },
   infoRow: { alignItems: 'flex-start', paddingVertical: 12 },
   words: { flexGrow: 1, flexShrink: 1 },

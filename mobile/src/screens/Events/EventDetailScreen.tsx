@@ -3,7 +3,7 @@ import { Byline } from '../../components/cards/Byline';
 import { EventTags, SeatsBar } from '../../components/cards/EventTags';
 import { TextSection } from '../../components/cards/TextSection';
 import { Loaded, Screen, Scroll } from '../../components/layout';
-import { Card, Inline, SectionLabel, Stack, Text } from '../../components/ui';
+import { Inline, RowCell, RowGroup, Stack, Text } from '../../components/ui';
 import { useEvent, type DisplayedEvent } from '../../hooks/useEvents';
 import { describeHours, describeSeats, describeZone, isFull, statusOf, timesOf } from '../../utils/eventText';
 import { dotted, formatDay } from '../../utils/format';
@@ -90,12 +90,17 @@ function Hosts({ event: { business, organizer } }: { event: DisplayedEvent }) {
   const { t } = useTranslation();
   if (!business && !organizer) return null;
   return (
-    <Stack>
-      <SectionLabel>{t('events.detail.host')}</SectionLabel>
-      <Card>
-        {business && <Byline of={business} />}
-        {organizer && <Byline of={organizer} note={t('events.detail.organiser')} />}
-      </Card>
-    </Stack>
+    <RowGroup title={t('events.detail.host')}>
+      {business && (
+        <RowCell>
+          <Byline of={business} />
+        </RowCell>
+      )}
+      {organizer && (
+        <RowCell>
+          <Byline of={organizer} note={t('events.detail.organiser')} />
+        </RowCell>
+      )}
+    </RowGroup>
   );
 }

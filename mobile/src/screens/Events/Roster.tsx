@@ -2,7 +2,7 @@ import type { EventSummary, RosterEntry } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
 import { Byline } from '../../components/cards/Byline';
 import { NotLoaded } from '../../components/layout';
-import { Button, Card, IconButton, SectionLabel, Skeleton, Stack, Text } from '../../components/ui';
+import { Button, IconButton, RowCell, RowGroup, Skeleton, Text } from '../../components/ui';
 import { useRemovePlayer, useRoster } from '../../hooks/useEvents';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useIsOnline, useMyId } from '../../hooks/useSession';
@@ -29,40 +29,39 @@ export function Roster({ event }: { event: EventSummary }) {
   if (isLoading) return <Skeleton rows={1} />;
   if (!query.data && participantCount > 0) return <NotLoaded query={query} />;
   return (
-    <Stack>
-      <SectionLabel>{t('events.roster.title')}</SectionLabel>
-      <Card>
-        {players.map((player) => (
-          <Byline
-            key={player.id}
-            of={player}
-            note={player.attendance === 'waiting' ? t('events.roster.waiting') : undefined}
-          >
+    <RowGroup title={t('events.roster.title')}>
+      {players.map((player) => (
+        <RowCell key={player.id}>
+          <Byline of={player} note={player.attendance === 'waiting' ? t('events.roster.waiting') : undefined}>
             {canRemove && player.id !== myId && <RemovePlayerButton eventId={event.id} player={player} />}
           </Byline>
-        ))}
-        {query.hasNextPage && (
-          <Button
-            small
-            variant="ghost"
-            label={t('events.roster.showMore')}
-            disabled={!isOnline}
-            busy={query.isFetchingNextPage}
-            onPress={() => query.fetchNextPage({ throwOnError: true }).catch(toast.failed)}
-          />
-        )}
-        {!!query.data && !query.hasNextPage && !query.isFetching && unnamedCount > 0 && (
+        </RowCell>
+      ))}
+      {query.hasNextPage && (
+        <Button
+          small
+          variant="ghost"
+          label={t('events.roster.showMore')}
+          disabled={!isOnline}
+          busy={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage({ throwOnError: true }).catch(toast.failed)}
+        />
+      )}
+      {!!query.data && !query.hasNextPage && !query.isFetching && unnamedCount > 0 && (
+        <RowCell>
           <Text variant="small" tone="muted">
             {t('events.roster.unnamed', { count: unnamedCount })}
           </Text>
-        )}
-        {participantCount === 0 && (
+        </RowCell>
+      )}
+      {participantCount === 0 && (
+        <RowCell>
           <Text variant="small" tone="muted">
             {t('events.roster.nobody')}
           </Text>
-        )}
-      </Card>
-    </Stack>
+        </RowCell>
+      )}
+    </RowGroup>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Byline } from '../../components/cards/Byline';
 import { EventCard } from '../../components/cards/EventCard';
 import { Loaded, Screen, Scroll } from '../../components/layout';
-import { Button, IconButton, Row, RowGroup, SwitchRow } from '../../components/ui';
+import { Button, IconButton, Row, RowCell, RowGroup, SwitchRow } from '../../components/ui';
 import { shareLink } from '../../hooks/shareLink';
 import { useBusinessesAt } from '../../hooks/useBusinesses';
 import { useEventsOf } from '../../hooks/useEvents';
@@ -69,7 +69,13 @@ function Regulars({ venue: { id, playsHere = false, regularCount: count = 0 } }:
       <ListSection
         title={t('venues.detail.regularCount', { count })}
         list={useRegulars(id)}
-        renderItem={(player) => <Byline of={player} />}
+        renderItem={(player) => (
+          <RowGroup>
+            <RowCell>
+              <Byline of={player} />
+            </RowCell>
+          </RowGroup>
+        )}
       />
     </>
   );

@@ -2,7 +2,7 @@ import { TEAM_LIMITS, type PlayerSummary, type Team, type TeamMember } from '@cu
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Byline } from '../../components/cards/Byline';
-import { Card, IconButton, SectionLabel, Stack, Text } from '../../components/ui';
+import { IconButton, RowCell, RowGroup, Text } from '../../components/ui';
 import { useCaptainStep } from '../../hooks/useTeams';
 import { showMenu } from '../../store/dialogStore';
 import { useMemberActions } from './useMemberActions';
@@ -18,21 +18,22 @@ function Group({ title, entries, controlsOf, footnote }: GroupProps) {
   const { t } = useTranslation();
   if (entries.length === 0 && !footnote) return null;
   return (
-    <Stack>
-      <SectionLabel>{title}</SectionLabel>
-      <Card>
-        {entries.map(({ player, role }) => (
-          <Byline key={player.id} of={player} note={role === 'captain' ? t('teams.captain') : undefined}>
+    <RowGroup title={title}>
+      {entries.map(({ player, role }) => (
+        <RowCell key={player.id}>
+          <Byline of={player} note={role === 'captain' ? t('teams.captain') : undefined}>
             {role === 'member' && controlsOf(player)}
           </Byline>
-        ))}
-        {!!footnote && (
+        </RowCell>
+      ))}
+      {!!footnote && (
+        <RowCell>
           <Text variant="small" tone="muted">
             {footnote}
           </Text>
-        )}
-      </Card>
-    </Stack>
+        </RowCell>
+      )}
+    </RowGroup>
   );
 }
 
