@@ -1,7 +1,16 @@
 import { RADII_KM, SKILLS, type RadiusKm } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Chip, ChipRow, FilterChip, GameFilter, IconButton, RadiusFilter } from '../../components/ui';
+import { useWindowDimensions } from 'react-native';
+import {
+  Chip,
+  ChipRow,
+  FilterChip,
+  GameFilter,
+  IconButton,
+  Inline,
+  RadiusFilter,
+  Stack,
+} from '../../components/ui';
 import { playerFilters } from '../../hooks/usePlayers';
 import { formatKm } from '../../utils/format';
 
@@ -22,43 +31,42 @@ export function PlayerFilters({ onOpenSearch }: { onOpenSearch?: () => void }) {
   const filters = playerFilters.useValues();
   const { width, fontScale } = useWindowDimensions();
   const hasRadiusRow = width >= RADIUS_ROW_WIDTH * fontScale;
-  const searchButton = onOpenSearch && (
-    <IconButton
-      icon="search"
-      label={t('players.search')}
-      onPress={onOpenSearch}
-      style={styles.searchButton}
-    />
+  const gameFilter = (
+    <GameFilter value={filters.gameType} onChange={(gameType) => playerFilters.set({ gameType })} />
   );
   return (
-    <ChipRow>
-      {hasRadiusRow ? (
-        <>
-          <RadiusChips value={filters.radiusKm} />
-          {searchButton}
-        </>
-      ) : (
-        <RadiusFilter value={filters.radiusKm} onChange={setRadius} />
-      )}
-      <GameFilter value={filters.gameType} onChange={(gameType) => playerFilters.set({ gameType })} />
-      <FilterChip
-        title={t('players.skill')}
-        options={[
-          { value: undefined, label: t('players.anySkill') },
-          ...SKILLS.map((value) => ({ value, label: t(`common.skills.${value}`) })),
-        ]}
-        value={filters.skill}
-        onChange={(skill) => playerFilters.set({ skill })}
-      />
-      <Chip
-        icon="flash"
-        label={t('players.upForGame')}
-        selected={filters.upForGame}
-        onPress={() => playerFilters.set({ upForGame: !filters.upForGame })}
-      />
-      {!hasRadiusRow && searchButton}
-    </ChipRow>
+    <Stack gap={0}>
+      <Inline align="flex-start">
+        <Stack grow>
+          <ChipRow>
+            {hasRadiusRow ? (
+              <RadiusChips value={filters.radiusKm} />
+            ) : (
+              <RadiusFilter value={filters.radiusKm} onChange={setRadius} />
+            )}
+            {!hasRadiusRow && gameFilter}
+          </ChipRow>
+        </Stack>
+        {onOpenSearch && <IconButton icon="search" label={t('players.search')} onPress={onOpenSearch} />}
+      </Inline>
+      <ChipRow>
+        {hasRadiusRow && gameFilter}
+        <FilterChip
+          title={t('players.skill')}
+          options={[
+            { value: undefined, label: t('players.anySkill') },
+            ...SKILLS.map((value) => ({ value, label: t(`common.skills.${value}`) })),
+          ]}
+          value={filters.skill}
+          onChange={(skill) => playerFilters.set({ skill })}
+        />
+        <Chip
+          icon="flash"
+          label={t('players.upForGame')}
+          selected={filters.upForGame}
+          onPress={() => playerFilters.set({ upForGame: !filters.upForGame })}
+        />
+      </ChipRow>
+    </Stack>
   );
 }
-
-const styles = StyleSheet.create({ searchButton: { marginLeft: 'auto' } });
