@@ -9,6 +9,9 @@ import { Backdrop } from './Backdrop';
 import { useScrollToFocusedInput } from './keyboard';
 import { StatusBanner } from './StatusBanner';
 
+/** Keeps a title of about 25 characters within its two lines at a width of 320 pt. */
+const TITLE_MAX_FONT_SCALE = 1.25;
+
 export interface ScreenFrameProps {
   title: string;
   /** An `IconButton` at the header's right. */
@@ -34,7 +37,14 @@ export function Screen({ title, action, footer, onBack, children }: ScreenFrameP
             label={t('common.back')}
             onPress={onBack ?? (() => navigation.goBack())}
           />
-          <Text role="heading" variant="subheading" centred numberOfLines={2} style={styles.fill}>
+          <Text
+            role="heading"
+            variant="subheading"
+            centred
+            numberOfLines={2}
+            maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+            style={styles.fill}
+          >
             {title}
           </Text>
           <Inline style={styles.action}>{action}</Inline>
