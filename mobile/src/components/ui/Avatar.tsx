@@ -2,9 +2,11 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { avatarGradients, colors, radius } from '../../theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface Props {
+  /** An empty `name`, as before the profile has loaded, shows a person icon. */
   name: string;
   url?: string | null;
   size?: number;
@@ -27,13 +29,17 @@ export function Avatar({ name, url, size = 44, ringed }: Props) {
     <View aria-hidden>
       {ringed && <View style={styles.ring} />}
       <LinearGradient colors={gradientOf(name)} style={[styles.disc, { width: size, height: size }]}>
-        <Text
-          variant="strong"
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
-        >
-          {getInitials(name)}
-        </Text>
+        {name ? (
+          <Text
+            variant="strong"
+            allowFontScaling={false}
+            style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+          >
+            {getInitials(name)}
+          </Text>
+        ) : (
+          <Icon name="person" size={size / 2} />
+        )}
         {!!url && (
           <Image
             source={url}

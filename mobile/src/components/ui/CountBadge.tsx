@@ -22,5 +22,7 @@ const styles = StyleSheet.create({
     paddingVertical: 1,
     borderRadius: radius.pill,
     backgroundColor: colors.accent,
+    // The ring separates the badge from the active tab's icon, which has the same colour.
+    boxShadow: `0 0 0 2px ${colors.surface}`,
   },
 });
