@@ -66,7 +66,7 @@ test('a report is sent only once it has a reason, and keeps its note', async ({ 
   const phone = await openApp(reporter, { path: `/players/${author.id}` });
 
   await phone.tap('Report');
-  await phone.fill({ 'Note (optional)': note });
+  await phone.fill({ Note: note });
   await phone.tap('Send report');
   await phone.sees('Choose a reason');
   await phone.checkScreen('report-form');

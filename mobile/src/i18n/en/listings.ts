@@ -36,7 +36,7 @@ export const listings = {
     price: 'Price',
     priceHint: 'Buyers see {{price}}',
     currency: 'Currency',
-    description: 'Description (optional)',
+    description: 'Description',
     status: 'Status',
     area: 'Buyers see how far your home area is, to the kilometre, and never where it is.',
     publish: 'Publish',

@@ -54,6 +54,7 @@ export function ListingFields({ control, onPreparing }: Props) {
         name="description"
         kind="prose"
         label={t('listings.form.description')}
+        hint={t('common.optional')}
         limit={LISTING_LIMITS.description.max}
       />
       <ChipsField

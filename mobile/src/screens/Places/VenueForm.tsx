@@ -94,12 +94,14 @@ export function VenueForm({ venue, near, onSaved, onTakeExisting }: Props) {
         name="address"
         kind="name"
         label={t('venues.form.address')}
+        hint={t('common.optional')}
         limit={VENUE_LIMITS.address.max}
       />
       <ChipsField
         control={control}
         name="gameTypes"
         label={t('venues.form.games')}
+        hint={t('common.optional')}
         options={useGameOptions()}
       />
       <TableFields control={control} />

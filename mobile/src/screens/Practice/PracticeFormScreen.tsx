@@ -43,7 +43,7 @@ export function PracticeFormScreen({ navigation, route }: ScreenProps<'PracticeF
             name={name}
             kind="whole"
             label={t(`practice.form.${name}`)}
-            placeholder={t('common.optional')}
+            hint={t('common.optional')}
           />
         ))}
       </FieldRow>
