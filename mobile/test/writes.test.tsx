@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Button } from '../src/components/ui';
 import { useList } from '../src/hooks/useList';
 import { useWrite } from '../src/hooks/useWrite';
@@ -25,4 +26,16 @@ test('a write that does not update the cache is pending until the refetch comple
 test('a write that updates the cache does not wait for the refetch', async () => {
   await runWriteWithSlowRefetch(jest.fn());
   expect(screen.getByRole('button', { name: 'Accept' })).not.toBeBusy();
+});
+
+describe('going offline', () => {
+  afterEach(() => act(() => onlineManager.setOnline(true)));
+
+  test('ends the wait for the refetch', async () => {
+    await runWriteWithSlowRefetch();
+
+    await act(async () => onlineManager.setOnline(false));
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Accept' })).not.toBeBusy());
+  });
 });

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { onlineManager, useMutation } from '@tanstack/react-query';
 import { toast } from '../utils/toast';
 import { refresh, type Resource } from './cache';
 
@@ -12,6 +12,16 @@ interface Write<Input, Result> {
   awaitsRefresh?: boolean;
 }
 
+/** Also resolves if the device goes offline, which pauses a refetch until it reconnects. */
+function refreshWhileOnline(resources: readonly Resource[] | 'all'): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = onlineManager.subscribe((isOnline) => {
+      if (!isOnline) resolve();
+    });
+    void refresh(resources).then(resolve).finally(unsubscribe);
+  });
+}
+
 /** A write to the server. A button calls `run`, which shows a failure as a toast; a form calls `submit`, which throws it. */
 export function useWrite<Input = void, Result = void>({
   send,
@@ -20,7 +30,7 @@ export function useWrite<Input = void, Result = void>({
   awaitsRefresh,
 }: Write<Input, Result>) {
   const refreshMutation = useMutation({
-    mutationFn: () => refresh(refreshes === 'all' ? refreshes : [...refreshes, 'ownContent']),
+    mutationFn: () => refreshWhileOnline(refreshes === 'all' ? refreshes : [...refreshes, 'ownContent']),
   });
   const {
     mutateAsync,
