@@ -61,5 +61,19 @@ export default defineConfig(
       ],
     },
   },
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
+  {
+    files: ['e2e/**'],
+    rules: {
+      'react-hooks/rules-of-hooks': 'off',
+      'no-empty-pattern': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "MemberExpression[object.property.name='page'][property.name=/^(clock|routeWebSocket|addInitScript)$/]",
+          message: 'Call this on phone.getSingleUsePage(), or it stays in effect for the next test.',
+        },
+      ],
+    },
+  },
 );

@@ -5,7 +5,7 @@ import { photoFile } from './support/picked-files.js';
 
 /** Playwright applies a WebSocket route from the next page load, so this restarts the app. */
 async function interceptSocket(phone, handleConnection) {
-  await phone.page.routeWebSocket(/socket\.io/, handleConnection);
+  await phone.getSingleUsePage().routeWebSocket(/socket\.io/, handleConnection);
   await phone.restart();
 }
 

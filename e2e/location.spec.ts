@@ -127,7 +127,7 @@ test('when the position request never answers, lists start from home and say so,
   const town = newTown();
   await server.player({ displayName: 'Li Wen', homePoint: away(town, 2000) });
   const phone = await openApp(await server.player({ homePoint: town }), { position: away(town, 11_000) });
-  await phone.page.addInitScript(() => {
+  await phone.getSingleUsePage().addInitScript(() => {
     const answer = navigator.geolocation.getCurrentPosition.bind(navigator.geolocation);
     navigator.geolocation.getCurrentPosition = (...request) => (window.giveFix = () => answer(...request));
   });

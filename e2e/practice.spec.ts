@@ -9,7 +9,7 @@ async function openPracticeRoom(server, openApp, sessions = []) {
   for (const session of sessions)
     await player.post('/practice-sessions', { gameType: 'snooker', ...session });
   const phone = await openApp(player, { timezoneId: 'Pacific/Auckland' });
-  await phone.page.clock.setSystemTime(MONDAY_MORNING);
+  await phone.getSingleUsePage().clock.setSystemTime(MONDAY_MORNING);
   await phone.tap('Profile', /^Practice room/);
   return phone;
 }

@@ -27,7 +27,7 @@ test('with the server unreachable, a cold start shows each cached list and disab
   await expect.poll(phone.stored).toContain('See you Thursday');
 
   await phone.page.route(`${server.url}/**`, (route) => route.abort('connectionrefused'));
-  await phone.page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await phone.getSingleUsePage().routeWebSocket(/socket\.io/, (socket) => socket.close());
   await phone.restart();
 
   for (const { name, cachedText, createLabel } of tabs) {

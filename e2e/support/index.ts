@@ -1,7 +1,8 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type BrowserContext } from '@playwright/test';
 import type { Client } from '../../backend/test/support/client.js';
 import { TestServer } from '../../backend/test/support/test-server.js';
-import { Phone, USUAL_SIZE } from './phone.js';
+import { PagePool } from './page-pool.js';
+import { Phone } from './phone.js';
 import { serveWebBuild } from './web-build.js';
 
 export { plainPhoto } from '../../backend/test/support/client.js';
@@ -11,6 +12,8 @@ export { expect };
 
 /** Chromium's own log lines for a failed request. */
 const BROWSER_NOISE = /^(Failed to load resource|WebSocket connection)/;
+
+const PERMISSIONS = ['local-network-access', 'clipboard-read', 'clipboard-write'];
 
 interface PhoneOptions {
   /** Grants location permission. Without it, permission is denied. */
@@ -35,9 +38,21 @@ async function savedSignIn(client: Client, browsesHome: boolean) {
   }).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
 }
 
+/** Appends each crash, console warning and request to another host to `problems`. */
+function recordProblems(context: BrowserContext, problems: string[]) {
+  context.on('weberror', (crash) => problems.push(crash.error().stack));
+  context.on('request', (request) => {
+    if (/^http(?!:\/\/127\.0\.0\.1:)/.test(request.url())) problems.push(request.url());
+  });
+  context.on('console', (line) => {
+    if (['error', 'warning'].includes(line.type()) && !BROWSER_NOISE.test(line.text()))
+      problems.push(line.text());
+  });
+}
+
 export const test = base.extend<
   { openApp: (as?: Client, options?: PhoneOptions) => Promise<Phone> },
-  { server: TestServer }
+  { server: TestServer; pagePool: PagePool }
 >({
   server: [
     async ({}, use) => {
@@ -53,49 +68,42 @@ export const test = base.extend<
     { scope: 'worker' },
   ],
 
+  pagePool: [
+    ({ browser, server }, use) => use(new PagePool(browser, server.env.CORS_ORIGINS, server.url)),
+    { scope: 'worker' },
+  ],
+
   /** Opens a fresh install, signed in if a player is given. A crash, a warning or a call to another host fails the test. */
-  async openApp({ browser, server }, use) {
-    const origin = server.env.CORS_ORIGINS;
-    const contexts = [];
-    const problems = [];
-    await use(async (as, { position, timezoneId = 'America/New_York', path = '/' } = {}) => {
-      const context = await browser.newContext({
-        baseURL: origin,
-        viewport: USUAL_SIZE,
-        locale: 'en-US',
-        timezoneId,
-        permissions: [
-          'local-network-access',
-          'clipboard-read',
-          'clipboard-write',
-          ...(position ? ['geolocation'] : []),
-        ],
-        geolocation: position && { latitude: position.lat, longitude: position.lon },
-        storageState: as && {
-          cookies: [],
-          origins: [{ origin, localStorage: await savedSignIn(as, !position) }],
-        },
-      });
-      contexts.push(context);
-      await context.addInitScript(`globalThis.CUETOWN_API_URL = '${server.url}'`);
-      context.on('weberror', (crash) => problems.push(crash.error().stack));
-      context.on(
-        'request',
-        (request) => /^http(?!:\/\/127\.0\.0\.1:)/.test(request.url()) && problems.push(request.url()),
-      );
-      context.on('console', (line) => {
-        if (['error', 'warning'].includes(line.type()) && !BROWSER_NOISE.test(line.text()))
-          problems.push(line.text());
-      });
-      const page = await context.newPage();
+  async openApp({ pagePool }, use) {
+    const phones: Phone[] = [];
+    const problems: string[] = [];
+    await use(async (client, { position, timezoneId = 'America/New_York', path = '/' } = {}) => {
+      const page = await pagePool.acquirePage(timezoneId);
+      const phone = new Phone(page);
+      phones.push(phone);
+
+      const context = page.context();
+      recordProblems(context, problems);
+      await context.grantPermissions(position ? [...PERMISSIONS, 'geolocation'] : PERMISSIONS);
+      if (position) await context.setGeolocation({ latitude: position.lat, longitude: position.lon });
+      if (client) {
+        const items = await savedSignIn(client, !position);
+        await page.evaluate(
+          (items) => items.forEach(({ name, value }) => localStorage.setItem(name, value)),
+          items,
+        );
+      }
       await page.goto(path);
-      return new Phone(page);
+      return phone;
     });
-    for (const [index, context] of contexts.entries()) {
+
+    for (const [index, { page, isPageReusable }] of phones.entries()) {
+      const context = page.context();
       if (test.info().errors.length > 0)
-        await context.pages()[0]?.screenshot({ path: test.info().outputPath(`phone-${index}.png`) });
+        await page.screenshot({ path: test.info().outputPath(`phone-${index}.png`) });
+      for (const eventName of ['weberror', 'request', 'console']) context.removeAllListeners(eventName);
       await context.unrouteAll({ behavior: 'ignoreErrors' });
-      await context.close();
+      await (isPageReusable ? pagePool.releasePage(page) : context.close());
     }
     expect(problems).toEqual([]);
   },

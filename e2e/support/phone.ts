@@ -9,7 +9,15 @@ const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'] as con
 
 /** The app in one browser, used as a person would: by what controls are called and what the screen says. */
 export class Phone {
+  isPageReusable = true;
+
   constructor(readonly page: Page) {}
+
+  /** Returns `page` for a change that Playwright cannot undo (a clock, a WebSocket route, an init script). */
+  getSingleUsePage(): Page {
+    this.isPageReusable = false;
+    return this.page;
+  }
 
   /** The control with this name. Of several, the last, which is the one in front when a sheet is open. */
   control(name: Name) {

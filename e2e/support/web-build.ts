@@ -7,6 +7,9 @@ import { EXPO_ENV } from '../../dev/expo.js';
 
 const WEB_BUILD = resolve('mobile/dev/dist');
 
+/** An empty document, in which a test can write the origin's storage before the app starts. */
+export const BLANK_PATH = '/blank';
+
 export default function buildForBrowser() {
   execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
     cwd: 'mobile/dev',
@@ -16,6 +19,7 @@ export default function buildForBrowser() {
 
 export async function serveWebBuild() {
   const site = express()
+    .get(BLANK_PATH, (_, response) => response.send('<link rel="icon" href="data:,">'))
     .use(express.static(WEB_BUILD, { dotfiles: 'allow' }))
     .use((_, response) => response.sendFile('index.html', { root: WEB_BUILD }))
     .listen(0, '127.0.0.1');

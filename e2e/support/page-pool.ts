@@ -1,0 +1,55 @@
+import type { Browser, Page } from '@playwright/test';
+import { USUAL_SIZE } from './phone.js';
+import { BLANK_PATH } from './web-build.js';
+
+/**
+ * Pages with a context each, showing a blank document of the app's origin with empty storage. A reused page keeps the
+ * app's compiled code, which halves the cost of a launch.
+ */
+export class PagePool {
+  private readonly idlePages: Page[] = [];
+  private readonly timezoneIds = new WeakMap<Page, string>();
+
+  constructor(
+    private readonly browser: Browser,
+    private readonly appUrl: string,
+    private readonly apiUrl: string,
+  ) {}
+
+  async acquirePage(timezoneId: string): Promise<Page> {
+    const index = this.idlePages.findLastIndex((page) => this.timezoneIds.get(page) === timezoneId);
+    return index >= 0 ? this.idlePages.splice(index, 1)[0] : this.createPage(timezoneId);
+  }
+
+  /** Removes the storage, routes, listeners and emulation that a test left on `page`, and keeps it for reuse. */
+  async releasePage(page: Page): Promise<void> {
+    const context = page.context();
+    await context.setOffline(false);
+    await page.goto(BLANK_PATH);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    page.removeAllListeners('request');
+    await page.setViewportSize(USUAL_SIZE);
+    await context.clearPermissions();
+    await context.clearCookies();
+
+    const devTools = await context.newCDPSession(page);
+    await devTools.send('Storage.clearDataForOrigin', { origin: this.appUrl, storageTypes: 'indexeddb' });
+    await devTools.detach();
+    await page.evaluate(() => localStorage.clear());
+    this.idlePages.push(page);
+  }
+
+  private async createPage(timezoneId: string): Promise<Page> {
+    const context = await this.browser.newContext({
+      baseURL: this.appUrl,
+      viewport: USUAL_SIZE,
+      locale: 'en-US',
+      timezoneId,
+    });
+    await context.addInitScript(`globalThis.CUETOWN_API_URL = '${this.apiUrl}'`);
+    const page = await context.newPage();
+    await page.goto(BLANK_PATH);
+    this.timezoneIds.set(page, timezoneId);
+    return page;
+  }
+}
