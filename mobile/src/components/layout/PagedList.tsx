@@ -32,6 +32,8 @@ interface Props<Item> {
   empty: EmptyStateProps;
   /** Scrolls with the rows, and shows in every state. */
   header?: ReactNode;
+  /** Refetches the data shown in `header` whenever the user reloads the list. */
+  onReload?: () => Promise<unknown>;
   /** For a `header` whose controls switch `list`. By default, a change of `list.queryHash` scrolls to the top. */
   keepsScrollOffset?: boolean;
   /** Puts a label above each run of rows that share one. */
@@ -48,6 +50,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  onReload,
   keepsScrollOffset,
   sectionOf,
   columns,
@@ -66,9 +69,10 @@ export function PagedList<Item extends { id: string }>({
     if (!keepsScrollOffset) listRef.current?.scrollToTop({ animated: false });
   }, [list.queryHash, keepsScrollOffset]);
 
+  const refetchAll = () => Promise.all([list.reload(), onReload?.()]);
   const reload = () => {
     setIsReloading(true);
-    void list.reload().finally(() => setIsReloading(false));
+    void refetchAll().finally(() => setIsReloading(false));
   };
   const loadMore = () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage());
   const widen = km && onWiden && { label: t('common.widen', { km: String(km) }), onPress: () => onWiden(km) };
@@ -139,7 +143,7 @@ export function PagedList<Item extends { id: string }>({
           {query.data ? (
             <EmptyState {...empty} actions={[widen, ...(empty.actions ?? [])]} />
           ) : (
-            <NotLoaded query={query} onRetry={list.reload} />
+            <NotLoaded query={query} onRetry={refetchAll} />
           )}
         </View>
       }

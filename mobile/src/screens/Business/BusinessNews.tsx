@@ -43,7 +43,8 @@ export function BusinessNews({ businessId, isMine, children, onReload }: Props) 
   return shown === 'updates' ? (
     <PagedList
       keepsScrollOffset
-      list={{ ...updates, reload: () => Promise.all([updates.reload(), onReload()]) }}
+      list={updates}
+      onReload={onReload}
       header={header}
       empty={empty}
       renderItem={(post) => <PostCard post={post} />}
@@ -51,7 +52,8 @@ export function BusinessNews({ businessId, isMine, children, onReload }: Props) 
   ) : (
     <PagedList
       keepsScrollOffset
-      list={{ ...events, reload: () => Promise.all([events.reload(), onReload()]) }}
+      list={events}
+      onReload={onReload}
       header={header}
       empty={empty}
       renderItem={(event) => <EventCard hideBusiness event={event} />}

@@ -19,7 +19,8 @@ export function FeedScreen() {
   return (
     <TabScreen title={t('common.tabs.Feed')}>
       <PagedList
-        list={{ ...feed, reload: () => Promise.all([feed.reload(), refresh(['tonight'])]) }}
+        list={feed}
+        onReload={() => refresh(['tonight'])}
         renderItem={(post) => <PostCard post={post} />}
         header={
           <>

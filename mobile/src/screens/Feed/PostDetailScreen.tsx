@@ -18,7 +18,8 @@ export function PostDetailScreen({ route: { params } }: ScreenProps<'PostDetail'
       <Loaded query={query}>
         {(post) => (
           <PagedList
-            list={{ ...comments, reload: () => Promise.all([query.refetch(), comments.reload()]) }}
+            list={comments}
+            onReload={query.refetch}
             renderItem={(comment) => <CommentCard comment={comment} isUnderMyPost={post.isMine} />}
             header={
               <>

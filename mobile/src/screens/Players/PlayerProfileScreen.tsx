@@ -32,7 +32,8 @@ export function PlayerProfileScreen({ route }: ScreenProps<'PlayerProfile'>) {
       <Loaded query={query}>
         {(player) => (
           <PagedList
-            list={{ ...posts, reload: () => Promise.all([query.refetch(), posts.reload()]) }}
+            list={posts}
+            onReload={query.refetch}
             header={
               <>
                 <PlayerIntro player={player} isMe={isMe} />

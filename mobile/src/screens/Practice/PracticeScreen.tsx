@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList, Screen } from '../../components/layout';
 import { Fab, Segments, type EmptyStateProps } from '../../components/ui';
-import { refresh } from '../../hooks/cache';
 import { usePracticeSessions, usePracticeWeeks } from '../../hooks/usePractice';
 import type { ScreenProps } from '../../utils/routes';
 import { describeWeekOf } from '../../utils/weeks';
@@ -11,9 +10,6 @@ import { ThisWeek } from './ThisWeek';
 import { WeekCard } from './WeekCard';
 
 const VIEWS = ['sessions', 'weeks'] as const;
-
-/** Both views share one header, so they reload together. */
-const reloadLists = () => refresh(['practice']);
 
 export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
   const { t } = useTranslation();
@@ -43,7 +39,8 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
       {view === 'sessions' ? (
         <PagedList
           keepsScrollOffset
-          list={{ ...sessions, reload: reloadLists }}
+          list={sessions}
+          onReload={weeks.reload}
           header={header}
           renderItem={(session) => <SessionCard session={session} />}
           sectionOf={({ date }) => describeWeekOf(date)}
@@ -52,7 +49,8 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
       ) : (
         <PagedList
           keepsScrollOffset
-          list={{ ...weeks, reload: reloadLists }}
+          list={weeks}
+          onReload={sessions.reload}
           header={header}
           renderItem={(week) => <WeekCard week={week} mostMinutes={mostMinutes} />}
           empty={empty}

@@ -28,7 +28,8 @@ export function LinkedEvents({ team: { id, isCaptain }, children, onReload }: Pr
   };
   return (
     <PagedList
-      list={{ ...events, reload: () => Promise.all([events.reload(), onReload()]) }}
+      list={events}
+      onReload={onReload}
       header={
         <>
           {children}
