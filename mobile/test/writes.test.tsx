@@ -6,12 +6,12 @@ import { useWrite } from '../src/hooks/useWrite';
 import { createPage, mockFirstResponse, pressControl, renderScreen } from './support/render-screen';
 
 /** Runs a write that succeeds, and returns once its refetch is pending. */
-async function runWriteWithSlowRefetch(onSuccess?: () => void) {
+async function runWriteWithSlowRefetch(updateCache?: () => void) {
   const service = { list: () => {} };
   const fetchPage = mockFirstResponse(service, 'list', createPage());
   await renderScreen(function TestScreen() {
     const { query } = useList(['connections'], service.list);
-    const write = useWrite({ send: async () => {}, refreshes: ['connections'], onSuccess });
+    const write = useWrite({ send: async () => {}, refreshes: ['connections'], updateCache });
     return query.data && <Button label="Accept" busy={write.isPending} onPress={() => write.run()} />;
   });
   await pressControl('Accept');

@@ -28,7 +28,7 @@ export function useSaveBusiness(id?: string) {
     send: (dto: CreateBusinessDto) =>
       id ? businessesService.edit(id, dto) : businessesService.create({ ...dto, clientId }),
     refreshes: SHOWN_IN,
-    onSuccess(saved) {
+    updateCache(saved) {
       if (id) patchCached<Business>('businesses', id, () => saved);
       else prependCached(['businesses', 'mine'], saved);
       queryClient.setQueryData(['businesses', saved.id], saved);

@@ -32,7 +32,7 @@ export function useStartConversation() {
   const { run, isPending } = useWrite({
     send: chatService.open,
     refreshes: ['listings'],
-    onSuccess: (conversation) => queryClient.setQueryData(['conversations', conversation.id], conversation),
+    updateCache: (conversation) => queryClient.setQueryData(['conversations', conversation.id], conversation),
   });
 
   function showConversation({ id }: Conversation): void {

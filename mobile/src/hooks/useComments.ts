@@ -19,7 +19,7 @@ const useCreateComment = (postId: string) =>
   useWrite({
     send: (comment: CreateCommentDto) => commentsService.create(postId, comment),
     refreshes: ['comments', 'posts'],
-    onSuccess(comment) {
+    updateCache(comment) {
       prependCached(['comments', postId], comment);
       patchCached<Post>('posts', postId, (post) => ({ ...post, commentCount: post.commentCount + 1 }));
     },

@@ -1,14 +1,6 @@
-import type {
-  Connection,
-  ConnectionList,
-  ConnectionState,
-  PlayerProfile,
-  PlayerSummary,
-} from '@cuetown/contract';
+import type { Connection, ConnectionList, ConnectionState, PlayerProfile } from '@cuetown/contract';
 import { useQuery } from '@tanstack/react-query';
-import { i18n } from '../i18n';
 import { connectionsService } from '../services/connections.service';
-import { toast } from '../utils/toast';
 import { patchCached, updateCachedLists } from './cache';
 import { useList } from './useList';
 import { useWrite } from './useWrite';
@@ -35,13 +27,12 @@ function removeFromCachedLists(userId: string): void {
   );
 }
 
-export const useConnectionStep = ({ id, displayName }: PlayerSummary) =>
+export const useConnectionStep = (id: string) =>
   useWrite({
     send: (step: ConnectionStep) => connectionsService[step](id),
     refreshes: ['connections', 'players', 'notices', 'posts'],
-    onSuccess(_, step) {
+    updateCache(_, step) {
       patchCached<PlayerProfile>('players', id, (player) => ({ ...player, connection: STATE_AFTER[step] }));
       removeFromCachedLists(id);
-      if (step === 'accept') toast.done(i18n.t('players.connection.accepted', { name: displayName }));
     },
   });

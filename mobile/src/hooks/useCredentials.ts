@@ -13,7 +13,7 @@ export const useChangePassword = (userId: string) =>
   useWrite({
     send: authService.changePassword,
     refreshes: ['me', 'devices'],
-    onSuccess: () => patchCachedProfile(userId, { hasPassword: true }),
+    updateCache: () => patchCachedProfile(userId, { hasPassword: true }),
   });
 
 export const useRequestEmailChange = () => useWrite({ send: authService.requestEmailChange, refreshes: [] });
@@ -22,5 +22,5 @@ export const useConfirmEmailChange = (userId: string) =>
   useWrite({
     send: authService.confirmEmailChange,
     refreshes: ['me'],
-    onSuccess: (_, { email }) => patchCachedProfile(userId, { email, emailProven: true }),
+    updateCache: (_, { email }) => patchCachedProfile(userId, { email, emailProven: true }),
   });

@@ -74,7 +74,7 @@ const useEventWrite = <Input>(send: (input: Input) => Promise<EventDetail>) =>
     send,
     refreshes: SHOWN_IN,
     // Each list keeps its own day for the event, and so its order, until it reloads.
-    onSuccess: (event) =>
+    updateCache: (event) =>
       patchCached<EventSummary>('events', event.id, (old) => ({ ...old, ...event, day: old.day })),
   });
 
@@ -82,7 +82,7 @@ export const useCreateEvent = () =>
   useWrite({
     send: eventsService.create,
     refreshes: SHOWN_IN,
-    onSuccess: (event) => queryClient.setQueryData(['events', event.id], event),
+    updateCache: (event) => queryClient.setQueryData(['events', event.id], event),
   });
 
 export const useEditEvent = (id: string) => useEventWrite((dto: EditEventDto) => eventsService.edit(id, dto));

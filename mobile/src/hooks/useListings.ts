@@ -48,7 +48,7 @@ export const useEditListing = () =>
   useWrite({
     send: ({ id, ...dto }: EditListingDto & { id: string }) => listingsService.edit(id, dto),
     refreshes: AFFECTED_RESOURCES.listing,
-    onSuccess: (saved) =>
+    updateCache: (saved) =>
       patchCached<Listing>('listings', saved.id, ({ distanceKm }) => ({ ...saved, distanceKm })),
   });
 

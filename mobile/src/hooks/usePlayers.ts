@@ -53,13 +53,11 @@ type NamedPlayer = Pick<PlayerSummary, 'id' | 'displayName'>;
 
 export function useUnblock() {
   const { t } = useTranslation();
-  return useWrite({
-    async send({ id, displayName }: NamedPlayer) {
-      await usersService.unblock(id);
-      toast.done(t('players.blocked.done', { name: displayName }));
-    },
-    refreshes: 'all',
-  });
+  const unblock = useWrite({ send: usersService.unblock, refreshes: 'all' });
+  function unblockPlayer({ id, displayName: name }: NamedPlayer): void {
+    unblock.run(id, () => toast.done(t('players.blocked.done', { name })));
+  }
+  return { unblockPlayer, pendingPlayerId: unblock.pendingInput };
 }
 
 /** Asks, blocks, and clears the player from everything cached. */

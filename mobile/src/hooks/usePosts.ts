@@ -34,7 +34,7 @@ export const useCreatePost = () =>
   useWrite({
     send: postsService.create,
     refreshes: ['posts'],
-    onSuccess(post) {
+    updateCache(post) {
       prependCached(['posts', 'feed'], post);
       if (post.businessId) prependCached(['posts', { businessId: post.businessId }], post);
     },

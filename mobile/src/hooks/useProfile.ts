@@ -11,7 +11,7 @@ import { useWrite } from './useWrite';
 export const useMe = () =>
   useQuery({ queryKey: ['me'], queryFn: usersService.me, meta: { stored: 'always' } });
 
-async function remember(profile: MyProfile): Promise<void> {
+async function cacheProfile(profile: MyProfile): Promise<void> {
   if (profile.id !== currentSession()?.userId) return;
   queryClient.setQueryData(['me'], profile);
   await sessionService.update({ hasProfile: true });
@@ -19,7 +19,7 @@ async function remember(profile: MyProfile): Promise<void> {
 
 /** A name, a photo or a home area shows in every kind of list. */
 const useProfileWrite = <Input = void>(send: (input: Input) => Promise<MyProfile>) =>
-  useWrite({ send, refreshes: 'all', onSuccess: remember });
+  useWrite({ send, refreshes: 'all', updateCache: cacheProfile });
 
 export const useSetUpProfile = () => useProfileWrite(usersService.setUp);
 export const useEditProfile = () => useProfileWrite(usersService.edit);

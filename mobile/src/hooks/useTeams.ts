@@ -34,7 +34,7 @@ export function useSaveTeam(id?: string) {
     send: (dto: CreateTeamDto) =>
       id ? teamsService.edit(id, dto) : teamsService.create({ ...dto, clientId }),
     refreshes: AFFECTED_RESOURCES.team,
-    onSuccess: (team) => queryClient.setQueryData(['teams', team.id], team),
+    updateCache: (team) => queryClient.setQueryData(['teams', team.id], team),
   });
 }
 

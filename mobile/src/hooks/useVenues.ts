@@ -112,7 +112,7 @@ function useVenueWrite<Input = void>(send: (input: Input) => Promise<VenueDetail
   return useWrite({
     send,
     refreshes: ['venues', ...also],
-    onSuccess(venue) {
+    updateCache(venue) {
       patchCached<Venue>('venues', venue.id, (cached) => ({ ...cached, ...venue }));
       cache.setQueryData(['venues', venue.id], venue);
     },

@@ -7,7 +7,7 @@ interface Write<Input, Result> {
   /** What the write can change. My content is always among them. */
   refreshes: readonly Resource[] | 'all';
   /** Puts the result into the cache. Without it, `isPending` stays true until the refresh is complete. */
-  onSuccess?: (result: Result, input: Input) => unknown;
+  updateCache?: (result: Result, input: Input) => unknown;
   /** Delays `submit` and `onDone` until the refresh is complete, for a screen that closes onto the changed list. */
   awaitsRefresh?: boolean;
 }
@@ -26,7 +26,7 @@ function refreshWhileOnline(resources: readonly Resource[] | 'all'): Promise<voi
 export function useWrite<Input = void, Result = void>({
   send,
   refreshes,
-  onSuccess,
+  updateCache,
   awaitsRefresh,
 }: Write<Input, Result>) {
   const refreshMutation = useMutation({
@@ -39,14 +39,14 @@ export function useWrite<Input = void, Result = void>({
     variables,
   } = useMutation({
     mutationFn: (input: Input) => send(input),
-    onSuccess,
+    onSuccess: updateCache,
     // A refusal often means that what the screen showed was out of date.
     async onSettled(_, error) {
       if (awaitsRefresh && !error) await refreshMutation.mutateAsync();
       else refreshMutation.mutate();
     },
   });
-  const isPending = isSending || (isSuccess && !onSuccess && refreshMutation.isPending);
+  const isPending = isSending || (isSuccess && !updateCache && refreshMutation.isPending);
   return {
     isPending,
     pendingInput: isPending ? variables : undefined,

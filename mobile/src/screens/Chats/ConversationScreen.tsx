@@ -23,7 +23,7 @@ export function ConversationScreen({ navigation, route }: ScreenProps<'Conversat
   const thread = useThread(id);
   const threadView = useRef<ThreadView>(null);
   const { confirmBlock, isBlocking } = useBlock();
-  const unblock = useUnblock();
+  const { unblockPlayer, pendingPlayerId } = useUnblock();
 
   function send(text: string, photos: LocalMedia[]) {
     outbox.send({ conversationId: id, text, photos });
@@ -58,7 +58,7 @@ export function ConversationScreen({ navigation, route }: ScreenProps<'Conversat
         label: t('players.blocked.unblock'),
         icon: 'lock-open',
         writes: true,
-        onPress: () => unblock.run(other),
+        onPress: () => unblockPlayer(other),
       },
     ]);
 
@@ -70,7 +70,7 @@ export function ConversationScreen({ navigation, route }: ScreenProps<'Conversat
           <IconButton
             icon="ellipsis-horizontal"
             label={t('chat.options')}
-            busy={isBlocking || unblock.isPending}
+            busy={isBlocking || pendingPlayerId !== undefined}
             onPress={() => offerOptions(player, conversation.blockedByMe)}
           />
         )

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui';
 import { useConnectionStep, type ConnectionStep } from '../../hooks/useConnections';
 import { confirm } from '../../store/dialogStore';
+import { toast } from '../../utils/toast';
 
 /** The next steps from a pair's state, as buttons for a row. */
 export function ConnectionButtons({ player, state }: { player: PlayerSummary; state: ConnectionState }) {
   const { t } = useTranslation();
-  const { run, isPending, pendingInput } = useConnectionStep(player);
+  const { run, isPending, pendingInput } = useConnectionStep(player.id);
   const to = (step: ConnectionStep) => ({
     small: true,
     writes: true,
@@ -16,6 +17,9 @@ export function ConnectionButtons({ player, state }: { player: PlayerSummary; st
     busy: pendingInput === step,
     onPress: () => run(step),
   });
+
+  const acceptRequest = () =>
+    run('accept', () => toast.done(t('players.connection.accepted', { name: player.displayName })));
 
   async function askToRemove() {
     const title = t('players.connection.removeTitle', { name: player.displayName });
@@ -55,7 +59,12 @@ export function ConnectionButtons({ player, state }: { player: PlayerSummary; st
     case 'received':
       return (
         <>
-          <Button {...to('accept')} variant="outline" label={t('players.connection.accept')} />
+          <Button
+            {...to('accept')}
+            variant="outline"
+            label={t('players.connection.accept')}
+            onPress={acceptRequest}
+          />
           <Button {...to('decline')} variant="glass" label={t('players.connection.decline')} />
         </>
       );

@@ -10,7 +10,7 @@ function BlockedUserCard({ block: { blockedId, displayName, createdAt } }: { blo
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const Layout = isLargeText ? Stack : Inline;
-  const unblock = useUnblock();
+  const { unblockPlayer, pendingPlayerId } = useUnblock();
 
   async function confirmUnblock() {
     const isConfirmed = await confirm({
@@ -18,7 +18,7 @@ function BlockedUserCard({ block: { blockedId, displayName, createdAt } }: { blo
       message: t('players.blocked.confirmMessage'),
       confirmLabel: t('players.blocked.unblock'),
     });
-    if (isConfirmed) unblock.run({ id: blockedId, displayName });
+    if (isConfirmed) unblockPlayer({ id: blockedId, displayName });
   }
 
   return (
@@ -35,7 +35,7 @@ function BlockedUserCard({ block: { blockedId, displayName, createdAt } }: { blo
           writes
           variant="glass"
           label={t('players.blocked.unblock')}
-          busy={unblock.pendingInput?.id === blockedId}
+          busy={pendingPlayerId === blockedId}
           onPress={confirmUnblock}
         />
       </Layout>
