@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useReducer } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
@@ -6,6 +6,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { DtoForm } from '../../hooks/useDtoForm';
 import { Screen, Scroll, type ScreenFrameProps } from '../layout';
 import { Button, Note, Text, type ButtonProps } from '../ui';
+import { SubmitLockContext } from './submitLock';
 
 interface Props<Values extends FieldValues> extends ScreenFrameProps {
   form: DtoForm<Values>;
@@ -25,6 +26,7 @@ export function FormScreen<Values extends FieldValues>({
 }: Props<Values>) {
   const { t } = useTranslation();
   useDiscardGuard(form.hasChanges && !leavesFreely, form.wasSaved, form.isSaving);
+  const [lockCount, changeLockCount] = useReducer((count: number, delta: number) => count + delta, 0);
   const hasFaults = Object.keys(form.formState.errors).length > 0;
   const errorSummary = hasFaults ? t('common.checkFields') : form.generalFault;
   // VoiceOver and TalkBack do not announce `role="alert"`.
@@ -50,11 +52,19 @@ export function FormScreen<Values extends FieldValues>({
             </Text>
           )}
           {footer}
-          <Button writes {...submit} busy={form.isSaving} onPress={submitForm} />
+          <Button
+            writes
+            {...submit}
+            disabled={submit.disabled || lockCount > 0}
+            busy={form.isSaving}
+            onPress={submitForm}
+          />
         </>
       }
     >
-      <Scroll isLocked={form.isSaving}>{children}</Scroll>
+      <SubmitLockContext value={changeLockCount}>
+        <Scroll isLocked={form.isSaving}>{children}</Scroll>
+      </SubmitLockContext>
     </Screen>
   );
 }

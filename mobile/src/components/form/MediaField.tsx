@@ -12,14 +12,13 @@ import { messageOf } from '../../utils/failure';
 import { formatLength, pickVideo } from '../../utils/videos';
 import { Icon, Inline, Text, Touchable } from '../ui';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { useSubmitLock } from './submitLock';
 
 interface Props<Values extends FieldValues> extends FieldProps<Values> {
   /** The most photos that it takes. */
   limit: number;
   /** Offers one video in place of the photos. */
   allowVideo?: boolean;
-  /** Says when picked files are being prepared. A form sent meanwhile would go without them. */
-  onPreparing?: (isPreparing: boolean) => void;
 }
 
 /** Holds a `FormMedia[]`, which `useUploads` sends. */
@@ -28,7 +27,6 @@ export function MediaField<Values extends FieldValues>({
   name,
   limit,
   allowVideo,
-  onPreparing,
   ...frame
 }: Props<Values>) {
   const { t } = useTranslation();
@@ -37,23 +35,25 @@ export function MediaField<Values extends FieldValues>({
     fieldState,
     formState,
   } = useController({ control, name });
-  const [picking, setPicking] = useState<{ isBusy?: boolean; fault?: string }>({});
+  const [isPreparing, setIsPreparing] = useState(false);
+  const [pickError, setPickError] = useState<string>();
+  // A form submitted while picked files are being prepared would be sent without them.
+  useSubmitLock(isPreparing);
   const items: FormMedia[] = value;
   const room = items.some(({ kind }) => kind === 'video') ? 0 : limit - items.length;
   const offersVideo = allowVideo && items.length === 0;
   const addLabel = t(offersVideo ? 'media.addEither' : 'media.addPhoto');
-  const isLocked = formState.isSubmitting || picking.isBusy;
+  const isLocked = formState.isSubmitting || isPreparing;
 
   const add = async (picked: Promise<LocalMedia[]>) => {
-    setPicking({ isBusy: true });
-    onPreparing?.(true);
+    setIsPreparing(true);
+    setPickError(undefined);
     try {
       onChange([...items, ...(await picked)]);
-      setPicking({});
     } catch (error) {
-      setPicking({ fault: messageOf(error) });
+      setPickError(messageOf(error));
     }
-    onPreparing?.(false);
+    setIsPreparing(false);
   };
   const offerSources = () =>
     showMenu(addLabel, [
@@ -69,7 +69,7 @@ export function MediaField<Values extends FieldValues>({
     <FieldFrame
       {...frame}
       fieldRef={ref}
-      fault={[picking.fault, fieldState.error?.message].filter(Boolean).join(' ')}
+      fault={[pickError, fieldState.error?.message].filter(Boolean).join(' ')}
     >
       <Inline wrap>
         {items.map((item, index) => (
@@ -97,7 +97,7 @@ export function MediaField<Values extends FieldValues>({
             onPress={offerSources}
             style={[styles.tile, styles.add]}
           >
-            {picking.isBusy ? (
+            {isPreparing ? (
               <ActivityIndicator aria-hidden color={colors.accent} />
             ) : (
               <Icon name="add" size={28} tone="accent" />

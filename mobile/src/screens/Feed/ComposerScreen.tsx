@@ -1,5 +1,4 @@
 import { POST_LIMITS, type BusinessSummary } from '@cuetown/contract';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SwitchField, TextField } from '../../components/form';
 import { DraftFormScreen, PendingDraftScreen } from '../../components/form/DraftFormScreen';
@@ -33,13 +32,8 @@ interface ComposerProps {
 function Composer({ title, draftName, initialValues, business }: ComposerProps) {
   const { t } = useTranslation();
   const form = usePostForm(draftName, initialValues, business?.id);
-  const [isPreparing, setIsPreparing] = useState(false);
   return (
-    <DraftFormScreen
-      title={title}
-      form={form}
-      submit={{ label: t('posts.composer.submit'), disabled: isPreparing }}
-    >
+    <DraftFormScreen title={title} form={form} submit={{ label: t('posts.composer.submit') }}>
       {business && (
         <Note
           tone="business"
@@ -63,7 +57,6 @@ function Composer({ title, draftName, initialValues, business }: ComposerProps) 
         label={t('posts.composer.media')}
         hint={t('posts.composer.mediaHint', { ...VIDEO_LIMITS, photos: String(POST_LIMITS.photos) })}
         limit={POST_LIMITS.photos}
-        onPreparing={setIsPreparing}
       />
       {!business && (
         <SwitchField

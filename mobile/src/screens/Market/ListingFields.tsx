@@ -13,12 +13,7 @@ import { Note } from '../../components/ui';
 import { formatPrice } from '../../utils/prices';
 import { parsePrice, type ListingValues } from './listingValues';
 
-interface Props {
-  control: Control<ListingValues>;
-  onPreparing: (isPreparing: boolean) => void;
-}
-
-export function ListingFields({ control, onPreparing }: Props) {
+export function ListingFields({ control }: { control: Control<ListingValues> }) {
   const { t } = useTranslation();
   return (
     <>
@@ -28,7 +23,6 @@ export function ListingFields({ control, onPreparing }: Props) {
         label={t('listings.form.photos')}
         hint={t('listings.form.photosHint', { count: LISTING_LIMITS.photos.max })}
         limit={LISTING_LIMITS.photos.max}
-        onPreparing={onPreparing}
       />
       <TextField
         control={control}

@@ -1,5 +1,4 @@
 import type { CreateListingDto, Listing } from '@cuetown/contract';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/form';
 import { DraftFormScreen, PendingDraftScreen } from '../../components/form/DraftFormScreen';
@@ -42,7 +41,6 @@ function ListingDraftLoader({ onPublished }: NewListingProps) {
 function NewListingForm({ initialValues, onPublished }: NewListingProps & { initialValues: ListingValues }) {
   const { t } = useTranslation();
   const createListing = useCreateListing();
-  const [isPreparing, setIsPreparing] = useState(false);
   const form = useDraftForm<ListingValues, CreateListingDto, Listing>({
     ...LISTING_VALIDATION,
     draftName: LISTING_DRAFT_NAME,
@@ -57,9 +55,9 @@ function NewListingForm({ initialValues, onPublished }: NewListingProps & { init
     <DraftFormScreen
       title={t('listings.form.title')}
       form={form}
-      submit={{ label: t('listings.form.publish'), disabled: isPreparing }}
+      submit={{ label: t('listings.form.publish') }}
     >
-      <ListingFields control={form.control} onPreparing={setIsPreparing} />
+      <ListingFields control={form.control} />
     </DraftFormScreen>
   );
 }
@@ -69,7 +67,6 @@ function EditListingForm({ listing }: { listing: Listing }) {
   const closeScreen = useCloseScreen();
   const editListing = useEditListing();
   const uploads = useUploads();
-  const [isPreparing, setIsPreparing] = useState(false);
   const form = useDtoForm({
     ...LISTING_VALIDATION,
     defaults: getListingValues(listing),
@@ -84,10 +81,10 @@ function EditListingForm({ listing }: { listing: Listing }) {
     <FormScreen
       title={t('listings.edit')}
       form={form}
-      submit={{ label: t('common.save'), disabled: isPreparing }}
+      submit={{ label: t('common.save') }}
       footer={<UploadProgress fraction={uploads.progress} />}
     >
-      <ListingFields control={form.control} onPreparing={setIsPreparing} />
+      <ListingFields control={form.control} />
     </FormScreen>
   );
 }
