@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from './components/layout/Overlays';
+import { WindowMetricsProvider } from './components/ui/fontScale';
 import { paperSettings } from './components/ui/paperSettings';
 import { SheetBackground } from './components/ui/SheetBackground';
 import { useStartUp } from './hooks/useStartUp';
@@ -23,13 +24,15 @@ function App() {
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <QueryClientProvider client={queryClient}>
-            <PaperProvider theme={paperTheme} settings={paperSettings}>
-              <StatusBar style="light" />
-              <SheetBackground>
-                <RootNavigator />
-              </SheetBackground>
-              <Overlays />
-            </PaperProvider>
+            <WindowMetricsProvider>
+              <PaperProvider theme={paperTheme} settings={paperSettings}>
+                <StatusBar style="light" />
+                <SheetBackground>
+                  <RootNavigator />
+                </SheetBackground>
+                <Overlays />
+              </PaperProvider>
+            </WindowMetricsProvider>
           </QueryClientProvider>
         </I18nextProvider>
       </SafeAreaProvider>

@@ -1,7 +1,9 @@
-import { render, renderHook, screen } from '@testing-library/react-native';
+import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { PinnedFontScale, useIsLargeText } from '../src/components/ui/fontScale';
+import { PinnedFontScale, useIsLargeText, WindowMetricsProvider } from '../src/components/ui/fontScale';
 import { Text } from '../src/components/ui/Text';
+
+const setWindow = (dimensions) => Dimensions.set({ window: { ...Dimensions.get('window'), ...dimensions } });
 
 test.each([
   { width: 320, fontScale: 1, expected: false },
@@ -9,8 +11,17 @@ test.each([
   { width: 390, fontScale: 1.15, expected: false },
   { width: 390, fontScale: 1.5, expected: true },
 ])('useIsLargeText is $expected at width $width and font scale $fontScale', ({ expected, ...dimensions }) => {
-  Dimensions.set({ window: { ...Dimensions.get('window'), ...dimensions } });
-  expect(renderHook(useIsLargeText).result.current).toBe(expected);
+  setWindow(dimensions);
+  expect(renderHook(useIsLargeText, { wrapper: WindowMetricsProvider }).result.current).toBe(expected);
+});
+
+test('useIsLargeText follows a change of the font scale', () => {
+  setWindow({ width: 390, fontScale: 1 });
+  const { result } = renderHook(useIsLargeText, { wrapper: WindowMetricsProvider });
+
+  act(() => setWindow({ fontScale: 2 }));
+
+  expect(result.current).toBe(true);
 });
 
 test('body text scales to 200%', () => {
@@ -29,11 +40,11 @@ test('PinnedFontScale applies the lower of its limit and the limit of the varian
   expect(screen.getByText('Title')).toHaveProp('maxFontSizeMultiplier', 1.25);
 });
 
-describe('at 320 pt', () => {
-  beforeEach(() => Dimensions.set({ window: { ...Dimensions.get('window'), width: 320 } }));
+describe('at 320 pt and font scale 2', () => {
+  beforeEach(() => setWindow({ width: 320, fontScale: 2 }));
 
   function getMaxFontScale(variant, text) {
-    render(<Text variant={variant}>{text}</Text>);
+    render(<Text variant={variant}>{text}</Text>, { wrapper: WindowMetricsProvider });
     return screen.getByText(text).props.maxFontSizeMultiplier;
   }
 

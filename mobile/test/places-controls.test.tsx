@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { Dimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { WindowMetricsProvider } from '../src/components/ui';
 import { venueFilters } from '../src/hooks/useVenues';
 import { MapStatus } from '../src/screens/Places/MapStatus';
 import { PinField } from '../src/screens/Places/PinField';
@@ -20,7 +21,12 @@ function InvalidPinField() {
 test('in a narrow window, one chip sets the venue type and counts the active filters', async () => {
   Dimensions.set({ window: { ...Dimensions.get('window'), width: 320, fontScale: 1 } });
   venueFilters.set({ tableKind: 'snooker' });
-  render(<PlacesFilters />, { wrapper: PaperProvider });
+  render(
+    <WindowMetricsProvider>
+      <PlacesFilters />
+    </WindowMetricsProvider>,
+    { wrapper: PaperProvider },
+  );
 
   fireEvent.press(await screen.findByLabelText('Filter: Snooker'));
   fireEvent.press(await screen.findByLabelText('Type · Hall'));

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, configure, fireEvent, renderAsync, renderHook, screen } from '@testing-library/react-native';
+import { WindowMetricsProvider } from '../../src/components/ui/fontScale';
 import '../../src/i18n';
 import { queryClient } from '../../src/services/queryCache';
 import { useDialogStore } from '../../src/store/dialogStore';
@@ -14,7 +15,11 @@ notifyManager.setScheduler(queueMicrotask);
 
 const Stack = createNativeStackNavigator();
 
-const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+const wrapper = ({ children }) => (
+  <QueryClientProvider client={queryClient}>
+    <WindowMetricsProvider>{children}</WindowMetricsProvider>
+  </QueryClientProvider>
+);
 
 /** Renders one screen with an empty query cache and no server. The test mocks the services that it calls. */
 export async function renderScreen(component, params?: object) {

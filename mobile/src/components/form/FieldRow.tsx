@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { Inline } from '../ui';
+import { View } from 'react-native';
+import { Inline, useWindowMetrics } from '../ui';
 
 interface Props {
   /** The width that one field needs at the default font scale. */
@@ -10,7 +10,7 @@ interface Props {
 
 /** Lays out fields in equal columns, and wraps those that do not fit at the system's font scale. */
 export function FieldRow({ minFieldWidth = 130, children }: Props) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   const columnStyle = { flexGrow: 1, flexBasis: minFieldWidth * fontScale, maxWidth: '100%' } as const;
   return (
     <Inline wrap gap={12} align="flex-start">

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { Text as NativeText, useWindowDimensions, type TextProps } from 'react-native';
+import { Text as NativeText, type TextProps } from 'react-native';
 import { colors, spacing, textStyles, type Tone } from '../../theme';
-import { getWordFitScale, MAX_FONT_SCALE, useMaxFontScale } from './fontScale';
+import { getWordFitScale, MAX_FONT_SCALE, useMaxFontScale, useWindowMetrics } from './fontScale';
 
 type Variant = keyof typeof textStyles;
 
@@ -18,9 +18,12 @@ const TITLE_MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
 };
 
 /** A name or title stops scaling before one of its words would break across lines. */
-function getVariantMaxFontScale(variant: Variant, children: ReactNode, lineWidth: number): number {
+function useVariantMaxFontScale(variant: Variant, children: ReactNode, reservedWidth: number): number {
+  const { width, fontScale } = useWindowMetrics();
   const titleMaxScale = TITLE_MAX_FONT_SCALES[variant];
   if (!titleMaxScale) return MAX_FONT_SCALE;
+  if (fontScale <= 1) return titleMaxScale;
+  const lineWidth = width - CARD_INSETS - reservedWidth;
   const strings = Children.toArray(children).filter((child) => typeof child === 'string');
   return Math.min(titleMaxScale, getWordFitScale(strings.join(''), textStyles[variant].fontSize, lineWidth));
 }
@@ -42,8 +45,7 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const lineWidth = useWindowDimensions().width - CARD_INSETS - reservedWidth;
-  const variantMaxScale = getVariantMaxFontScale(variant, rest.children, lineWidth);
+  const variantMaxScale = useVariantMaxFontScale(variant, rest.children, reservedWidth);
   const maxFontScale = Math.min(useMaxFontScale(), variantMaxScale, maxFontSizeMultiplier ?? MAX_FONT_SCALE);
   return (
     <NativeText

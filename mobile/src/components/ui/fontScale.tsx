@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 export const MAX_FONT_SCALE = 2;
@@ -12,6 +12,17 @@ const BOLD_LETTER_WIDTH = 0.6;
 /** Scripts without case, such as Chinese, wrap between any two characters. */
 const CASED_WORD = /[\p{Lu}\p{Ll}]+/gu;
 
+const WindowMetricsContext = createContext({ width: Infinity, fontScale: 1 });
+
+/** Subscribes to the window once for every text and card. A change of its height, as by the keyboard, rerenders none. */
+export function WindowMetricsProvider({ children }: { children: ReactNode }) {
+  const { width, fontScale } = useWindowDimensions();
+  const metrics = useMemo(() => ({ width, fontScale }), [width, fontScale]);
+  return <WindowMetricsContext value={metrics}>{children}</WindowMetricsContext>;
+}
+
+export const useWindowMetrics = () => use(WindowMetricsContext);
+
 const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 export const useMaxFontScale = (): number => use(MaxFontScaleContext);
@@ -23,7 +34,7 @@ export function PinnedFontScale({ children }: { children: ReactNode }) {
 
 /** Whether the system's font scale is too large for side-by-side layouts at this window width. */
 export function useIsLargeText(): boolean {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowMetrics();
   return width / fontScale < MIN_SCALED_WIDTH;
 }
 

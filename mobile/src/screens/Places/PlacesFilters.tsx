@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { Chip, ChipRow, FilterChip, IconButton, Inline, Stack } from '../../components/ui';
+import { Chip, ChipRow, FilterChip, IconButton, Inline, Stack, useWindowMetrics } from '../../components/ui';
 import { venueFilters } from '../../hooks/useVenues';
 import { CombinedFilter } from './CombinedFilter';
 import { useVenueTypeOptions } from './useVenueTypeOptions';
@@ -14,7 +13,7 @@ export function PlacesFilters({ children }: { children?: ReactNode }) {
   const { t } = useTranslation();
   const filters = venueFilters.useValues();
   const typeOptions = useVenueTypeOptions();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowMetrics();
   const isCompact = width / fontScale < MIN_SCALED_WIDTH;
   const showsMap = filters.view === 'map';
   return (

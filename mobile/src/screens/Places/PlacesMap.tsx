@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Toolbar } from '../../components/layout';
 import { AppMap } from '../../components/map/AppMap';
-import { IconButton, Stack } from '../../components/ui';
+import { IconButton, Stack, useWindowMetrics } from '../../components/ui';
 import { useLocate } from '../../hooks/useOrigin';
 import { useVenueMap } from '../../hooks/useVenues';
 import type { MapCamera, MapMarker } from '../../platform/map';
@@ -38,7 +38,7 @@ const townAround = (centre: GeoPoint): MapCamera => ({ centre, spanKm: TOWN_SPAN
 export function PlacesMap({ origin }: { origin: GeoPoint }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth } = useWindowMetrics();
   const { position } = usePositionStore();
   const { locate, isLocating, problem } = useLocate();
   const [followed, setFollowed] = useState(origin);

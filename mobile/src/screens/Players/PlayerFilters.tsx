@@ -1,6 +1,5 @@
 import { RADII_KM, SKILLS, type RadiusKm } from '@cuetown/contract';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import {
   Chip,
   ChipRow,
@@ -10,6 +9,7 @@ import {
   Inline,
   RadiusFilter,
   Stack,
+  useWindowMetrics,
 } from '../../components/ui';
 import { playerFilters } from '../../hooks/usePlayers';
 import { formatKm } from '../../utils/format';
@@ -29,7 +29,7 @@ function RadiusChips({ value }: { value: RadiusKm }) {
 export function PlayerFilters({ onOpenSearch }: { onOpenSearch?: () => void }) {
   const { t } = useTranslation();
   const filters = playerFilters.useValues();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowMetrics();
   const hasRadiusRow = width >= RADIUS_ROW_WIDTH * fontScale;
   const gameFilter = (
     <GameFilter value={filters.gameType} onChange={(gameType) => playerFilters.set({ gameType })} />
