@@ -18,6 +18,8 @@ const TEST_NAME_PATTERNS = {
 module.exports = {
   maxWorkers: 2,
   testTimeout: 120_000,
+  globalSetup: '<rootDir>/test/support/global-setup.ts',
+  globalTeardown: '<rootDir>/test/support/global-teardown.ts',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

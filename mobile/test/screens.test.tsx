@@ -1,5 +1,6 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { DEMO_PASSWORD } from '../../dev/demo/logins';
 import { detailScreens } from '../src/navigation/stacks';
 import { commonScreens, signedOutScreens } from '../src/navigation/stacks/authScreens';
@@ -114,7 +115,7 @@ describe('signed out', () => {
 });
 
 describe('signed in without a profile', () => {
-  beforeAll(async () => launchApp(await authenticate('ann@example.com', 'signUp')));
+  beforeAll(async () => launchApp(await authenticate(`${Platform.OS}@example.com`, 'signUp')));
   afterAll(closeApp);
 
   test('SetUp renders its first step', () => expectTextWithoutWarnings('What should we call you?'));

@@ -1,31 +1,22 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- The entry reads EXPO_PUBLIC_API_URL when it loads. */
 import { act, cleanup, configure, render, screen, waitFor } from '@testing-library/react-native';
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { resolve } from 'node:path';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { AppRegistry } from 'react-native';
 import { phoneTokens } from '../../src/platform/native/tokens';
 import { queryClient } from '../../src/services/queryCache';
 import { sessionService } from '../../src/services/session.service';
 
-/** Starts a server with the demo data for the calling test file, and loads the production entry against it. */
+/** Loads the production entry for the calling test file. Other files use the same server (see `global-setup.ts`). */
 export function setUpProductionApp() {
-  let serverProcess;
   beforeAll(async () => {
-    serverProcess = fork('mobile/test/support/demo-server.mts', {
-      cwd: resolve(__dirname, '../../..'),
-      execArgv: ['--import', 'tsx/esm'],
-    });
-    [process.env.EXPO_PUBLIC_API_URL] = await once(serverProcess, 'message');
+    const launcherSocket = connect(Number(process.env.DEMO_LAUNCHER_PORT), '127.0.0.1');
+    process.env.EXPO_PUBLIC_API_URL = await text(launcherSocket);
     // Replies from a real server arrive outside `act`, which React would otherwise warn about.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     configure({ asyncUtilTimeout: 30_000 });
     jest.spyOn(AppRegistry, 'registerComponent');
     require('../../index');
-  });
-  afterAll(async () => {
-    serverProcess.disconnect();
-    await once(serverProcess, 'exit');
   });
 }
 

@@ -1,0 +1,2 @@
+/** Jest passes state from `global-setup.ts` only through `globalThis`. */
+export default () => globalThis.stopLauncher();
