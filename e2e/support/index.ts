@@ -97,14 +97,13 @@ export const test = base.extend<
       return phone;
     });
 
+    // Unloading a page aborts its pending requests, which is not a problem of the test.
+    const problemsDuringTest = [...problems];
     for (const [index, { page, isPageReusable }] of phones.entries()) {
-      const context = page.context();
       if (test.info().errors.length > 0)
         await page.screenshot({ path: test.info().outputPath(`phone-${index}.png`) });
-      for (const eventName of ['weberror', 'request', 'console']) context.removeAllListeners(eventName);
-      await context.unrouteAll({ behavior: 'ignoreErrors' });
-      await (isPageReusable ? pagePool.releasePage(page) : context.close());
+      await (isPageReusable ? pagePool.releasePage(page) : page.context().close());
     }
-    expect(problems).toEqual([]);
+    expect(problemsDuringTest).toEqual([]);
   },
 });

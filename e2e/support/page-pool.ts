@@ -1,4 +1,5 @@
 import type { Browser, Page } from '@playwright/test';
+import { AXE_INIT_SCRIPT } from './axe.js';
 import { USUAL_SIZE } from './phone.js';
 import { BLANK_PATH } from './web-build.js';
 
@@ -24,10 +25,12 @@ export class PagePool {
   /** Removes the storage, routes, listeners and emulation that a test left on `page`, and keeps it for reuse. */
   async releasePage(page: Page): Promise<void> {
     const context = page.context();
+    for (const eventName of ['weberror', 'request', 'console']) context.removeAllListeners(eventName);
+    page.removeAllListeners('request');
+    await context.unrouteAll({ behavior: 'ignoreErrors' });
     await context.setOffline(false);
     await page.goto(BLANK_PATH);
     await page.unrouteAll({ behavior: 'ignoreErrors' });
-    page.removeAllListeners('request');
     await page.setViewportSize(USUAL_SIZE);
     await context.clearPermissions();
     await context.clearCookies();
@@ -47,6 +50,7 @@ export class PagePool {
       timezoneId,
     });
     await context.addInitScript(`globalThis.CUETOWN_API_URL = '${this.apiUrl}'`);
+    await context.addInitScript(AXE_INIT_SCRIPT);
     const page = await context.newPage();
     await page.goto(BLANK_PATH);
     this.timezoneIds.set(page, timezoneId);

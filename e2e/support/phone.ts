@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { findSeriousViolations } from './axe.js';
 
 type Name = string | RegExp;
 
@@ -89,14 +89,6 @@ export class Phone {
         await this.page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}-${size.width}.png` });
       }
     }
-    const { violations } = await new AxeBuilder({ page: this.page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
-    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-    expect(
-      serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`)),
-      name,
-    ).toEqual([]);
+    expect(await findSeriousViolations(this.page), name).toEqual([]);
   }
 }
