@@ -1,7 +1,8 @@
-import { useEffect, useReducer } from 'react';
+import { useReducer } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { DtoForm } from '../../hooks/useDtoForm';
 import { Screen, Scroll, type ScreenFrameProps } from '../layout';
@@ -28,11 +29,7 @@ export function FormScreen<Values extends FieldValues>({
   useDiscardGuard(form.hasChanges && !leavesFreely, form.wasSaved, form.isSaving);
   const [lockCount, changeLockCount] = useReducer((count: number, delta: number) => count + delta, 0);
   const hasFaults = Object.keys(form.formState.errors).length > 0;
-  const errorSummary = hasFaults ? t('common.checkFields') : form.generalFault;
-  // VoiceOver and TalkBack do not announce `role="alert"`.
-  useEffect(() => {
-    if (errorSummary) AccessibilityInfo.announceForAccessibility(errorSummary);
-  }, [errorSummary]);
+  useAnnouncement(hasFaults ? t('common.checkFields') : form.generalFault);
 
   function submitForm() {
     // On Android, a screen that mounts while the keyboard is open receives no keyboard event and cannot avoid it.

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { Screen, Scroll, Toolbar } from '../../components/layout';
 import { Button, Note, ProgressBar, Stack, Text } from '../../components/ui';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { signOut } from '../../hooks/useAuth';
 import { AccountMenuButton } from '../OwnData/AccountMenuButton';
 import { STEPS } from './steps';
@@ -45,7 +46,8 @@ export function SetUpScreen() {
     else if (!form.isSaving) setIndex(index - 1);
   };
   useAndroidBack(goBack);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(question), [question]);
+  useAnnouncement(question);
+  useAnnouncement(errors[asks]?.message ?? form.generalFault);
 
   return (
     <Screen
@@ -67,7 +69,7 @@ export function SetUpScreen() {
       <Toolbar>
         <ProgressBar fraction={(index + 1) / STEPS.length} label={t('location.setUp.title')} />
       </Toolbar>
-      <Scroll key={asks}>
+      <Scroll key={asks} isLocked={form.isSaving}>
         <Stack gap="xs">
           <Text role="heading" variant="heading">
             {question}
