@@ -1,13 +1,16 @@
+import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { photoChoices } from '../../hooks/photoChoices';
 import type { ProfilePhoto } from '../../hooks/useProfile';
+import type { LocalMedia } from '../../platform/files';
 import { showMenu } from '../../store/dialogStore';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { toast } from '../../utils/toast';
 import { Avatar, Icon, Inline, Stack, Text, Touchable } from '../ui';
 import type { FieldProps } from './FieldFrame';
+import { useSubmitLock } from './submitLock';
 
 interface Props<Values extends FieldValues> extends Pick<FieldProps<Values>, 'control' | 'name'> {
   /** Gives the initials that show while there is no photo. */
@@ -25,11 +28,22 @@ export function ProfilePhotoField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   const photo = field.value as ProfilePhoto;
   const label = t(photo ? 'media.changePhoto' : 'media.addPhoto');
-  const choose = () =>
+  const [isPreparing, setIsPreparing] = useState(false);
+  useSubmitLock(isPreparing);
+
+  async function setPickedPhoto(pickedPhotos: Promise<LocalMedia[]>) {
+    setIsPreparing(true);
+    try {
+      const [pickedPhoto] = await pickedPhotos;
+      if (pickedPhoto) field.onChange(pickedPhoto);
+    } catch (error) {
+      toast.failed(error);
+    }
+    setIsPreparing(false);
+  }
+  const showPhotoMenu = () =>
     showMenu(label, [
-      ...photoChoices(1, (picking) =>
-        picking.then(([picked]) => picked && field.onChange(picked), toast.failed),
-      ),
+      ...photoChoices(1, setPickedPhoto),
       !!photo && {
         label: t('media.removePhoto'),
         icon: 'trash',
@@ -39,10 +53,14 @@ export function ProfilePhotoField<Values extends FieldValues>({
     ]);
   return (
     <Stack align="center">
-      <Touchable label={label} onPress={choose} style={styles.target}>
+      <Touchable label={label} disabled={isPreparing} onPress={showPhotoMenu} style={styles.target}>
         <Avatar ringed name={displayName} url={typeof photo === 'string' ? photo : photo?.uri} size={size} />
         <Inline gap={6}>
-          <Icon name="camera" size={16} tone="accent" />
+          {isPreparing ? (
+            <ActivityIndicator aria-hidden size="small" color={colors.accent} />
+          ) : (
+            <Icon name="camera" size={16} tone="accent" />
+          )}
           <Text variant="smallStrong" tone="accent">
             {label}
           </Text>
