@@ -5,13 +5,17 @@ import { resolve } from 'node:path';
 
 let serverProcess: ChildProcess | undefined;
 
-async function startDemoServer(): Promise<string> {
+function startDemoServer(): Promise<string> {
   serverProcess = fork('mobile/test/support/demo-server.mts', {
     cwd: resolve(__dirname, '../../..'),
     execArgv: ['--import', 'tsx/esm'],
   });
-  const [url] = await once(serverProcess, 'message');
-  return url;
+  return new Promise((resolveUrl, reject) => {
+    serverProcess.once('message', resolveUrl);
+    serverProcess.once('exit', (exitCode) =>
+      reject(new Error(`demo-server.mts exited with code ${exitCode}.`)),
+    );
+  });
 }
 
 async function stopDemoServer(): Promise<void> {
@@ -26,9 +30,12 @@ async function stopDemoServer(): Promise<void> {
  */
 export default async function startLauncher() {
   let pendingUrl: Promise<string> | undefined;
-  const launcher = createServer(async (socket) => {
+  const launcher = createServer((socket) => {
     pendingUrl ??= startDemoServer();
-    socket.end(await pendingUrl);
+    pendingUrl.then(
+      (url) => socket.end(url),
+      () => socket.resetAndDestroy(),
+    );
   });
   await once(launcher.listen(0, '127.0.0.1'), 'listening');
   process.env.DEMO_LAUNCHER_PORT = String(launcher.address().port);
