@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { draftsService } from '../services/drafts.service';
-import { useDraftStore, useSendingStore } from '../store/draftStore';
+import { useDraftStore, useSendingDraftsStore } from '../store/draftStore';
 import { toast } from '../utils/toast';
 import { useClientId } from './useClientId';
 import type { FormMedia } from './useUploads';
@@ -14,7 +14,7 @@ export interface DraftValues {
 export type DraftStatus = 'sending' | 'stored';
 
 export function useDraftStatus(draftName: string): DraftStatus | undefined {
-  const isSending = useSendingStore((sending) => sending[draftName]);
+  const isSending = useSendingDraftsStore((sending) => sending[draftName]);
   const isStored = useDraftStore((drafts) => !!drafts[draftName]);
   if (isSending) return 'sending';
   return isStored ? 'stored' : undefined;

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { draftsService } from '../services/drafts.service';
 import { confirm } from '../store/dialogStore';
-import { useSendingStore } from '../store/draftStore';
+import { useSendingDraftsStore } from '../store/draftStore';
 import { Failure, isGone } from '../utils/failure';
 import { toast } from '../utils/toast';
 import { useCloseScreen } from './useCloseScreen';
@@ -91,14 +91,14 @@ export function useDraftForm<Values extends DraftValues, Dto extends CreationDto
   const deleteDraft = () => void draftsService.discard(draftName).catch(toast.failed);
 
   async function sendDraft(dto: Dto, { media }: Values): Promise<Created> {
-    useSendingStore.setState({ [draftName]: true });
+    useSendingDraftsStore.setState({ [draftName]: true });
     try {
       const created = await uploads.sendWith(media, (mediaUrls) => createOnce(dto, mediaUrls));
       deleteDraft();
       toast.done(doneText);
       return created;
     } finally {
-      useSendingStore.setState({ [draftName]: false });
+      useSendingDraftsStore.setState({ [draftName]: false });
     }
   }
 

@@ -5,7 +5,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { i18n } from '../i18n';
 import { chatService } from '../services/chat.service';
 import { outboxService } from '../services/outbox.service';
-import { useChatStore, useSendingStore } from '../store/chatStore';
+import { useChatStore, useSendingMessagesStore } from '../store/chatStore';
 import { AFFECTED_RESOURCES } from './affectedResources';
 import { patchCached } from './cache';
 import { deleteContent } from './deleteContent';
@@ -40,7 +40,7 @@ export function useThread(conversationId: string) {
 }
 
 export function useHasFailedMessage(conversationId: string): boolean {
-  const sending = useSendingStore();
+  const sending = useSendingMessagesStore();
   return useChatStore((state) =>
     state.outbox.some((unsent) => unsent.conversationId === conversationId && !sending[unsent.clientId]),
   );

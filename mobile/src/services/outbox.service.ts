@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { device } from '../platform/device';
-import { useChatStore, useSendingStore, type Unsent } from '../store/chatStore';
+import { useChatStore, useSendingMessagesStore, type Unsent } from '../store/chatStore';
 import { isPassing, messageOf } from '../utils/failure';
 import { runSerially } from '../utils/serialQueue';
 import { toast } from '../utils/toast';
@@ -51,13 +51,13 @@ export const outboxService = {
 
   resend(unsent: Unsent): void {
     const { clientId } = unsent;
-    useSendingStore.setState({ [clientId]: true });
+    useSendingMessagesStore.setState({ [clientId]: true });
     updateMessage(clientId, { refusal: undefined });
     enqueueTask(unsent, async () => {
       await deliverMessage(clientId).catch((error: unknown) => {
         if (!isPassing(error)) updateMessage(clientId, { refusal: messageOf(error), photoUrls: [] });
       });
-      useSendingStore.setState({ [clientId]: false });
+      useSendingMessagesStore.setState({ [clientId]: false });
     });
   },
 

@@ -2,7 +2,7 @@ import { metresBetween, type GeoPoint } from '@cuetown/contract';
 import type { QueryFilters } from '@tanstack/react-query';
 import * as Location from 'expo-location';
 import { usePositionStore } from '../store/placeStore';
-import { queryClient } from './queryCache';
+import { restartQueries } from './queryCache';
 
 const QUERY_TIMEOUT_MS = 4000;
 const USER_REQUEST_TIMEOUT_MS = 15_000;
@@ -16,12 +16,6 @@ const POSITION_QUERIES: QueryFilters = { predicate: ({ queryKey }) => queryKey.i
 let lastLookup: { startedAt: number; result: Promise<GeoPoint | null> } | undefined;
 let positionUpdatedAt = 0;
 
-async function refetchPositionQueries(): Promise<void> {
-  // Invalidation alone does not restart a query's first fetch, which has already sent the previous origin.
-  await queryClient.cancelQueries(POSITION_QUERIES);
-  await queryClient.invalidateQueries(POSITION_QUERIES);
-}
-
 function storePosition(position: GeoPoint | null): void {
   const previous = usePositionStore.getState().position;
   usePositionStore.setState({ position });
@@ -30,7 +24,7 @@ function storePosition(position: GeoPoint | null): void {
     previous && position
       ? metresBetween(previous, position) > REFETCH_DISTANCE_METRES
       : previous !== position;
-  if (hasMoved) void refetchPositionQueries();
+  if (hasMoved) void restartQueries(POSITION_QUERIES);
 }
 
 async function updatePosition(mayShowUserSettingsDialog: boolean): Promise<GeoPoint | null> {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type InfiniteData, type QueryFilters } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import type { Page } from '@cuetown/contract';
 import Constants from 'expo-constants';
@@ -33,6 +33,12 @@ export const mapItems = <Item>(data: unknown, change: (items: Item[], pageIndex:
   isPaged<Item>(data)
     ? { ...data, pages: data.pages.map((page, index) => ({ ...page, items: change(page.items, index) })) }
     : undefined;
+
+/** Invalidation alone does not restart a query's first fetch, whose response may already be out of date. */
+export async function restartQueries(filters: QueryFilters): Promise<void> {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
 
 export const firstPages = (data: unknown, count: number): unknown =>
   isPaged(data) ? { pages: data.pages.slice(0, count), pageParams: data.pageParams.slice(0, count) } : data;

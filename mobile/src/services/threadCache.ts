@@ -2,13 +2,7 @@ import type { Conversation, Message } from '@cuetown/contract';
 import { useChatStore } from '../store/chatStore';
 import { currentSession } from '../store/sessionStore';
 import { chatService } from './chat.service';
-import { isPaged, mapItems, queryClient } from './queryCache';
-
-/** A reply that is already on its way may be older than the news, so it is not waited for. */
-async function reload(queryKey: string[]): Promise<void> {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
+import { isPaged, mapItems, queryClient, restartQueries } from './queryCache';
 
 /** A Chats list that no screen shows is not refetched, so it would keep a deleted `lastMessage`. */
 function clearInactivePreview(conversationId: string): void {
@@ -35,12 +29,12 @@ export const threadCache = {
     ) {
       const withMessage = (items: Message[]) =>
         [message, ...items].sort((one, other) => Date.parse(other.createdAt) - Date.parse(one.createdAt));
-      const pages = data.pages.map((page, index) =>
-        index === 0 ? { ...page, items: withMessage(page.items) } : page,
+      const updatedData = mapItems<Message>(data, (items, pageIndex) =>
+        pageIndex === 0 ? withMessage(items) : items,
       );
-      queryClient.setQueryData(queryKey, { ...data, pages }, { updatedAt: dataUpdatedAt });
+      queryClient.setQueryData(queryKey, updatedData, { updatedAt: dataUpdatedAt });
     }
-    if (isInvalidated || fetchStatus !== 'idle') void reload(queryKey);
+    if (isInvalidated || fetchStatus !== 'idle') void restartQueries({ queryKey });
   },
 
   /** Gets deleted messages off the phone: an open thread is loaded again, and a closed one is dropped. */
@@ -48,13 +42,13 @@ export const threadCache = {
     const queryKey = ['messages', conversationId];
     queryClient.removeQueries({ queryKey, type: 'inactive' });
     clearInactivePreview(conversationId);
-    void reload(queryKey);
+    void restartQueries({ queryKey });
   },
 
   /** Fetches what happened while the socket was down. */
   async catchUp(): Promise<void> {
-    void reload(['conversations']);
-    void reload(['messages']);
+    void restartQueries({ queryKey: ['conversations'] });
+    void restartQueries({ queryKey: ['messages'] });
     const askedAs = currentSession()?.userId;
     const { conversationIds, checkedAt } = await chatService.deletions(
       useChatStore.getState().deletionsCheckedAt,

@@ -19,4 +19,4 @@ export const useChatStore = createAccountStore<{ outbox: Unsent[]; deletionsChec
 });
 
 /** Which unsent messages are on their way, by `clientId`. After a restart none is. */
-export const useSendingStore = create<Record<string, boolean>>(() => ({}));
+export const useSendingMessagesStore = create<Record<string, boolean>>(() => ({}));

@@ -9,4 +9,4 @@ export const LISTING_DRAFT_NAME = 'listing';
 export const useDraftStore = createAccountStore<Record<string, object | undefined>>('postDrafts', {});
 
 /** Whether a draft's request is in flight, by draft name. The request continues after its form closes. */
-export const useSendingStore = create<Record<string, boolean>>(() => ({}));
+export const useSendingDraftsStore = create<Record<string, boolean>>(() => ({}));

@@ -3,14 +3,12 @@ import { create } from 'zustand';
 import type { City } from '../utils/cities';
 import { createAccountStore } from './accountStore';
 
-export type BrowsedCity = City;
-
-export type Place = { kind: 'position' } | { kind: 'home' } | { kind: 'city'; city: BrowsedCity };
+export type Place = { kind: 'position' } | { kind: 'home' } | { kind: 'city'; city: City };
 
 const MOST_RECENT_CITIES = 6;
 
 /** The place that every list starts from. */
-export const usePlaceStore = createAccountStore<{ place: Place; recentCities: BrowsedCity[] }>('place', {
+export const usePlaceStore = createAccountStore<{ place: Place; recentCities: City[] }>('place', {
   place: { kind: 'position' },
   recentCities: [],
 });

@@ -5,7 +5,7 @@ import { i18n } from '../i18n';
 import type { LocalMedia } from '../platform/files';
 import { Failure } from './failure';
 
-export type PhotoSource = 'camera' | 'library';
+type PhotoSource = 'camera' | 'library';
 
 /** Encoding these as JPEG turns transparent pixels black, so they are sent as PNG for the server to flatten. */
 const TRANSPARENT_MIME_TYPES = ['image/png', 'image/webp', 'image/gif'];

@@ -22,6 +22,7 @@ function useVariantMaxFontScale(variant: Variant, children: ReactNode, reservedW
   const { width, fontScale } = useWindowMetrics();
   const titleMaxScale = TITLE_MAX_FONT_SCALES[variant];
   if (!titleMaxScale) return MAX_FONT_SCALE;
+  // `getWordFitScale` returns at least 1, so it can only limit enlarged text.
   if (fontScale <= 1) return titleMaxScale;
   const lineWidth = width - CARD_INSETS - reservedWidth;
   const strings = Children.toArray(children).filter((child) => typeof child === 'string');

@@ -9,7 +9,7 @@ import { Button, EmptyState, Stack, Text } from '../../components/ui';
 import type { List } from '../../hooks/useList';
 import { deleteMessage, outbox } from '../../hooks/useMessages';
 import { useIsOnline, useMyId } from '../../hooks/useSession';
-import { useSendingStore, type Unsent } from '../../store/chatStore';
+import { useSendingMessagesStore, type Unsent } from '../../store/chatStore';
 import type { MenuItem } from '../../store/dialogStore';
 import { spacing } from '../../theme';
 import { formatDay, formatTime } from '../../utils/format';
@@ -123,7 +123,7 @@ const StoredMessage = memo(function StoredMessage({ message, from, previousAt }:
 
 function UnsentMessage({ unsent }: { unsent: Unsent }) {
   const { t } = useTranslation();
-  const hasFailed = useSendingStore((sending) => !sending[unsent.clientId]);
+  const hasFailed = useSendingMessagesStore((sending) => !sending[unsent.clientId]);
   const options: MenuItem[] = [
     { label: t('chat.resend'), icon: 'refresh', writes: true, onPress: () => outbox.resend(unsent) },
     { label: t('chat.discard'), icon: 'trash', destructive: true, onPress: () => outbox.discard(unsent) },

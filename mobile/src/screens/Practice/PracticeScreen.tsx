@@ -34,6 +34,7 @@ export function PracticeScreen({ navigation }: ScreenProps<'Practice'>) {
       />
     </>
   );
+  // The weeks and the header are totals of the sessions, so reloading either list also reloads the other.
   return (
     <Screen title={t('practice.title')}>
       {view === 'sessions' ? (
