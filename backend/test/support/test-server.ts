@@ -11,6 +11,7 @@ import { readSettings } from '../../dist/config/settings.js';
 import { startServer } from '../../dist/start-server.js';
 import { Client } from './client.js';
 import { createDatabase, dropDatabase } from './database.js';
+import './fast-password-hash.js';
 import { startMailbox } from './mailbox.js';
 import { NEW_YORK } from './places.js';
 
