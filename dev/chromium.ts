@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell is first, because it has no browser UI to render. */
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 const DISABLED_FEATURES = [
   // Chromium preloads these for every window, which costs each browser context about a second of CPU.

@@ -45,8 +45,8 @@ test('the form rejects more balls potted than attempts, until attempts are raise
   server,
   openApp,
 }) => {
-  const phone = await openPracticeRoom(server, openApp);
-  await phone.tap('Log a session');
+  const phone = await openApp(await server.player());
+  await phone.tap('Profile', /^Practice room/, 'Log a session');
   await phone.fill({ Minutes: '30', 'Balls potted': '51', Attempts: '50' });
   await phone.tap('Save');
   await phone.sees('Potted cannot be more than attempts');

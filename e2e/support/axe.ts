@@ -13,6 +13,8 @@ export async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page, axeSource: 'if (!globalThis.axe) loadAxe();' })
     .setLegacyMode()
     .options({ reporter: 'no-passes', selectors: false })
+    // This slow rule reports only moderate violations.
+    .disableRules('region')
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

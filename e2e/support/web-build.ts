@@ -20,7 +20,7 @@ export default function buildForBrowser() {
 export async function serveWebBuild() {
   const site = express()
     .get(BLANK_PATH, (_, response) => response.send('<link rel="icon" href="data:,">'))
-    .use(express.static(WEB_BUILD, { dotfiles: 'allow' }))
+    .use(express.static(WEB_BUILD, { dotfiles: 'allow', maxAge: '1h' }))
     .use((_, response) => response.sendFile('index.html', { root: WEB_BUILD }))
     .listen(0, '127.0.0.1');
   await once(site, 'listening');
