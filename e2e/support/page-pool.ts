@@ -46,6 +46,7 @@ export class PagePool {
     const context = await this.browser.newContext({
       baseURL: this.appUrl,
       viewport: USUAL_SIZE,
+      reducedMotion: 'reduce',
       locale: 'en-US',
       timezoneId,
     });

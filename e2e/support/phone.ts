@@ -46,8 +46,9 @@ export class Phone {
     for (const [label, value] of Object.entries(fields)) await this.field(label).fill(value);
   }
 
+  /** Throws unless each text becomes visible. `toBeVisible` would snapshot the page on every unsuccessful poll. */
   async sees(...texts: Name[]) {
-    for (const text of texts) await expect(this.text(text).first()).toBeVisible();
+    for (const text of texts) await this.text(text).first().waitFor();
   }
 
   async lacks(...texts: Name[]) {

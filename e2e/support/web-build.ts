@@ -11,7 +11,7 @@ const WEB_BUILD = resolve('mobile/dev/dist');
 export const BLANK_PATH = '/blank';
 
 export default function buildForBrowser() {
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
+  execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
     cwd: 'mobile/dev',
     env: { ...process.env, ...EXPO_ENV },
   });

@@ -4,12 +4,13 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
 const MAIN_PATH = fileURLToPath(new URL('../../dist/main.js', import.meta.url));
+const FAST_HASH_URL = new URL('./fast-password-hash.js', import.meta.url).href;
 
 export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 
 /** Runs the built server as a child process on a free port, at the most verbose log level. */
 export async function spawnServer(env: Record<string, string>) {
-  const child = spawn(process.execPath, [MAIN_PATH], {
+  const child = spawn(process.execPath, ['--import', FAST_HASH_URL, MAIN_PATH], {
     env: { ...env, PORT: '0', LOG_LEVEL: 'debug', DATABASE_POOL_SIZE: '4', NODE_ENV: 'production' },
   });
   const exitCode = once(child, 'close').then(([code]) => code);

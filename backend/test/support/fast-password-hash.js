@@ -1,4 +1,4 @@
-// Runs bcrypt at its minimum cost in this process. A server that a test spawns keeps the production cost.
+// Runs bcrypt at its minimum cost in the process that imports it. It is JavaScript, so that a spawned server can.
 import bcrypt from 'bcrypt';
 
 const MIN_COST = 4;
