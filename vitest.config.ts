@@ -8,8 +8,9 @@ export default defineConfig({
     server: { deps: { external: [/\/(backend|contract)\/dist\//] } },
     isolate: false,
     maxWorkers: 2,
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    // Seeding the demo can exceed 60 s while the browser suite shares two cores.
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
     expect: { requireAssertions: true, poll: { timeout: 15_000 } },
   },
 });

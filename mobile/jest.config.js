@@ -17,7 +17,8 @@ const TEST_NAME_PATTERNS = {
 
 module.exports = {
   maxWorkers: 2,
-  testTimeout: 120_000,
+  // A file's first hook can wait for the demo server and for the transform of every module.
+  testTimeout: 300_000,
   globalSetup: '<rootDir>/test/support/global-setup.ts',
   globalTeardown: '<rootDir>/test/support/global-teardown.ts',
   projects: ['ios', 'android'].map((platform) => ({
