@@ -1,5 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- The entry reads EXPO_PUBLIC_API_URL when it loads. */
 import { act, cleanup, configure, render, screen, waitFor } from '@testing-library/react-native';
+import http from 'node:http';
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { AppRegistry } from 'react-native';
@@ -10,6 +11,8 @@ import { sessionService } from '../../src/services/session.service';
 /** Loads the production entry for the calling test file. Other files use the same server (see `global-setup.ts`). */
 export function setUpProductionApp() {
   beforeAll(async () => {
+    // Loading the app blocks the event loop, so the agent could reuse a socket that the server has closed meanwhile.
+    http.globalAgent = new http.Agent({ keepAlive: false });
     const launcherSocket = connect(Number(process.env.DEMO_LAUNCHER_PORT), '127.0.0.1');
     process.env.EXPO_PUBLIC_API_URL = await text(launcherSocket);
     // Replies from a real server arrive outside `act`, which React would otherwise warn about.
