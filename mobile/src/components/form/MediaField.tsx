@@ -4,6 +4,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { photoChoices } from '../../hooks/photoChoices';
+import { usePickedMedia } from '../../hooks/usePickedMedia';
 import { getMediaUri, type FormMedia } from '../../hooks/useUploads';
 import type { LocalMedia } from '../../platform/files';
 import { showMenu } from '../../store/dialogStore';
@@ -35,33 +36,30 @@ export function MediaField<Values extends FieldValues>({
     fieldState,
     formState,
   } = useController({ control, name });
-  const [isPreparing, setIsPreparing] = useState(false);
+  const items: FormMedia[] = value;
   const [pickError, setPickError] = useState<string>();
+  const { isPreparing, awaitMedia } = usePickedMedia({
+    onReady: (media) => onChange([...items, ...media]),
+    onError: (error) => setPickError(messageOf(error)),
+  });
   // A form submitted while picked files are being prepared would be sent without them.
   useSubmitLock(isPreparing);
-  const items: FormMedia[] = value;
   const room = items.some(({ kind }) => kind === 'video') ? 0 : limit - items.length;
   const offersVideo = allowVideo && items.length === 0;
   const addLabel = t(offersVideo ? 'media.addEither' : 'media.addPhoto');
   const isLocked = formState.isSubmitting || isPreparing;
 
-  const add = async (picked: Promise<LocalMedia[]>) => {
-    setIsPreparing(true);
+  const addMedia = (pendingMedia: Promise<LocalMedia[]>) => {
     setPickError(undefined);
-    try {
-      onChange([...items, ...(await picked)]);
-    } catch (error) {
-      setPickError(messageOf(error));
-    }
-    setIsPreparing(false);
+    return awaitMedia(pendingMedia);
   };
   const offerSources = () =>
     showMenu(addLabel, [
-      ...photoChoices(room, add),
+      ...photoChoices(room, addMedia),
       offersVideo && {
         label: t('media.chooseVideo'),
         icon: 'videocam',
-        onPress: () => add(pickVideo()),
+        onPress: () => addMedia(pickVideo()),
       },
     ]);
 

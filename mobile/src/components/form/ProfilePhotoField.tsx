@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { photoChoices } from '../../hooks/photoChoices';
+import { usePickedMedia } from '../../hooks/usePickedMedia';
 import type { ProfilePhoto } from '../../hooks/useProfile';
-import type { LocalMedia } from '../../platform/files';
 import { showMenu } from '../../store/dialogStore';
 import { colors, spacing } from '../../theme';
 import { toast } from '../../utils/toast';
@@ -28,22 +27,17 @@ export function ProfilePhotoField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   const photo = field.value as ProfilePhoto;
   const label = t(photo ? 'media.changePhoto' : 'media.addPhoto');
-  const [isPreparing, setIsPreparing] = useState(false);
+  const { isPreparing, awaitMedia } = usePickedMedia({
+    onReady: ([pickedPhoto]) => {
+      if (pickedPhoto) field.onChange(pickedPhoto);
+    },
+    onError: toast.failed,
+  });
   useSubmitLock(isPreparing);
 
-  async function setPickedPhoto(pickedPhotos: Promise<LocalMedia[]>) {
-    setIsPreparing(true);
-    try {
-      const [pickedPhoto] = await pickedPhotos;
-      if (pickedPhoto) field.onChange(pickedPhoto);
-    } catch (error) {
-      toast.failed(error);
-    }
-    setIsPreparing(false);
-  }
   const showPhotoMenu = () =>
     showMenu(label, [
-      ...photoChoices(1, setPickedPhoto),
+      ...photoChoices(1, awaitMedia),
       !!photo && {
         label: t('media.removePhoto'),
         icon: 'trash',

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Inline, SendBox, Touchable } from '../../components/ui';
 import { photoChoices } from '../../hooks/photoChoices';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { usePickedMedia } from '../../hooks/usePickedMedia';
 import type { LocalMedia } from '../../platform/files';
 import { showMenu } from '../../store/dialogStore';
 import { colors, radius } from '../../theme';
@@ -15,7 +16,10 @@ export function MessageBox({ onSend }: { onSend: (text: string, photos: LocalMed
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [photos, setPhotos] = useState<LocalMedia[]>([]);
-  const [isPreparingPhotos, setIsPreparingPhotos] = useState(false);
+  const { isPreparing: isPreparingPhotos, awaitMedia } = usePickedMedia({
+    onReady: (pickedPhotos) => setPhotos((current) => [...current, ...pickedPhotos]),
+    onError: toast.failed,
+  });
   const text = tidyText(typed, true);
   const length = countCharacters(text);
   const isTooLong = length > MESSAGE_LIMITS.text.max;
@@ -23,12 +27,6 @@ export function MessageBox({ onSend }: { onSend: (text: string, photos: LocalMed
   const canSend = hasContent && !isTooLong && !isPreparingPhotos;
   const remainingPhotoCount = MESSAGE_LIMITS.photos.max - photos.length;
   useDiscardGuard(hasContent, () => false);
-
-  async function addPhotos(picking: Promise<LocalMedia[]>) {
-    setIsPreparingPhotos(true);
-    await picking.then((picked) => setPhotos((current) => [...current, ...picked]), toast.failed);
-    setIsPreparingPhotos(false);
-  }
 
   const send = () => {
     onSend(text, photos);
@@ -74,7 +72,7 @@ export function MessageBox({ onSend }: { onSend: (text: string, photos: LocalMed
             label={t('media.addPhoto')}
             disabled={remainingPhotoCount === 0}
             busy={isPreparingPhotos}
-            onPress={() => showMenu(t('media.addPhoto'), photoChoices(remainingPhotoCount, addPhotos))}
+            onPress={() => showMenu(t('media.addPhoto'), photoChoices(remainingPhotoCount, awaitMedia))}
           />
         }
         sendAction={{ label: t('chat.send'), disabled: !canSend, onPress: send }}
