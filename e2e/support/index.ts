@@ -1,17 +1,15 @@
-import { test as base, expect, type BrowserContext } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 import type { Client } from '../../backend/test/support/client.js';
 import { TestServer } from '../../backend/test/support/test-server.js';
 import { PagePool } from './page-pool.js';
 import { Phone } from './phone.js';
+import { recordProblems } from './problems.js';
 import { serveWebBuild } from './web-build.js';
 
 export { plainPhoto } from '../../backend/test/support/client.js';
 export { away, NEW_YORK, newTown } from '../../backend/test/support/places.js';
 export { newAddress } from '../../backend/test/support/test-server.js';
 export { expect };
-
-/** Chromium's own log lines for a failed request. */
-const BROWSER_NOISE = /^(Failed to load resource|WebSocket connection)/;
 
 const PERMISSIONS = ['local-network-access', 'clipboard-read', 'clipboard-write'];
 
@@ -20,6 +18,7 @@ interface PhoneOptions {
   position?: { lat: number; lon: number };
   timezoneId?: string;
   path?: string;
+  reducedMotion?: 'reduce' | 'no-preference';
 }
 
 /** What a device holds once this player has signed in on it. */
@@ -36,18 +35,6 @@ async function savedSignIn(client: Client, browsesHome: boolean) {
     },
     'cuetown.place': { state: { place: { kind: browsesHome ? 'home' : 'position' } }, version: 0 },
   }).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
-}
-
-/** Appends each crash, console warning and request to another host to `problems`. */
-function recordProblems(context: BrowserContext, problems: string[]) {
-  context.on('weberror', (crash) => problems.push(crash.error().stack));
-  context.on('request', (request) => {
-    if (/^http(?!:\/\/127\.0\.0\.1:)/.test(request.url())) problems.push(request.url());
-  });
-  context.on('console', (line) => {
-    if (['error', 'warning'].includes(line.type()) && !BROWSER_NOISE.test(line.text()))
-      problems.push(line.text());
-  });
 }
 
 export const test = base.extend<
@@ -77,13 +64,16 @@ export const test = base.extend<
   async openApp({ pagePool }, use) {
     const phones: Phone[] = [];
     const problems: string[] = [];
-    await use(async (client, { position, timezoneId = 'America/New_York', path = '/' } = {}) => {
+    const unsubscribeCallbacks: (() => void)[] = [];
+    await use(async (client, options = {}) => {
+      const { position, timezoneId = 'America/New_York', path = '/', reducedMotion = 'reduce' } = options;
       const page = await pagePool.acquirePage(timezoneId);
       const phone = new Phone(page);
       phones.push(phone);
 
       const context = page.context();
-      recordProblems(context, problems);
+      unsubscribeCallbacks.push(recordProblems(context, problems));
+      await page.emulateMedia({ reducedMotion });
       await context.grantPermissions(position ? [...PERMISSIONS, 'geolocation'] : PERMISSIONS);
       if (position) await context.setGeolocation({ latitude: position.lat, longitude: position.lon });
       if (client) {
@@ -98,12 +88,12 @@ export const test = base.extend<
     });
 
     // Unloading a page aborts its pending requests, which is not a problem of the test.
-    const problemsDuringTest = [...problems];
+    for (const unsubscribe of unsubscribeCallbacks) unsubscribe();
     for (const [index, { page, isPageReusable }] of phones.entries()) {
       if (test.info().errors.length > 0)
         await page.screenshot({ path: test.info().outputPath(`phone-${index}.png`) });
       await (isPageReusable ? pagePool.releasePage(page) : page.context().close());
     }
-    expect(problemsDuringTest).toEqual([]);
+    expect(problems).toEqual([]);
   },
 });

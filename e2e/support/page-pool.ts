@@ -25,7 +25,6 @@ export class PagePool {
   /** Removes the storage, routes, listeners and emulation that a test left on `page`, and keeps it for reuse. */
   async releasePage(page: Page): Promise<void> {
     const context = page.context();
-    for (const eventName of ['weberror', 'request', 'console']) context.removeAllListeners(eventName);
     page.removeAllListeners('request');
     await context.unrouteAll({ behavior: 'ignoreErrors' });
     await context.setOffline(false);
@@ -46,7 +45,6 @@ export class PagePool {
     const context = await this.browser.newContext({
       baseURL: this.appUrl,
       viewport: USUAL_SIZE,
-      reducedMotion: 'reduce',
       locale: 'en-US',
       timezoneId,
     });
