@@ -6,6 +6,7 @@ import type { MapCamera, MapViewProps } from '../../platform/map';
 import { colors, glass, radius, spacing, tint, TOUCH_TARGET } from '../../theme';
 import { Icon, PinnedFontScale, Text } from '../ui';
 import { AppMap } from './AppMap';
+import { exceedsGpsDrift } from './gpsDrift';
 
 interface Props extends Pick<MapViewProps, 'onViewChange'> {
   label: string;
@@ -31,9 +32,12 @@ function Pin() {
 /** A map on which a tap places one pin. It holds still for a tap, and follows a pin that is set in any other way. */
 export function PinPicker({ label, start, value, onChange, spanKm = 2, onViewChange }: Props) {
   const { t } = useTranslation();
-  const centre = value ?? start;
+  const [stableStart, setStableStart] = useState(start);
+  if (exceedsGpsDrift(stableStart, start)) setStableStart(start);
+
+  const centre = value ?? stableStart;
   const [camera, setCamera] = useState<MapCamera>({ centre, spanKm });
-  const target = value ? keyOf(value) : `start ${keyOf(start)}`;
+  const target = value ? keyOf(value) : `start ${keyOf(stableStart)}`;
   const [lastTarget, setLastTarget] = useState(target);
   const [tapped, setTapped] = useState<string>();
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Toolbar } from '../../components/layout';
 import { AppMap } from '../../components/map/AppMap';
+import { exceedsGpsDrift } from '../../components/map/gpsDrift';
 import { IconButton, Stack, useWindowMetrics } from '../../components/ui';
 import { useLocate } from '../../hooks/useOrigin';
 import { useVenueMap } from '../../hooks/useVenues';
@@ -24,8 +25,6 @@ import { PlacesFilters } from './PlacesFilters';
 import { VenuePreview } from './VenuePreview';
 
 const TOWN_SPAN_KM = 16;
-/** A position drifts, and the map should not jump back each time that it does. */
-const DRIFT_M = 1000;
 
 const TOOLBAR_GRADIENT = [
   colors.background,
@@ -50,7 +49,7 @@ export function PlacesMap({ origin }: { origin: GeoPoint }) {
   const selected = selection?.filterKey === filterKey ? selection.venue : undefined;
   const selectVenue = (venue?: Venue) => setSelection({ venue, filterKey });
 
-  if (metresBetween(origin, followed) > DRIFT_M) {
+  if (exceedsGpsDrift(followed, origin)) {
     setFollowed(origin);
     selectVenue(undefined);
     setCamera(townAround(origin));
