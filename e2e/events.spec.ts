@@ -124,7 +124,9 @@ test('an empty filtered list offers the next radius that has results', async ({ 
   await addEvent(host, farVenue, { title: 'Six-red handicap', gameType: 'snooker' });
   const phone = await openApp(host);
 
-  await phone.tap('Events', 'Game', 'Snooker');
+  await phone.tap('Events', 'Game');
+  await phone.checkScreen('filter-sheet');
+  await phone.tap('Snooker');
   await phone.sees('No events match');
   await phone.checkScreen('events-empty');
   await phone.tap('Search within 50 km');

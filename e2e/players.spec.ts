@@ -39,9 +39,7 @@ test('players are filtered by game, skill, name and being up for a game, and the
   await phone.sees('Dana Okafor');
   await phone.lacks('Tomás Silva');
 
-  await phone.tap('Up for a game', '5 km', 'Skill', 'Pro', 'Game');
-  await phone.checkScreen('filter-sheet');
-  await phone.tap('Carambola');
+  await phone.tap('Up for a game', '5 km', 'Skill', 'Pro', 'Game', 'Carambola');
   await phone.sees('No players match');
   await phone.checkScreen('players-empty');
   await phone.tap('Search within 10 km');
