@@ -1,11 +1,12 @@
 import type { NearbyPage, RadiusKm } from '@cuetown/contract';
 import {
   hashKey,
+  onlineManager,
   useInfiniteQuery,
   type QueryMeta,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { PageRequest } from '../services/api';
 import { firstPages, queryClient } from '../services/queryCache';
 import type { ResourceKey } from './cache';
@@ -19,6 +20,8 @@ export interface List<Item> {
   queryHash: string;
   /** Loads the list again from its first page. */
   reload: () => Promise<unknown>;
+  /** Appends a page. During another fetch it only awaits that one, since cancelling a refetch would keep stale pages. */
+  loadNextPage: () => Promise<{ error: Error | null }>;
 }
 
 /** For a search that someone is typing, which is not worth keeping. */
@@ -43,8 +46,18 @@ export function useList<Item extends { id: string }>(
     [pages],
   );
   const reload = () => {
-    queryClient.setQueryData(queryKey, (data: unknown) => firstPages(data, 1));
+    // Offline, the discarded pages could not be fetched again.
+    if (onlineManager.isOnline()) queryClient.setQueryData(queryKey, (data: unknown) => firstPages(data, 1));
     return query.refetch();
   };
-  return { items, widerRadiusKm: pages?.[0]?.widerRadiusKm, query, queryHash: hashKey(queryKey), reload };
+  const { fetchNextPage } = query;
+  const loadNextPage = useCallback(() => fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
+  return {
+    items,
+    widerRadiusKm: pages?.[0]?.widerRadiusKm,
+    query,
+    queryHash: hashKey(queryKey),
+    reload,
+    loadNextPage,
+  };
 }

@@ -4,6 +4,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useInfiniteScroll } from '../../hooks/useInfiniteScroll';
 import type { List } from '../../hooks/useList';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useIsOnline } from '../../hooks/useSession';
@@ -62,6 +63,7 @@ export function PagedList<Item extends { id: string }>({
   const isFocused = useIsFocused();
   const isLargeText = useIsLargeText();
   const [isReloading, setIsReloading] = useState(false);
+  const handleEndReached = useInfiniteScroll(list);
   useRefetchOnFocus(query);
 
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -74,9 +76,8 @@ export function PagedList<Item extends { id: string }>({
     setIsReloading(true);
     void refetchAll().finally(() => setIsReloading(false));
   };
-  const loadMore = () => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage());
   const widen = km && onWiden && { label: t('common.widen', { km: String(km) }), onPress: () => onWiden(km) };
-  const failure = (retry: () => void) =>
+  const failure = (retry: () => unknown) =>
     isOnline && (
       <Note tone="danger" text={messageOf(query.error)}>
         <Button small variant="glass" label={t('common.retry')} onPress={retry} />
@@ -96,7 +97,8 @@ export function PagedList<Item extends { id: string }>({
   }
 
   function renderEnd() {
-    if (query.isFetchNextPageError) return failure(loadMore);
+    if (query.isFetchNextPageError) return failure(list.loadNextPage);
+    if (query.hasNextPage && query.isRefetchError) return failure(query.refetch);
     if (query.hasNextPage) return <Skeleton rows={1} label={t('common.loadingMore')} />;
     // Pulling down is not open to everyone: a mouse or a screen reader needs a button.
     return (
@@ -121,7 +123,7 @@ export function PagedList<Item extends { id: string }>({
       CellRendererComponent={ListCell}
       numColumns={isLargeText ? 1 : columns}
       // A hidden list can measure as zero high, and would then load page after page.
-      onEndReached={isFocused ? loadMore : undefined}
+      onEndReached={isFocused ? handleEndReached : undefined}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={{ disabled: true }}
       tabIndex={0}

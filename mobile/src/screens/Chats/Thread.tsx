@@ -26,7 +26,7 @@ interface Props {
 }
 
 /** The list is upside down, so it starts at the newest message and stays there when the keyboard opens. */
-export function Thread({ conversation, list: { items, query }, unsent, ref }: Props) {
+export function Thread({ conversation, list: { items, query, loadNextPage }, unsent, ref }: Props) {
   const { t } = useTranslation();
   const myId = useMyId();
   const isOnline = useIsOnline();
@@ -44,7 +44,7 @@ export function Thread({ conversation, list: { items, query }, unsent, ref }: Pr
     );
   }
 
-  const loadOlder = () => void (query.hasNextPage && !query.isFetching && query.fetchNextPage());
+  const loadOlder = () => void (query.hasNextPage && loadNextPage());
   const loader = (label: string, onPress: () => unknown) =>
     isOnline ? (
       <Button small variant="ghost" label={label} busy={query.isFetching} onPress={onPress} />

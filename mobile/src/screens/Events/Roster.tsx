@@ -14,7 +14,7 @@ export function Roster({ event }: { event: EventSummary }) {
   const { t } = useTranslation();
   const myId = useMyId();
   const isOnline = useIsOnline();
-  const { items, query } = useRoster(event.id);
+  const { items, query, loadNextPage } = useRoster(event.id);
   useRefetchOnFocus(query);
   const { participantCount } = event;
   const isScheduled = statusOf(event) === 'scheduled';
@@ -43,8 +43,8 @@ export function Roster({ event }: { event: EventSummary }) {
           variant="ghost"
           label={t('events.roster.showMore')}
           disabled={!isOnline}
-          busy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage({ throwOnError: true }).catch(toast.failed)}
+          busy={query.isFetching}
+          onPress={() => loadNextPage().then(({ error }) => error && toast.failed(error))}
         />
       )}
       {!!query.data && !query.hasNextPage && !query.isFetching && unnamedCount > 0 && (

@@ -21,7 +21,7 @@ interface Props<Item> {
 /** The start of a list, for a screen that holds several. */
 export function ListSection<Item extends { id: string }>({
   title,
-  list: { items, query },
+  list: { items, query, loadNextPage },
   renderItem,
   emptyText,
   children,
@@ -29,9 +29,10 @@ export function ListSection<Item extends { id: string }>({
   const { t } = useTranslation();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   useRefetchOnFocus(query);
+  const needsNextPage = query.hasNextPage && items.length < shown + SHOWN_NEXT;
   const showMore = () => {
     setShown(shown + SHOWN_NEXT);
-    if (query.hasNextPage && items.length < shown + SHOWN_NEXT) void query.fetchNextPage();
+    if (needsNextPage) void loadNextPage();
   };
   if (items.length === 0 && !emptyText) return null;
   return (
@@ -52,7 +53,7 @@ export function ListSection<Item extends { id: string }>({
           small
           variant="ghost"
           label={t('venues.detail.showMore')}
-          busy={query.isFetchingNextPage}
+          busy={needsNextPage && query.isFetching}
           onPress={showMore}
         />
       )}
