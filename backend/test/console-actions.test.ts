@@ -3,8 +3,10 @@ import { GAME_TYPES, TABLE_KINDS, VENUE_TYPES, WEEKDAYS } from '@cuetown/contrac
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { readVenueForm, toVenueForm } from '../dist/moderation/console/venue-form.js';
+import { talk } from './support/chat.js';
 import { getControlPath, openConsole, PASSWORD, playerWithPassword, report } from './support/console.js';
 import { away, newTown, serverForFile } from './support/index.js';
+import { addTeam } from './support/teams.js';
 
 const server = serverForFile();
 let moderator;
@@ -137,6 +139,28 @@ describe('accounts', () => {
     expect(await act('reinstate', author)).toBe(409);
     expect(await offerToKeep(author)).toMatchObject({ code: 'account_deleting', keepToken: null });
     expect([await statusOf(filed), await logged(author)]).toEqual(['actioned', ['delete']]);
+  });
+
+  test("a reported message can be removed after its author's account is deleted", async () => {
+    const [author, recipient] = await server.players(2);
+    const chat = await talk(author, recipient);
+    const messageReport = await report(recipient, 'message', (await chat.say('Rude')).message);
+    await act('delete', author);
+
+    await moderator.decide(messageReport, 'remove');
+
+    expect(await recipient.all(`/conversations/${chat.id}/messages`)).toMatchObject([
+      { text: '', deleted: true },
+    ]);
+  });
+
+  test("a report on a team stays open after its captain's account is deleted", async () => {
+    const [captain, member, reporter] = await server.players(3);
+    const teamReport = await report(reporter, 'team', await addTeam(captain, [member]));
+
+    await act('delete', captain);
+
+    expect((await moderator.open(`/reports/${teamReport.id}`)).text).toContain('Remove the team');
   });
 
   test('a deletion that starts from a report is listed on that report', async () => {

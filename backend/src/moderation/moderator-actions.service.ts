@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { EditVenueDto, ReportDecision, Venue } from '@cuetown/contract';
+import type { EditVenueDto, ReportDecision, ReportTargetKind, Venue } from '@cuetown/contract';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Not, type FindOptionsWhere } from 'typeorm';
+import { In, Not, type FindOptionsWhere } from 'typeorm';
 import { AccountsService } from '../accounts/accounts.service.js';
 import { Account } from '../accounts/entities/account.entity.js';
 import { Db } from '../common/db.service.js';
@@ -23,6 +23,9 @@ interface Cause {
 }
 
 type Subject = Target & { authorId?: string | null };
+
+/** Content of these kinds outlives its author's account, so a report on it still needs a decision. */
+const RETAINED_TARGET_KINDS: ReportTargetKind[] = ['venue', 'team', 'message'];
 
 const account = (id: string): Subject => ({ targetKind: 'user', targetId: id, authorId: id });
 const venue = (id: string): Target => ({ targetKind: 'venue', targetId: id });
@@ -80,7 +83,7 @@ export class ModeratorActions {
       await this.lockAnother(cause, id);
       await this.deletion.request(id, { byModerator: true });
       await this.log(await this.verifyCause(cause, { authorId: id }), 'delete', account(id));
-      await this.reports.close({ authorId: id, targetKind: Not('venue') }, 'actioned');
+      await this.reports.close({ authorId: id, targetKind: Not(In(RETAINED_TARGET_KINDS)) }, 'actioned');
     });
   }
 
