@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { sell, talk } from './support/chat.js';
+import { A_CUE, sell, talk } from './support/chat.js';
 import { serverForFile } from './support/index.js';
 
 const server = serverForFile();
@@ -45,4 +45,30 @@ test('a blocked buyer receives no event when the listing changes', async () => {
   const otherChat = await talk(await server.player(), buyer);
   await otherChat.say('Hello');
   await expect.poll(getUpdatedIds).toEqual([otherChat.id]);
+});
+
+test("a conversation keeps a deleted listing's latest title", async () => {
+  const { buyer, seller, listingPath, conversationId } = await createListingChat();
+
+  await seller.patch(listingPath, { title: 'Ash cue' });
+  await seller.delete(listingPath);
+
+  expect(await buyer.get(`/conversations/${conversationId}`)).toMatchObject({ listingTitle: 'Ash cue' });
+});
+
+test('a conversation does not show a title that was set while the listing was removed', async () => {
+  const { buyer, seller, listingPath, conversationId } = await createListingChat();
+
+  await seller.patch(listingPath, { title: 'Ash cue', status: 'removed' });
+
+  expect(await buyer.get(`/conversations/${conversationId}`)).toMatchObject({ listingTitle: A_CUE.title });
+});
+
+test('a conversation does not show a title that was set after a block', async () => {
+  const { buyer, seller, listingPath, conversationId } = await createListingChat();
+  await seller.post('/blocks', { userId: buyer.id });
+
+  await seller.patch(listingPath, { title: 'Ash cue' });
+
+  expect(await buyer.get(`/conversations/${conversationId}`)).toMatchObject({ listingTitle: A_CUE.title });
 });

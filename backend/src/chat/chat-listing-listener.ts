@@ -5,7 +5,7 @@ import { ListingListener } from '../listings/listing-listener.js';
 import { RealtimeGateway } from '../realtime/realtime.gateway.js';
 import { noBlockBetween } from '../users/visibility.js';
 
-/** Emits `conversation:update` to each buyer whose conversation shows a changed listing. */
+/** Updates each conversation that shows a changed listing, and emits `conversation:update` to its buyer. */
 @Injectable()
 export class ChatListingListener extends ListingListener {
   constructor(
@@ -16,6 +16,7 @@ export class ChatListingListener extends ListingListener {
   }
 
   async onListingsChanged(listingIds: string[]): Promise<void> {
+    await this.copyTitles(listingIds);
     // `conversations.seller_id` is indexed, and `listing_id` is not.
     const conversations = await this.db.rows<{ id: string; buyerId: string }>(sql`
       SELECT c.id, CASE WHEN c.first_id = c.seller_id THEN c.second_id ELSE c.first_id END AS "buyerId"
@@ -23,5 +24,14 @@ export class ChatListingListener extends ListingListener {
       WHERE l.id = ANY(${listingIds}) AND c.first_id IS NOT NULL AND c.second_id IS NOT NULL
         AND ${noBlockBetween('c.first_id', 'c.second_id')}`);
     for (const { id, buyerId } of conversations) this.realtime.emit([buyerId], 'conversation:update', { id });
+  }
+
+  /** `listing_title` is shown once the listing is unavailable, so it holds the last title that the buyer could see. */
+  private async copyTitles(listingIds: string[]): Promise<void> {
+    await this.db.rows(sql`
+      UPDATE conversations c SET listing_title = l.title FROM listings l
+      WHERE l.id = ANY(${listingIds}) AND c.seller_id = l.seller_id AND c.listing_id = l.id
+        AND c.listing_title <> l.title AND l.deleted_at IS NULL AND l.status <> 'removed'
+        AND ${noBlockBetween('c.first_id', 'c.second_id')}`);
   }
 }
