@@ -26,5 +26,7 @@ export function useListedItem<Item extends { id: string }>(
   useEffect(() => {
     if (hasGone) dropCached([resource], [id]);
   }, [hasGone, resource, id]);
-  return query;
+  // TanStack Query drops `placeholderData` when the request fails, which would unmount the screen's content.
+  const fallbackItem = query.isLoadingError && !hasGone ? listedCopy() : undefined;
+  return fallbackItem ? { ...query, data: fallbackItem, isPlaceholderData: true } : query;
 }

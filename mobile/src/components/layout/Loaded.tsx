@@ -48,7 +48,7 @@ export function Loaded<Data>({
   query,
   children,
 }: {
-  query: UseQueryResult<Data>;
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching' | 'isStale' | 'refetch'>;
   children: (data: Data) => ReactNode;
 }) {
   useRefetchOnFocus(query);
