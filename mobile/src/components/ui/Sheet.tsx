@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Linking, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, spacing, TOUCH_TARGET } from '../../theme';
@@ -20,6 +20,15 @@ interface Props {
   children: ReactNode;
 }
 
+/** An incoming link opens another screen, which the sheet would cover. */
+function useCloseOnIncomingLink(onClose: () => void): void {
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', () => closeSheet());
+    return () => subscription.remove();
+  }, []);
+}
+
 /** A panel over the bottom of the screen, shown for as long as it is rendered. */
 export function Sheet({ title, onClose, scrollable = true, footer, children }: Props) {
   const { t } = useTranslation();
@@ -27,6 +36,7 @@ export function Sheet({ title, onClose, scrollable = true, footer, children }: P
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   useHideSheetBackground();
+  useCloseOnIncomingLink(onClose);
   return (
     <Portal>
       <Modal
