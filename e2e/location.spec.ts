@@ -194,3 +194,20 @@ test('the home area moves to a city and then to a pin, and distances follow', as
   await phone.tap('Back', 'Back');
   await phone.sees('Oslo', 'Ingrid Dahl', '3 km');
 });
+
+test('set-up is skipped once another device has completed it', async ({ server, openApp }) => {
+  const account = await server.account();
+  const phone = await openApp(account);
+  await phone.sees('Step 1 of 6');
+  const otherDevice = await server.secondDevice(account);
+  await otherDevice.put('/users/me', {
+    displayName: 'Maya Reyes',
+    gameTypes: ['snooker'],
+    skill: 'pro',
+    homePoint: newTown(),
+  });
+
+  await phone.restart();
+
+  await expect(phone.control('Write a post')).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import type { MyProfile } from '@cuetown/contract';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { LocalMedia } from '../platform/files';
 import { mediaService } from '../services/media.service';
 import { queryClient } from '../services/queryCache';
@@ -15,6 +16,14 @@ async function cacheProfile(profile: MyProfile): Promise<void> {
   if (profile.id !== currentSession()?.userId) return;
   queryClient.setQueryData(['me'], profile);
   await sessionService.update({ hasProfile: true });
+}
+
+/** Ends set-up if another device has completed it, since a second set-up would overwrite that profile. */
+export function useSkipCompletedSetUp(): void {
+  const hasProfile = !!useMe().data;
+  useEffect(() => {
+    if (hasProfile) void sessionService.update({ hasProfile });
+  }, [hasProfile]);
 }
 
 /** A name, a photo or a home area shows in every kind of list. */

@@ -6,6 +6,7 @@ import { Screen, Scroll, Toolbar } from '../../components/layout';
 import { Button, Note, ProgressBar, Stack, Text } from '../../components/ui';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { signOut } from '../../hooks/useAuth';
+import { useSkipCompletedSetUp } from '../../hooks/useProfile';
 import { AccountMenuButton } from '../OwnData/AccountMenuButton';
 import { STEPS } from './steps';
 import { useSetUpForm } from './useSetUpForm';
@@ -45,6 +46,7 @@ export function SetUpScreen() {
     if (index === 0) void signOut();
     else if (!form.isSaving) setIndex(index - 1);
   };
+  useSkipCompletedSetUp();
   useAndroidBack(goBack);
   useAnnouncement(question);
   useAnnouncement(errors[asks]?.message ?? form.generalFault);
