@@ -1,20 +1,37 @@
 import type { Conversation } from '@cuetown/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 import { chatService } from '../services/chat.service';
 import { outboxService } from '../services/outbox.service';
 import { queryClient } from '../services/queryCache';
 import { threadCache } from '../services/threadCache';
 import { refresh } from './cache';
-import { useList } from './useList';
+import { FLEETING, useList, type List } from './useList';
 import { useListedItem } from './useListedItem';
 import { useMe } from './useProfile';
+import { useFailedConversationIds } from './useMessages';
 import { useSocketEvent } from './useSocketEvent';
 import { useWrite } from './useWrite';
 
-export const useConversations = () => useList(['conversations', 'list'], chatService.list);
+/** The server lists only conversations with a stored message, so one whose first message failed is prepended here. */
+export function useConversations(): List<Conversation> {
+  const list = useList(['conversations', 'list'], chatService.list);
+  const unlistedIds = useFailedConversationIds().filter(
+    (id) => !!list.query.data && !list.items.some((conversation) => conversation.id === id),
+  );
+  const unlistedConversations = useQueries({
+    queries: unlistedIds.map((id) => ({
+      ...FLEETING,
+      queryKey: ['conversations', id],
+      queryFn: () => chatService.read(id),
+    })),
+    combine: (results) => results.flatMap(({ data }) => data ?? []),
+  });
+  const items = useMemo(() => [...unlistedConversations, ...list.items], [unlistedConversations, list.items]);
+  return { ...list, items };
+}
 
 /** The badge count of the Chats tab: 0 while the Messages toggle in Settings is off. */
 export function useUnreadChats(): number {
@@ -50,7 +67,10 @@ export function useStartConversation() {
 export function useChatUpdates(): void {
   const refreshConversations = useThrottledCallback(() => void refresh(['conversations']), 500);
   useEffect(() => outboxService.restorePhotos(), []);
-  useSocketEvent('message:new', (message) => threadCache.add(message));
+  useSocketEvent('message:new', (message) => {
+    threadCache.add(message);
+    outboxService.markDelivered(message.clientId);
+  });
   useSocketEvent('conversation:update', ({ id, hasDeletions }) => {
     if (hasDeletions) threadCache.scrub(id);
     refreshConversations();

@@ -39,11 +39,11 @@ export function useThread(conversationId: string) {
   return { list, unsent };
 }
 
-export function useHasFailedMessage(conversationId: string): boolean {
+/** The conversations that have a failed message. */
+export function useFailedConversationIds(): string[] {
   const sending = useSendingMessagesStore();
-  return useChatStore((state) =>
-    state.outbox.some((unsent) => unsent.conversationId === conversationId && !sending[unsent.clientId]),
-  );
+  const failedMessages = useChatStore((state) => state.outbox).filter(({ clientId }) => !sending[clientId]);
+  return [...new Set(failedMessages.map(({ conversationId }) => conversationId))];
 }
 
 export function deleteMessage(message: Message): Promise<boolean> {

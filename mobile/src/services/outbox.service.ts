@@ -9,6 +9,7 @@ import { mediaService } from './media.service';
 import { threadCache } from './threadCache';
 
 const getOutbox = () => useChatStore.getState().outbox;
+const findUnsent = (clientId: string) => getOutbox().find((unsent) => unsent.clientId === clientId);
 const getStorageName = (clientId: string) => `message-${clientId}`;
 
 function updateMessage(clientId: string, change: Partial<Unsent>): void {
@@ -25,7 +26,7 @@ function enqueueTask({ conversationId }: Unsent, task: () => Promise<void>): voi
 
 /** Reads the message from the outbox again after each upload, because a sign-out may have removed it. */
 async function deliverMessage(clientId: string): Promise<void> {
-  const unsent = getOutbox().find((message) => message.clientId === clientId);
+  const unsent = findUnsent(clientId);
   if (!unsent) return;
   const { conversationId, text, photos, photoUrls } = unsent;
   const photo = photos[photoUrls.length];
@@ -70,6 +71,12 @@ export const outboxService = {
     const { clientId, photos } = unsent;
     useChatStore.setState({ outbox: getOutbox().filter((message) => message.clientId !== clientId) });
     if (photos.length > 0) enqueueTask(unsent, () => device().files.keep(getStorageName(clientId), []));
+  },
+
+  /** Discards a message that the server has stored, even if its acknowledgement timed out. */
+  markDelivered(clientId: string): void {
+    const unsent = findUnsent(clientId);
+    if (unsent) outboxService.discard(unsent);
   },
 
   /** Points `photos` at their persisted copies, because the picker's URIs do not survive a restart. */

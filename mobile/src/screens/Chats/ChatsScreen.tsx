@@ -15,7 +15,7 @@ import {
 } from '../../components/ui';
 import { useConversations } from '../../hooks/useChats';
 import { useFindPlayers } from '../../hooks/useFindPlayers';
-import { useHasFailedMessage } from '../../hooks/useMessages';
+import { useFailedConversationIds } from '../../hooks/useMessages';
 import { useMyId } from '../../hooks/useSession';
 import type { Tone } from '../../theme';
 import { dotted, formatAgo } from '../../utils/format';
@@ -46,7 +46,7 @@ function usePreview({ id, blockedByMe, lastMessage, unreadCount }: Conversation)
 } {
   const { t } = useTranslation();
   const isMine = lastMessage?.senderId === useMyId();
-  const hasFailedMessage = useHasFailedMessage(id);
+  const hasFailedMessage = useFailedConversationIds().includes(id);
   if (blockedByMe) return { text: t('chat.blockedPreview'), tone: 'muted' };
   if (hasFailedMessage && unreadCount === 0) return { text: t('chat.notSentPreview'), tone: 'danger' };
   const text = lastMessage ? gistOf(lastMessage) : '';
