@@ -1,9 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { expect, newTown, test } from './support/index.js';
+import { dropResponses, UNREACHABLE } from './support/lost-response.js';
 import { photoFile, videoFile } from './support/picked-files.js';
-
-const UNREACHABLE = /^Cannot reach Cuetown/;
 
 async function openComposer(server, openApp) {
   const player = await server.player({ homePoint: newTown() });
@@ -13,14 +12,6 @@ async function openComposer(server, openApp) {
   await phone.tap('Write a post');
   return { player, phone, uploads };
 }
-
-/** The server takes the post, but its reply is lost. */
-const loseReply = (phone) =>
-  phone.page.route('**/posts', async (route) => {
-    if (route.request().method() !== 'POST') return route.fallback();
-    const response = await route.fetch();
-    await (response.ok() ? route.abort() : route.fulfill({ response }));
-  });
 
 test('failing uploads are retried three times, the draft outlives a restart, and it posts once', async ({
   server,
@@ -36,7 +27,7 @@ test('failing uploads are retried three times, the draft outlives a restart, and
   expect(uploads).toHaveLength(4);
 
   await phone.page.unrouteAll();
-  await loseReply(phone);
+  await dropResponses(phone, '/posts');
   await phone.restart();
   await phone.tap('Continue draft', 'Post');
   await phone.sees(UNREACHABLE);
@@ -67,7 +58,7 @@ test('a draft still posts after its uploads expire, and a change after a lost re
   await server.sweep();
 
   await phone.page.unrouteAll();
-  await loseReply(phone);
+  await dropResponses(phone, '/posts');
   await phone.tap('Post');
   await expect.poll(() => player.all('/posts')).toMatchObject([{ media: [{ kind: 'photo' }] }]);
   await phone.sees(UNREACHABLE);

@@ -5,7 +5,7 @@ import { queryClient } from '../services/queryCache';
 import { AFFECTED_RESOURCES } from './affectedResources';
 import { patchCached, prependCached } from './cache';
 import { deleteContent } from './deleteContent';
-import { useClientId } from './useClientId';
+import { useIdempotentCreate } from './useIdempotentCreate';
 import { useList } from './useList';
 import { useListedItem } from './useListedItem';
 import { useWrite } from './useWrite';
@@ -23,10 +23,11 @@ export const useBusiness = (id: string) =>
 
 /** Edits the business with this id, or creates one. */
 export function useSaveBusiness(id?: string) {
-  const clientId = useClientId();
+  const createBusiness = useIdempotentCreate(businessesService.create, (business, dto) =>
+    businessesService.edit(business.id, dto),
+  );
   return useWrite({
-    send: (dto: CreateBusinessDto) =>
-      id ? businessesService.edit(id, dto) : businessesService.create({ ...dto, clientId }),
+    send: (dto: CreateBusinessDto) => (id ? businessesService.edit(id, dto) : createBusiness(dto)),
     refreshes: SHOWN_IN,
     updateCache(saved) {
       if (id) patchCached<Business>('businesses', id, () => saved);

@@ -9,6 +9,8 @@ export interface DraftValues {
   /** Persisted with the draft, so that a retry after a restart creates no duplicate. */
   clientId?: string;
   media: FormMedia[];
+  /** Every URL under which the current `media` has been sent. A restart uploads the files again, under new URLs. */
+  sentMediaUrls?: string[];
 }
 
 export type DraftStatus = 'sending' | 'stored';

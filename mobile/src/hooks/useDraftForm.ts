@@ -1,4 +1,4 @@
-import type { CreationDto } from '@cuetown/contract';
+import type { CreationDto, Media } from '@cuetown/contract';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,9 @@ interface DraftFormPlan<Values extends DraftValues, Dto extends CreationDto, Cre
   /** A draft with neither text nor media is not stored. */
   hasText: (values: Values) => boolean;
   create: (dto: Dto, mediaUrls: string[]) => Promise<Created>;
+  /** Compares every field but the media. */
   matchesRequest: (created: Created, dto: Dto) => boolean;
+  getMedia: (created: Created) => Media[];
   doneText: string;
 }
 
@@ -36,6 +38,7 @@ export function useDraftForm<Values extends DraftValues, Dto extends CreationDto
   hasText,
   create,
   matchesRequest,
+  getMedia,
   doneText,
   ...formPlan
 }: DraftFormPlan<Values, Dto, Created>): DraftForm<Values> {
@@ -44,6 +47,7 @@ export function useDraftForm<Values extends DraftValues, Dto extends CreationDto
   const uploads = useUploads();
   const isStored = useDraftStatus(draftName) === 'stored';
   const clientIdRef = useRef(formPlan.defaults.clientId);
+  const sentMediaUrlsRef = useRef(formPlan.defaults.sentMediaUrls ?? []);
   const form = useDtoForm({ ...formPlan, submit: sendDraft });
 
   function saveFields(values: Values): void {
@@ -51,14 +55,18 @@ export function useDraftForm<Values extends DraftValues, Dto extends CreationDto
     const hasContent = hasText(values) || media.length > 0;
     draftsService.saveFields(
       draftName,
-      hasContent ? { ...fields, clientId: clientIdRef.current } : undefined,
+      hasContent
+        ? { ...fields, clientId: clientIdRef.current, sentMediaUrls: sentMediaUrlsRef.current }
+        : undefined,
     );
   }
 
   const handleChange = useEffectEvent((values: Values, fieldName?: string) => {
+    if (fieldName === 'media') {
+      sentMediaUrlsRef.current = [];
+      draftsService.saveMedia(draftName, values.media.filter(isLocalMedia)).catch(toast.failed);
+    }
     saveFields(values);
-    if (fieldName !== 'media') return;
-    draftsService.saveMedia(draftName, values.media.filter(isLocalMedia)).catch(toast.failed);
   });
   const { subscribe } = form;
   useEffect(
@@ -72,18 +80,29 @@ export function useDraftForm<Values extends DraftValues, Dto extends CreationDto
     saveFields(form.getValues());
   }
 
+  function recordSentMediaUrls(mediaUrls: string[]): void {
+    sentMediaUrlsRef.current = [...new Set([...sentMediaUrlsRef.current, ...mediaUrls])];
+    saveFields(form.getValues());
+  }
+
+  function hasCurrentMedia(created: Created, mediaCount: number): boolean {
+    const media = getMedia(created);
+    return media.length === mediaCount && media.every(({ url }) => sentMediaUrlsRef.current.includes(url));
+  }
+
   /**
    * An earlier request whose response was lost may have used the `clientId`. The server then returns that resource,
    * whose content can differ from `dto`, or 404 if it has been deleted.
    */
   async function createOnce(dto: Dto, mediaUrls: string[]): Promise<Created> {
+    recordSentMediaUrls(mediaUrls);
     const sendRequest = () => create({ ...dto, clientId: clientIdRef.current }, mediaUrls);
     const created = await sendRequest().catch((error: unknown) => {
       if (!isGone(error)) throw error;
       renewClientId();
       return sendRequest();
     });
-    if (matchesRequest(created, dto)) return created;
+    if (matchesRequest(created, dto) && hasCurrentMedia(created, mediaUrls.length)) return created;
     renewClientId();
     throw new Failure(t('drafts.sentBefore'));
   }

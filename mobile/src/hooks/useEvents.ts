@@ -9,6 +9,7 @@ import {
   type RadiusKm,
 } from '@cuetown/contract';
 import { i18n } from '../i18n';
+import { updateRetriedEvent } from '../services/eventRetry';
 import { eventsService, type SeatAction } from '../services/events.service';
 import { queryClient } from '../services/queryCache';
 import { rememberedFilters } from '../store/filterStore';
@@ -16,6 +17,7 @@ import { statusOf } from '../utils/eventText';
 import { AFFECTED_RESOURCES } from './affectedResources';
 import { patchCached, refresh } from './cache';
 import { deleteContent } from './deleteContent';
+import { useIdempotentCreate } from './useIdempotentCreate';
 import { useList } from './useList';
 import { useListedItem } from './useListedItem';
 import { useOrigin } from './useOrigin';
@@ -78,12 +80,14 @@ const useEventWrite = <Input>(send: (input: Input) => Promise<EventDetail>) =>
       patchCached<EventSummary>('events', event.id, (old) => ({ ...old, ...event, day: old.day })),
   });
 
-export const useCreateEvent = () =>
-  useWrite({
-    send: eventsService.create,
+export function useCreateEvent() {
+  const createEvent = useIdempotentCreate(eventsService.create, updateRetriedEvent);
+  return useWrite({
+    send: createEvent,
     refreshes: SHOWN_IN,
     updateCache: (event) => queryClient.setQueryData(['events', event.id], event),
   });
+}
 
 export const useEditEvent = (id: string) => useEventWrite((dto: EditEventDto) => eventsService.edit(id, dto));
 

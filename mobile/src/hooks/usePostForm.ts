@@ -27,7 +27,9 @@ export function usePostForm(draftName: string, initialValues: PostValues, busine
     shownAt: { mediaUrls: 'media' },
     hasText: ({ text }) => text.trim() !== '',
     create: (dto, mediaUrls) => createPost.submit({ ...dto, mediaUrls }),
-    matchesRequest: (post, dto) => post.text === dto.text && post.media.length === dto.mediaUrls?.length,
+    matchesRequest: (post, dto) =>
+      post.text === dto.text && (!!businessId || post.showNearby === dto.showNearby),
+    getMedia: (post) => post.media,
     doneText: t('posts.composer.done'),
     onSaved: closeScreen,
   });

@@ -4,7 +4,7 @@ import { practiceService } from '../services/practice.service';
 import { today, weeksAgo } from '../utils/weeks';
 import { AFFECTED_RESOURCES } from './affectedResources';
 import { deleteContent } from './deleteContent';
-import { useClientId } from './useClientId';
+import { useIdempotentCreate } from './useIdempotentCreate';
 import { useList } from './useList';
 import { useWrite } from './useWrite';
 
@@ -24,10 +24,11 @@ export const useThisWeekMinutes = (): number | undefined => useThisWeek()?.minut
 
 /** Edits the session with this id, or logs one. */
 export function useSavePractice(id?: string) {
-  const clientId = useClientId();
+  const logSession = useIdempotentCreate(practiceService.log, (session, dto) =>
+    practiceService.edit(session.id, dto),
+  );
   return useWrite({
-    send: (dto: LogPracticeDto) =>
-      id ? practiceService.edit(id, dto) : practiceService.log({ ...dto, clientId }),
+    send: (dto: LogPracticeDto) => (id ? practiceService.edit(id, dto) : logSession(dto)),
     refreshes: AFFECTED_RESOURCES.practice,
     awaitsRefresh: true,
   });

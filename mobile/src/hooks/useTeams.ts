@@ -6,7 +6,7 @@ import { teamsService } from '../services/teams.service';
 import { AFFECTED_RESOURCES } from './affectedResources';
 import { refresh } from './cache';
 import { deleteContent } from './deleteContent';
-import { useClientId } from './useClientId';
+import { useIdempotentCreate } from './useIdempotentCreate';
 import { FLEETING, useList } from './useList';
 import { useSocketEvent } from './useSocketEvent';
 import { useWrite } from './useWrite';
@@ -29,10 +29,9 @@ export const useTeamEvents = (id: string) =>
 
 /** Edits the team with this id, or creates one. */
 export function useSaveTeam(id?: string) {
-  const clientId = useClientId();
+  const createTeam = useIdempotentCreate(teamsService.create, (team, dto) => teamsService.edit(team.id, dto));
   return useWrite({
-    send: (dto: CreateTeamDto) =>
-      id ? teamsService.edit(id, dto) : teamsService.create({ ...dto, clientId }),
+    send: (dto: CreateTeamDto) => (id ? teamsService.edit(id, dto) : createTeam(dto)),
     refreshes: AFFECTED_RESOURCES.team,
     updateCache: (team) => queryClient.setQueryData(['teams', team.id], team),
   });

@@ -17,6 +17,7 @@ import { rememberedFilters } from '../store/filterStore';
 import { AFFECTED_RESOURCES } from './affectedResources';
 import { patchCached, type Resource } from './cache';
 import { deleteContent } from './deleteContent';
+import { useIdempotentCreate } from './useIdempotentCreate';
 import { FLEETING, useList } from './useList';
 import { useListedItem } from './useListedItem';
 import { useOrigin } from './useOrigin';
@@ -119,11 +120,15 @@ function useVenueWrite<Input = void>(send: (input: Input) => Promise<VenueDetail
   });
 }
 
-export const useSaveVenue = (id?: string) =>
-  useVenueWrite(
-    (dto: CreateVenueDto) => (id ? venuesService.edit(id, dto) : venuesService.create(dto)),
+export function useSaveVenue(id?: string) {
+  const createVenue = useIdempotentCreate(venuesService.create, (venue, dto) =>
+    venuesService.edit(venue.id, dto),
+  );
+  return useVenueWrite(
+    (dto: CreateVenueDto) => (id ? venuesService.edit(id, dto) : createVenue(dto)),
     ['events', 'teams', 'businesses', 'tonight'],
   );
+}
 
 export const useConfirmVenue = (id: string) => useVenueWrite(() => venuesService.confirm(id));
 

@@ -135,5 +135,7 @@ export const events = {
     description: 'Description',
     descriptionHint: 'Optional',
     created: 'Event created',
+    createdBefore:
+      'Your earlier try did get through, without the changes that you made since. Edit or cancel it under Events, Hosting.',
   },
 } as const;

@@ -14,7 +14,6 @@ import { ChipsField, FormScreen, SwitchField, TextField } from '../../components
 import { VenueField } from '../../components/form/VenueField';
 import { NotLoaded, Screen, Scroll } from '../../components/layout';
 import { Note, useGameOptions } from '../../components/ui';
-import { useClientId } from '../../hooks/useClientId';
 import { useDtoForm, type DtoForm } from '../../hooks/useDtoForm';
 import { useCreateEvent, useEditEvent, useEvent } from '../../hooks/useEvents';
 import { useMe } from '../../hooks/useProfile';
@@ -53,14 +52,12 @@ function CreateForm({ venue, business }: { venue?: VenueSummary; business?: Busi
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: me } = useMe();
-  const clientId = useClientId();
   const form = useDtoForm({
     ...FAULTS,
     dto: CreateEventDto,
     defaults: getDefaultValues(venue ?? null, me?.gameTypes[0] ?? ''),
     toInput: (values) => ({
       ...toDetails(values),
-      clientId,
       businessId: business?.id,
       repeatWeeks: values.repeats ? values.repeatWeeks : undefined,
     }),

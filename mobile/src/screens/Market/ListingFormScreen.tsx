@@ -48,6 +48,7 @@ function NewListingForm({ initialValues, onPublished }: NewListingProps & { init
     hasText,
     create: (dto, photos) => createListing.submit({ ...dto, photos }),
     matchesRequest,
+    getMedia: (listing) => listing.photos,
     doneText: t('listings.form.published'),
     onSaved: onPublished,
   });

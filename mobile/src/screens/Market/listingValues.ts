@@ -45,5 +45,4 @@ const SCALAR_FIELDS = [
 ] as const;
 
 export const matchesRequest = (listing: Listing, dto: CreateListingDto): boolean =>
-  SCALAR_FIELDS.every((field) => listing[field] === dto[field]) &&
-  listing.photos.length === dto.photos?.length;
+  SCALAR_FIELDS.every((field) => listing[field] === dto[field]);

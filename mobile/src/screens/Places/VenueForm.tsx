@@ -10,7 +10,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ChipsField, FormScreen, TextField } from '../../components/form';
 import { Button, Note, useGameOptions } from '../../components/ui';
-import { useClientId } from '../../hooks/useClientId';
 import { useDtoForm } from '../../hooks/useDtoForm';
 import { useSaveVenue, useVenue } from '../../hooks/useVenues';
 import { refusalWith } from '../../utils/failure';
@@ -44,12 +43,11 @@ function ExistingVenueLink({ id, onTake }: { id: string; onTake: Props['onTakeEx
 export function VenueForm({ venue, near, onSaved, onTakeExisting }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const clientId = useClientId();
   const { id, sourceOsmId } = venue;
   const form = useDtoForm({
     dto: CreateVenueDto,
     defaults: toValues(venue),
-    toInput: (values) => ({ ...toInput(values), clientId, sourceOsmId }),
+    toInput: (values) => ({ ...toInput(values), sourceOsmId }),
     check: checkValues,
     submit: useSaveVenue(id).submit,
     onSaved,
