@@ -71,6 +71,6 @@ export interface Conversation {
 export interface ChatServerEvents {
   /** Goes to every device of both members. */
   'message:new': Message;
-  /** Its last message, unread count, listing or other member changed, or messages in it were deleted. */
+  /** Its last message, unread count or listing changed, or a message or the other member's account was deleted. */
   'conversation:update': { id: string; hasDeletions?: boolean };
 }
