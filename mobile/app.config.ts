@@ -13,7 +13,7 @@ export const appConfig = (assets: string): ExpoConfig => ({
   name: 'Cuetown',
   slug: 'cuetown',
   scheme: 'cuetown',
-  version: '1.0.2',
+  version: '1.0.3',
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: colors.background,
