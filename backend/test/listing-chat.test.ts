@@ -72,3 +72,14 @@ test('a conversation does not show a title that was set after a block', async ()
 
   expect(await buyer.get(`/conversations/${conversationId}`)).toMatchObject({ listingTitle: A_CUE.title });
 });
+
+test('a conversation keeps a title that an unblock made visible', async () => {
+  const { buyer, seller, listingPath, conversationId } = await createListingChat();
+  await seller.post('/blocks', { userId: buyer.id });
+  await seller.patch(listingPath, { title: 'Ash cue' });
+  await seller.delete(`/blocks/${buyer.id}`);
+
+  await seller.delete(listingPath);
+
+  expect(await buyer.get(`/conversations/${conversationId}`)).toMatchObject({ listingTitle: 'Ash cue' });
+});

@@ -31,7 +31,7 @@ export class ChatListingListener extends ListingListener {
     await this.db.rows(sql`
       UPDATE conversations c SET listing_title = l.title FROM listings l
       WHERE l.id = ANY(${listingIds}) AND c.seller_id = l.seller_id AND c.listing_id = l.id
-        AND c.listing_title <> l.title AND l.deleted_at IS NULL AND l.status <> 'removed'
+        AND c.listing_title <> l.title AND l.status <> 'removed'
         AND ${noBlockBetween('c.first_id', 'c.second_id')}`);
   }
 }
