@@ -182,3 +182,23 @@ test('panning aborts the superseded request and keeps the loaded pins', async ({
   await expect.poll(() => pendingRequests.map((request) => !!request.failure())).toEqual([true, false]);
   await expect(phone.control('Nine Lives · Hall')).toBeVisible();
 });
+
+test("a venue whose request fails shows the list's copy, and Retry loads the rest", async ({
+  server,
+  openApp,
+}) => {
+  const homePoint = newTown();
+  const player = await server.player({ homePoint });
+  const venue = await addVenue(player, homePoint, { name: 'Nine Lives' });
+  const phone = await openApp(player);
+  await phone.page.route(`${server.url}/venues/${venue.id}`, (route) => route.abort());
+  await phone.tap('Map', 'Show as a list', /^Nine Lives/);
+  await phone.sees('Where it is', 'That did not load');
+  await phone.control('Retry').scrollIntoViewIfNeeded();
+  await phone.checkScreen('venue-failed');
+
+  await phone.page.unrouteAll();
+  await phone.tap('Retry');
+
+  await phone.sees('I play here');
+});

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Byline } from '../../components/cards/Byline';
 import { EventCard } from '../../components/cards/EventCard';
-import { Loaded, Screen, Scroll } from '../../components/layout';
+import { Loaded, NotLoaded, Screen, Scroll } from '../../components/layout';
 import { Button, IconButton, Row, RowCell, RowGroup, SwitchRow } from '../../components/ui';
 import { shareLink } from '../../hooks/shareLink';
 import { useBusinessesAt } from '../../hooks/useBusinesses';
@@ -171,6 +171,7 @@ export function VenueDetailScreen({ route }: ScreenProps<'VenueDetail'>) {
             {!query.isPlaceholderData && <Regulars venue={venue} />}
             <Businesses venue={venue} />
             {!query.isPlaceholderData && <Upkeep venue={venue} />}
+            {query.isLoadingError && <NotLoaded query={query} />}
           </Scroll>
         )}
       </Loaded>
