@@ -47,7 +47,7 @@ export function useDraftForm<Values extends DraftValues, Dto extends CreationDto
   const uploads = useUploads();
   const isStored = useDraftStatus(draftName) === 'stored';
   const clientIdRef = useRef(formPlan.defaults.clientId);
-  const sentMediaUrlsRef = useRef(formPlan.defaults.sentMediaUrls ?? []);
+  const sentMediaUrlsRef = useRef(formPlan.defaults.sentMediaUrls);
   const form = useDtoForm({ ...formPlan, submit: sendDraft });
 
   function saveFields(values: Values): void {
@@ -81,13 +81,15 @@ export function useDraftForm<Values extends DraftValues, Dto extends CreationDto
   }
 
   function recordSentMediaUrls(mediaUrls: string[]): void {
-    sentMediaUrlsRef.current = [...new Set([...sentMediaUrlsRef.current, ...mediaUrls])];
+    sentMediaUrlsRef.current &&= [...new Set([...sentMediaUrlsRef.current, ...mediaUrls])];
     saveFields(form.getValues());
   }
 
   function hasCurrentMedia(created: Created, mediaCount: number): boolean {
     const media = getMedia(created);
-    return media.length === mediaCount && media.every(({ url }) => sentMediaUrlsRef.current.includes(url));
+    const sentUrls = sentMediaUrlsRef.current;
+    // A draft stored without `sentMediaUrls` may have been sent under any URL, so only its count is compared.
+    return media.length === mediaCount && (!sentUrls || media.every(({ url }) => sentUrls.includes(url)));
   }
 
   /**

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { LocalMedia } from '../platform/files';
 
 interface Callbacks {
-  /** Receives an empty array if the user cancelled the picker. */
+  /** Not called if the user cancelled the picker. */
   onReady: (media: LocalMedia[]) => void;
   onError: (error: unknown) => void;
 }
@@ -14,7 +14,8 @@ export function usePickedMedia({ onReady, onError }: Callbacks) {
   async function awaitMedia(pendingMedia: Promise<LocalMedia[]>) {
     setIsPreparing(true);
     try {
-      onReady(await pendingMedia);
+      const media = await pendingMedia;
+      if (media.length > 0) onReady(media);
     } catch (error) {
       onError(error);
     }

@@ -28,9 +28,7 @@ export function ProfilePhotoField<Values extends FieldValues>({
   const photo = field.value as ProfilePhoto;
   const label = t(photo ? 'media.changePhoto' : 'media.addPhoto');
   const { isPreparing, awaitMedia } = usePickedMedia({
-    onReady: ([pickedPhoto]) => {
-      if (pickedPhoto) field.onChange(pickedPhoto);
-    },
+    onReady: ([pickedPhoto]) => field.onChange(pickedPhoto),
     onError: toast.failed,
   });
   useSubmitLock(isPreparing);
