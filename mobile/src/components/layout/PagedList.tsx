@@ -77,7 +77,7 @@ export function PagedList<Item extends { id: string }>({
     void refetchAll().finally(() => setIsReloading(false));
   };
   const widen = km && onWiden && { label: t('common.widen', { km: String(km) }), onPress: () => onWiden(km) };
-  const failure = (retry: () => unknown) =>
+  const renderError = (retry: () => unknown) =>
     isOnline && (
       <Note tone="danger" text={messageOf(query.error)}>
         <Button small variant="glass" label={t('common.retry')} onPress={retry} />
@@ -97,8 +97,8 @@ export function PagedList<Item extends { id: string }>({
   }
 
   function renderEnd() {
-    if (query.isFetchNextPageError) return failure(list.loadNextPage);
-    if (query.hasNextPage && query.isRefetchError) return failure(query.refetch);
+    if (query.isFetchNextPageError) return renderError(list.loadNextPage);
+    if (query.hasNextPage && query.isRefetchError) return renderError(query.refetch);
     if (query.hasNextPage) return <Skeleton rows={1} label={t('common.loadingMore')} />;
     // Pulling down is not open to everyone: a mouse or a screen reader needs a button.
     return (
@@ -136,7 +136,7 @@ export function PagedList<Item extends { id: string }>({
         header || query.isRefetchError ? (
           <Stack gap="md" style={styles.header}>
             {header}
-            {query.isRefetchError && !!query.data && failure(reload)}
+            {query.isRefetchError && !!query.data && renderError(reload)}
           </Stack>
         ) : null
       }

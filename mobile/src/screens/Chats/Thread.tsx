@@ -44,7 +44,7 @@ export function Thread({ conversation, list: { items, query, loadNextPage }, uns
     );
   }
 
-  const loadOlder = () => void (query.hasNextPage && loadNextPage());
+  const loadOlderMessages = () => void (query.hasNextPage && loadNextPage());
   const loader = (label: string, onPress: () => unknown) =>
     isOnline ? (
       <Button small variant="ghost" label={label} busy={query.isFetching} onPress={onPress} />
@@ -67,12 +67,12 @@ export function Thread({ conversation, list: { items, query, loadNextPage }, uns
           <UnsentMessage unsent={item} />
         )
       }
-      onEndReached={loadOlder}
+      onEndReached={loadOlderMessages}
       onEndReachedThreshold={0.5}
       ListHeaderComponent={
         query.isError && !query.isFetchNextPageError ? loader(t('chat.loadNewer'), query.refetch) : null
       }
-      ListFooterComponent={query.hasNextPage ? loader(t('chat.loadOlder'), loadOlder) : null}
+      ListFooterComponent={query.hasNextPage ? loader(t('chat.loadOlder'), loadOlderMessages) : null}
       maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
