@@ -1,11 +1,11 @@
-import type { Business, CreateBusinessDto } from '@cuetown/contract';
+import type { Business } from '@cuetown/contract';
 import { i18n } from '../i18n';
 import { businessesService } from '../services/businesses.service';
 import { queryClient } from '../services/queryCache';
 import { AFFECTED_RESOURCES } from './affectedResources';
 import { patchCached, prependCached } from './cache';
 import { deleteContent } from './deleteContent';
-import { useIdempotentCreate } from './useIdempotentCreate';
+import { useCreateOrEdit } from './useIdempotentCreate';
 import { useList } from './useList';
 import { useListedItem } from './useListedItem';
 import { useWrite } from './useWrite';
@@ -23,11 +23,9 @@ export const useBusiness = (id: string) =>
 
 /** Edits the business with this id, or creates one. */
 export function useSaveBusiness(id?: string) {
-  const createBusiness = useIdempotentCreate(businessesService.create, (business, dto) =>
-    businessesService.edit(business.id, dto),
-  );
+  const saveBusiness = useCreateOrEdit(id, businessesService.create, businessesService.edit);
   return useWrite({
-    send: (dto: CreateBusinessDto) => (id ? businessesService.edit(id, dto) : createBusiness(dto)),
+    send: saveBusiness,
     refreshes: SHOWN_IN,
     updateCache(saved) {
       if (id) patchCached<Business>('businesses', id, () => saved);

@@ -22,3 +22,13 @@ export function useIdempotentCreate<Dto extends CreationDto, Created>(
     return mayHaveLostResponse.current ? update(created, dto) : created;
   };
 }
+
+/** Returns a function that edits the resource with this `id`, or creates one idempotently if `id` is undefined. */
+export function useCreateOrEdit<Dto extends CreationDto, Saved extends { id: string }>(
+  id: string | undefined,
+  create: (dto: Dto) => Promise<Saved>,
+  edit: (id: string, dto: Dto) => Promise<Saved>,
+): (dto: Dto) => Promise<Saved> {
+  const createOnce = useIdempotentCreate(create, (created, dto) => edit(created.id, dto));
+  return (dto) => (id ? edit(id, dto) : createOnce(dto));
+}

@@ -1,10 +1,10 @@
-import type { LogPracticeDto, PracticeSession, PracticeWeek } from '@cuetown/contract';
+import type { PracticeSession, PracticeWeek } from '@cuetown/contract';
 import { i18n } from '../i18n';
 import { practiceService } from '../services/practice.service';
 import { today, weeksAgo } from '../utils/weeks';
 import { AFFECTED_RESOURCES } from './affectedResources';
 import { deleteContent } from './deleteContent';
-import { useIdempotentCreate } from './useIdempotentCreate';
+import { useCreateOrEdit } from './useIdempotentCreate';
 import { useList } from './useList';
 import { useWrite } from './useWrite';
 
@@ -24,11 +24,9 @@ export const useThisWeekMinutes = (): number | undefined => useThisWeek()?.minut
 
 /** Edits the session with this id, or logs one. */
 export function useSavePractice(id?: string) {
-  const logSession = useIdempotentCreate(practiceService.log, (session, dto) =>
-    practiceService.edit(session.id, dto),
-  );
+  const saveSession = useCreateOrEdit(id, practiceService.log, practiceService.edit);
   return useWrite({
-    send: (dto: LogPracticeDto) => (id ? practiceService.edit(id, dto) : logSession(dto)),
+    send: saveSession,
     refreshes: AFFECTED_RESOURCES.practice,
     awaitsRefresh: true,
   });

@@ -1,4 +1,4 @@
-import type { CreateTeamDto, TeamSummary } from '@cuetown/contract';
+import type { TeamSummary } from '@cuetown/contract';
 import { useQuery } from '@tanstack/react-query';
 import { i18n } from '../i18n';
 import { queryClient } from '../services/queryCache';
@@ -6,7 +6,7 @@ import { teamsService } from '../services/teams.service';
 import { AFFECTED_RESOURCES } from './affectedResources';
 import { refresh } from './cache';
 import { deleteContent } from './deleteContent';
-import { useIdempotentCreate } from './useIdempotentCreate';
+import { useCreateOrEdit } from './useIdempotentCreate';
 import { FLEETING, useList } from './useList';
 import { useSocketEvent } from './useSocketEvent';
 import { useWrite } from './useWrite';
@@ -29,9 +29,9 @@ export const useTeamEvents = (id: string) =>
 
 /** Edits the team with this id, or creates one. */
 export function useSaveTeam(id?: string) {
-  const createTeam = useIdempotentCreate(teamsService.create, (team, dto) => teamsService.edit(team.id, dto));
+  const saveTeam = useCreateOrEdit(id, teamsService.create, teamsService.edit);
   return useWrite({
-    send: (dto: CreateTeamDto) => (id ? teamsService.edit(id, dto) : createTeam(dto)),
+    send: saveTeam,
     refreshes: AFFECTED_RESOURCES.team,
     updateCache: (team) => queryClient.setQueryData(['teams', team.id], team),
   });

@@ -1,6 +1,5 @@
 import {
   DEFAULT_RADIUS_KM,
-  type CreateVenueDto,
   type GeoPoint,
   type NearbyVenuesQuery,
   type RadiusKm,
@@ -17,7 +16,7 @@ import { rememberedFilters } from '../store/filterStore';
 import { AFFECTED_RESOURCES } from './affectedResources';
 import { patchCached, type Resource } from './cache';
 import { deleteContent } from './deleteContent';
-import { useIdempotentCreate } from './useIdempotentCreate';
+import { useCreateOrEdit } from './useIdempotentCreate';
 import { FLEETING, useList } from './useList';
 import { useListedItem } from './useListedItem';
 import { useOrigin } from './useOrigin';
@@ -121,13 +120,8 @@ function useVenueWrite<Input = void>(send: (input: Input) => Promise<VenueDetail
 }
 
 export function useSaveVenue(id?: string) {
-  const createVenue = useIdempotentCreate(venuesService.create, (venue, dto) =>
-    venuesService.edit(venue.id, dto),
-  );
-  return useVenueWrite(
-    (dto: CreateVenueDto) => (id ? venuesService.edit(id, dto) : createVenue(dto)),
-    ['events', 'teams', 'businesses', 'tonight'],
-  );
+  const saveVenue = useCreateOrEdit(id, venuesService.create, venuesService.edit);
+  return useVenueWrite(saveVenue, ['events', 'teams', 'businesses', 'tonight']);
 }
 
 export const useConfirmVenue = (id: string) => useVenueWrite(() => venuesService.confirm(id));
