@@ -1,5 +1,6 @@
 import { A_CUE, sell, talk } from '../backend/test/support/chat.js';
 import { away, expect, newTown, test } from './support/index.js';
+import { UNREACHABLE } from './support/lost-response.js';
 import { photoFile } from './support/picked-files.js';
 
 const CUE_CARD = new RegExp(`^${A_CUE.title}`);
@@ -41,7 +42,7 @@ test("a listing's draft survives a failed upload and a restart", async ({ server
   await phone.field('Category').selectOption('Cues');
   await phone.page.route('**/media', (route) => route.abort());
   await phone.tap('Publish');
-  await phone.sees(/^Cannot reach Cuetown/);
+  await phone.sees(UNREACHABLE);
   await phone.page.unrouteAll();
 
   await phone.restart();

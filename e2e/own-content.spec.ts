@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, newTown, test } from './support/index.js';
+import { UNREACHABLE } from './support/lost-response.js';
 
 const LONG_TEXT =
   'First break and run of the season 🎱 How would you have played the 9, with the cue ball frozen to the rail and the 8 in the way?';
@@ -66,7 +67,7 @@ test('a post stays hidden while its deletion is pending, and reappears if the re
 
   await (await pendingRoute).abort();
 
-  await phone.sees('Regret one', /^Cannot reach Cuetown/);
+  await phone.sees('Regret one', UNREACHABLE);
 });
 
 test('"Delete older" removes the items before a date, including unloaded pages', async ({

@@ -1,4 +1,5 @@
 import { expect, newTown, test } from './support/index.js';
+import { UNREACHABLE } from './support/lost-response.js';
 
 /** Submits a new business, and leaves its form while the returned `route` is still pending. */
 async function leaveFormDuringSave(server, openApp) {
@@ -25,7 +26,7 @@ test('a save that succeeds after its form was left does not navigate', async ({ 
 test('a save that fails after its form was left shows the error', async ({ server, openApp }) => {
   const { phone, route } = await leaveFormDuringSave(server, openApp);
   await route.abort();
-  await phone.sees(/^Cannot reach Cuetown/);
+  await phone.sees(UNREACHABLE);
 });
 
 test('Retry loads a full-size photo that failed to load', async ({ server, openApp }) => {
