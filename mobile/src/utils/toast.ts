@@ -12,6 +12,8 @@ export interface ToastAction {
 export type ToastType = 'success' | 'info' | 'error';
 
 function show(type: ToastType, text: string, seconds: number, action?: ToastAction): void {
+  // `Toast.show` leaves the previous toast's timer running until the next render, so it could hide this toast.
+  Toast.hide();
   Toast.show({
     type,
     text1: text,
