@@ -18,6 +18,9 @@ interface Transaction {
   afterCommit: (() => void)[];
 }
 
+/** One per process: Node updates every `AsyncLocalStorage` that has been used for each promise that it creates. */
+const currentTransaction = new AsyncLocalStorage<Transaction>();
+
 export interface PlanOptions {
   /** Bypasses the plan cache, for a query whose best plan depends on its parameter values, such as a name search. */
   replan?: boolean;
@@ -26,13 +29,12 @@ export interface PlanOptions {
 /** The database. Whatever runs inside `transaction` joins it, in whichever service it runs. */
 @Injectable()
 export class Db {
-  private readonly current = new AsyncLocalStorage<Transaction>();
   private readonly statementNames = new Map<string, string>();
 
   constructor(private readonly source: DataSource) {}
 
   get orm(): EntityManager {
-    return this.current.getStore()?.manager ?? this.source.manager;
+    return currentTransaction.getStore()?.manager ?? this.source.manager;
   }
 
   /** Runs SQL as a prepared statement. Pass a list as `= ANY(${list})`, so that the text stays the same. */
@@ -78,7 +80,7 @@ export class Db {
 
   /** Runs `work` again if PostgreSQL rolls it back to resolve a deadlock. Put effects that must not repeat in `afterCommit`. */
   async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
-    if (this.current.getStore()) return work();
+    if (currentTransaction.getStore()) return work();
     for (let attempt = 1; ; attempt++) {
       try {
         return await this.runTransaction(work);
@@ -91,7 +93,7 @@ export class Db {
 
   /** Holds an effect back until the surrounding transaction, if there is one, has committed. */
   afterCommit(effect: () => void): void {
-    const transaction = this.current.getStore();
+    const transaction = currentTransaction.getStore();
     if (transaction) transaction.afterCommit.push(effect);
     else effect();
   }
@@ -104,7 +106,7 @@ export class Db {
   private async runTransaction<Result>(work: () => Promise<Result>): Promise<Result> {
     const afterCommit: Transaction['afterCommit'] = [];
     const result = await this.source.transaction((manager) =>
-      this.current.run({ manager, afterCommit }, work),
+      currentTransaction.run({ manager, afterCommit }, work),
     );
     for (const effect of afterCommit) effect();
     return result;
