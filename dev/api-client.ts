@@ -1,4 +1,5 @@
 import type { ErrorReply, Media, Page } from '@cuetown/contract';
+import { FormData, request } from 'undici';
 
 export class Refused extends Error {}
 
@@ -16,23 +17,25 @@ export class ApiClient {
     public accessToken?: string,
   ) {}
 
-  /** Answers whatever the status. `path` may be a whole URL. */
+  /**
+   * Resolves for any status. `path` may be an absolute URL. A `Buffer` or `FormData` payload is sent unchanged, and any
+   * other as JSON. `request` takes much less CPU time than `fetch`.
+   */
   async call(method: string, path: string, payload?: unknown, headers: Record<string, string> = {}) {
-    const isJson = payload !== undefined && !(payload instanceof FormData);
-    const response = await fetch(new URL(path, this.url), {
+    const isEncoded = payload === undefined || Buffer.isBuffer(payload) || payload instanceof FormData;
+    const response = await request(new URL(path, this.url), {
       method,
       headers: {
         ...(this.accessToken && { authorization: `Bearer ${this.accessToken}` }),
-        ...(isJson && { 'content-type': 'application/json' }),
+        ...(!isEncoded && { 'content-type': 'application/json' }),
         ...headers,
       },
-      body: isJson ? JSON.stringify(payload) : payload,
+      body: isEncoded ? payload : JSON.stringify(payload),
     });
-    const bytes = Buffer.from(await response.arrayBuffer());
-    const body: unknown = response.headers.get('content-type')?.includes('json')
-      ? JSON.parse(bytes.toString())
-      : bytes;
-    return { status: response.status, body, headers: response.headers };
+    const bytes = Buffer.from(await response.body.arrayBuffer());
+    const isJson = String(response.headers['content-type']).includes('json');
+    const body: unknown = isJson ? JSON.parse(bytes.toString()) : bytes;
+    return { status: response.statusCode, body, headers: response.headers };
   }
 
   /** Answers the body, or throws the refusal with the reply's fields on it. */

@@ -1,6 +1,7 @@
 import { crc32 } from 'node:zlib';
 import fc from 'fast-check';
 import sharp from 'sharp';
+import { FormData } from 'undici';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { fillerVideo } from '../../dev/filler-video.js';
 import { newAddress, plainPhoto, serverForFile } from './support/index.js';

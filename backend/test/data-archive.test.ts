@@ -131,8 +131,8 @@ test('an unauthenticated request gets 401', async () => {
 
 test('the response is an uncacheable attachment', async () => {
   const { headers } = await (await server.player()).call('GET', '/users/me/archive');
-  expect(headers.get('content-disposition')).toMatch(/^attachment; filename=cuetown-data-[\d-]+\.zip$/);
-  expect(headers.get('cache-control')).toBe('no-store');
+  expect(headers['content-disposition']).toMatch(/^attachment; filename=cuetown-data-[\d-]+\.zip$/);
+  expect(headers['cache-control']).toBe('no-store');
 });
 
 test('a media file that is missing from the disk is skipped', async () => {

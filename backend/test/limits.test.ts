@@ -82,7 +82,7 @@ describe('rates', () => {
 
     const { headers } = await exhaustRate(() => player.call('POST', '/account/password'));
 
-    expect(Number(headers.get('retry-after'))).toBeCloseTo(600, -2);
+    expect(Number(headers['retry-after'])).toBeCloseTo(600, -2);
   });
 
   test("one account's rate does not limit another on the same IP", async () => {

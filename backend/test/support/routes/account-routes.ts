@@ -1,3 +1,4 @@
+import { FormData } from 'undici';
 import { plainPhoto } from '../client.js';
 import { PASSWORD } from '../console.js';
 import { newAddress } from '../test-server.js';

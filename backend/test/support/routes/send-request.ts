@@ -47,25 +47,21 @@ async function sendConsoleRequest(tab: ConsoleTab, method: string, path: string,
   return { status, outcome: status < 400 ? 'ok' : `status ${status}`, text: html };
 }
 
-async function readText(response: Response): Promise<string> {
-  if (response.headers.get('content-type') !== 'application/zip') return response.text();
-  const files = unzipSync(new Uint8Array(await response.arrayBuffer()));
-  return Buffer.concat(Object.values(files)).toString();
+function decodeBody(body: unknown, contentType: string): string {
+  if (contentType === 'application/zip') return Buffer.concat(Object.values(unzipSync(body))).toString();
+  return Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
 }
 
-/** A `Blob` or `FormData` body is sent as it is, and any other as JSON. */
-async function sendHttpRequest(url: string, actor: Client, method: string, body): Promise<RouteReply> {
-  const isEncoded = body === undefined || body instanceof Blob || body instanceof FormData;
-  const response = await fetch(url, {
-    method,
-    headers: actor.accessToken ? { authorization: `Bearer ${actor.accessToken}` } : {},
-    body: isEncoded ? body : new Blob([JSON.stringify(body)], { type: 'application/json' }),
-  });
-  const { status } = response;
-  const text = await readText(response);
-  if (response.ok) return { status, outcome: 'ok', text };
-  const isJson = response.headers.get('content-type')?.includes('json');
-  return { status, outcome: isJson ? JSON.parse(text).code : `status ${status}`, text };
+/** A `Blob` payload is sent unchanged, with its `type` as the content type. */
+async function sendHttpRequest(url: string, actor: Client, method: string, payload): Promise<RouteReply> {
+  const { status, body, headers } =
+    payload instanceof Blob
+      ? await actor.call(method, url, Buffer.from(await payload.arrayBuffer()), {
+          'content-type': payload.type,
+        })
+      : await actor.call(method, url, payload);
+  const outcome = status < 300 ? 'ok' : (body.code ?? `status ${status}`);
+  return { status, outcome, text: decodeBody(body, headers['content-type']) };
 }
 
 async function sendSocketEvent(serverUrl: string, actor: Client, event: string, body): Promise<RouteReply> {
