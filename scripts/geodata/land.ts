@@ -25,23 +25,28 @@ function newYorkCoast(): Position[][] {
     .flatMap((country) => ringsOf(turf.bboxClip(country, NEW_YORK)));
 }
 
-/** A ring as whole steps east and north from each corner to the next. It runs on across the date line. */
-function toSteps(ring: Position[], stepsPerDegree: number): string {
-  const turn = 360 * stepsPerDegree;
+/**
+ * Encodes `ring` as integer offsets east and north from each point to the next, with its bounding box in the same units.
+ * A ring that crosses the date line continues past ±180°.
+ */
+function encodeRing(ring: Position[], stepsPerDegree: number): { bbox: BBox; offsets: string } {
+  const worldWidth = 360 * stepsPerDegree;
+  const offsets: number[] = [];
   let [x, y] = [0, 0];
-  return ring
-    .flatMap(([lon = 0, lat = 0]) => {
-      const jump = Math.round(lon * stepsPerDegree) - x;
-      const east = jump - Math.round(jump / turn) * turn;
-      const north = Math.round(lat * stepsPerDegree) - y;
-      [x, y] = [x + east, y + north];
-      return east || north ? [east, north] : [];
-    })
-    .join(' ');
+  let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [lon = 0, lat = 0] of ring) {
+    const unwrappedDeltaX = Math.round(lon * stepsPerDegree) - x;
+    const deltaX = unwrappedDeltaX - Math.round(unwrappedDeltaX / worldWidth) * worldWidth;
+    const deltaY = Math.round(lat * stepsPerDegree) - y;
+    if (deltaX || deltaY) offsets.push(deltaX, deltaY);
+    [x, y] = [x + deltaX, y + deltaY];
+    [minX, minY, maxX, maxY] = [Math.min(minX, x), Math.min(minY, y), Math.max(maxX, x), Math.max(maxY, y)];
+  }
+  return { bbox: [minX, minY, maxX, maxY], offsets: offsets.join(' ') };
 }
 
 function layer(fill: 'land' | 'water', stepsPerDegree: number, rings: Position[][]) {
-  return { fill, stepsPerDegree, rings: rings.map((ring) => toSteps(ring, stepsPerDegree)) };
+  return { fill, stepsPerDegree, rings: rings.map((ring) => encodeRing(ring, stepsPerDegree)) };
 }
 
 const [west, south, east, north] = NEW_YORK;
