@@ -62,8 +62,7 @@ test('19:00 entered in New York for a Berlin venue is stored as 17:00Z and shown
   const player = await server.player({ homePoint: BERLIN });
   await addVenue(player, BERLIN, { name: 'Billardsalon Mitte' });
   const year = DateTime.now().year + 1;
-  const phone = await openApp(player, { timezoneId: 'America/New_York' });
-  await phone.getSingleUsePage().clock.setSystemTime(`${year}-07-02T12:00Z`);
+  const phone = await openApp(player, { timezoneId: 'America/New_York', systemTime: `${year}-07-02T12:00Z` });
   await phone.tap('Events', 'Create event', 'Venue: Choose a venue', /^Billardsalon Mitte/);
   await phone.fill({ Title: 'Sommerturnier' });
 

@@ -106,8 +106,7 @@ test('a date picked from the calendar filters the list', async ({ server, openAp
   const { host, venue } = await hostedEvent(server, 0);
   const start = DateTime.local(DateTime.now().year + 1, 7, 10, 19, { zone: venue.timeZone });
   await addEvent(host, venue, { title: 'Summer cup', ...lasting(start) });
-  const phone = await openApp(host);
-  await phone.getSingleUsePage().clock.setSystemTime(start.minus({ days: 5 }).toJSDate());
+  const phone = await openApp(host, { systemTime: start.minus({ days: 5 }).toJSDate() });
   await phone.tap('Events', 'Any day', 'Pick a date');
   await phone.sees('Thursday 9-ball open');
   await phone.checkScreen('date-sheet');

@@ -8,8 +8,7 @@ async function openPracticeRoom(server, openApp, sessions = []) {
   const player = await server.player();
   for (const session of sessions)
     await player.post('/practice-sessions', { gameType: 'snooker', ...session });
-  const phone = await openApp(player, { timezoneId: 'Pacific/Auckland' });
-  await phone.getSingleUsePage().clock.setSystemTime(MONDAY_MORNING);
+  const phone = await openApp(player, { timezoneId: 'Pacific/Auckland', systemTime: MONDAY_MORNING });
   await phone.tap('Profile', /^Practice room/);
   return phone;
 }

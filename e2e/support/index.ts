@@ -17,6 +17,8 @@ interface PhoneOptions {
   /** Grants location permission. Without it, permission is denied. */
   position?: { lat: number; lon: number };
   timezoneId?: string;
+  /** The device's time at launch. Its clock runs on from there. */
+  systemTime?: string | Date;
   path?: string;
   reducedMotion?: 'reduce' | 'no-preference';
 }
@@ -66,8 +68,14 @@ export const test = base.extend<
     const problems: string[] = [];
     const unsubscribeCallbacks: (() => void)[] = [];
     await use(async (client, options = {}) => {
-      const { position, timezoneId = 'America/New_York', path = '/', reducedMotion = 'reduce' } = options;
-      const page = await pagePool.acquirePage(timezoneId);
+      const {
+        position,
+        timezoneId = 'America/New_York',
+        systemTime,
+        path = '/',
+        reducedMotion = 'reduce',
+      } = options;
+      const page = await pagePool.acquirePage({ timezoneId, hasFakeClock: !!systemTime });
       const phone = new Phone(page);
       phones.push(phone);
 
@@ -76,6 +84,7 @@ export const test = base.extend<
       await page.emulateMedia({ reducedMotion });
       await context.grantPermissions(position ? [...PERMISSIONS, 'geolocation'] : PERMISSIONS);
       if (position) await context.setGeolocation({ latitude: position.lat, longitude: position.lon });
+      if (systemTime) await context.clock.setSystemTime(systemTime);
       if (client) {
         const items = await savedSignIn(client, !position);
         await page.evaluate(

@@ -1,7 +1,14 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Browser, Page } from '@playwright/test';
 import { AXE_INIT_SCRIPT } from './axe.js';
 import { USUAL_SIZE } from './phone.js';
 import { BLANK_PATH } from './web-build.js';
+
+/** Playwright cannot undo these on a context, so a page is reused only by tests that ask for the same values. */
+interface ContextSettings {
+  timezoneId: string;
+  hasFakeClock: boolean;
+}
 
 /**
  * Pages with a context each, showing a blank document of the app's origin with empty storage. A reused page keeps the
@@ -9,7 +16,7 @@ import { BLANK_PATH } from './web-build.js';
  */
 export class PagePool {
   private readonly idlePages: Page[] = [];
-  private readonly timezoneIds = new WeakMap<Page, string>();
+  private readonly settingsByPage = new WeakMap<Page, ContextSettings>();
 
   constructor(
     private readonly browser: Browser,
@@ -17,9 +24,11 @@ export class PagePool {
     private readonly apiUrl: string,
   ) {}
 
-  async acquirePage(timezoneId: string): Promise<Page> {
-    const index = this.idlePages.findLastIndex((page) => this.timezoneIds.get(page) === timezoneId);
-    return index >= 0 ? this.idlePages.splice(index, 1)[0] : this.createPage(timezoneId);
+  async acquirePage(settings: ContextSettings): Promise<Page> {
+    const index = this.idlePages.findLastIndex((page) =>
+      isDeepStrictEqual(this.settingsByPage.get(page), settings),
+    );
+    return index >= 0 ? this.idlePages.splice(index, 1)[0] : this.createPage(settings);
   }
 
   /** Removes the storage, routes, listeners and emulation that a test left on `page`, and keeps it for reuse. */
@@ -41,18 +50,18 @@ export class PagePool {
     this.idlePages.push(page);
   }
 
-  private async createPage(timezoneId: string): Promise<Page> {
+  private async createPage(settings: ContextSettings): Promise<Page> {
     const context = await this.browser.newContext({
       baseURL: this.appUrl,
       viewport: USUAL_SIZE,
       locale: 'en-US',
-      timezoneId,
+      timezoneId: settings.timezoneId,
     });
     await context.addInitScript(`globalThis.CUETOWN_API_URL = '${this.apiUrl}'`);
     await context.addInitScript(AXE_INIT_SCRIPT);
     const page = await context.newPage();
     await page.goto(BLANK_PATH);
-    this.timezoneIds.set(page, timezoneId);
+    this.settingsByPage.set(page, settings);
     return page;
   }
 }

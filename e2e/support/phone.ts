@@ -13,7 +13,7 @@ export class Phone {
 
   constructor(readonly page: Page) {}
 
-  /** Returns `page` for a change that Playwright cannot undo (a clock, a WebSocket route, an init script). */
+  /** Returns `page` for a change that Playwright cannot undo (a WebSocket route or an init script). */
   getSingleUsePage(): Page {
     this.isPageReusable = false;
     return this.page;
