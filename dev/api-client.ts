@@ -18,8 +18,8 @@ export class ApiClient {
   ) {}
 
   /**
-   * Resolves for any status. `path` may be an absolute URL. A `Buffer` or `FormData` payload is sent unchanged, and any
-   * other as JSON. `request` takes much less CPU time than `fetch`.
+   * Resolves for any status. `path` may be an absolute URL. A `Buffer` or undici's `FormData` is sent unchanged, and any
+   * other `payload` as JSON. `request` takes much less CPU time than `fetch`.
    */
   async call(method: string, path: string, payload?: unknown, headers: Record<string, string> = {}) {
     const isEncoded = payload === undefined || Buffer.isBuffer(payload) || payload instanceof FormData;
