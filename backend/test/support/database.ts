@@ -9,6 +9,8 @@ export async function createDatabase(templateUrl?: string): Promise<string> {
   );
   const template = templateUrl ? databaseName(templateUrl) : 'template0';
   await administer(url, `CREATE DATABASE ${databaseName(url)} TEMPLATE ${template} ENCODING 'UTF8'`);
+  // Test data need not survive a crash of PostgreSQL.
+  await administer(url, `ALTER DATABASE ${databaseName(url)} SET synchronous_commit = off`);
   return url;
 }
 
